@@ -1,0 +1,3 @@
+import type { RouteTable } from './route-definition';
+
+export const accountDeletionRoutes = {} as const satisfies RouteTable;

@@ -1,0 +1,5 @@
+import type { RouteTable } from './route-definition';
+
+export const chatRoutes = {} as const satisfies RouteTable;
+
+export const chatErrorStatuses = {} as const;

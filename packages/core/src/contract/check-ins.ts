@@ -1,0 +1,5 @@
+import type { RouteTable } from './route-definition';
+
+export const checkInRoutes = {} as const satisfies RouteTable;
+
+export const checkInErrorStatuses = {} as const;

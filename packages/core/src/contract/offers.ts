@@ -1,0 +1,5 @@
+import type { RouteTable } from './route-definition';
+
+export const offerRoutes = {} as const satisfies RouteTable;
+
+export const offerErrorStatuses = {} as const;

@@ -1,0 +1,3 @@
+import type { RouteTable } from './route-definition';
+
+export const ratingRoutes = {} as const satisfies RouteTable;

@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { API_PREFIX } from './route-definition';
+import { topicSchema, type AccountTopic, type Topic } from './topics';
+
+export const REALTIME_PATH = `${API_PREFIX}/realtime`;
+export const MAX_FRAME_BYTES = 16_384;
+export const MAX_SUBSCRIPTION_COUNT = 100;
+
+export const CLOSE_CODES = {
+  invalidFrame: 4400,
+  unauthenticated: 4401,
+  authenticationTimeout: 4408,
+  rateLimited: 4429,
+} as const;
+
+export const clientFrameSchema = v.variant('type', [
+  v.object({ type: v.literal('authenticate'), token: v.pipe(v.string(), v.maxLength(200)) }),
+  // `topics` replaces the previous subscriptions of the connection.
+  v.object({ type: v.literal('subscribe'), topics: v.pipe(v.array(topicSchema), v.maxLength(MAX_SUBSCRIPTION_COUNT)) }),
+  v.object({ type: v.literal('ping') }),
+]);
+
+export type ClientFrame = v.InferOutput<typeof clientFrameSchema>;
+
+/** A frame that the server publishes to subscribers after a commit. */
+export type RealtimeEvent = { type: 'changed'; topic: Topic | AccountTopic };
+
+export type ServerFrame =
+  | RealtimeEvent
+  | { type: 'authenticated' }
+  | { type: 'subscribed'; topics: Topic[]; refusedTopics: Topic[] }
+  // Events may have been lost, so the client must refetch.
+  | { type: 'resync' }
+  | { type: 'pong' };

@@ -1,0 +1,5 @@
+import type { RouteTable } from './route-definition';
+
+export const reportRoutes = {} as const satisfies RouteTable;
+
+export const reportErrorStatuses = {} as const;

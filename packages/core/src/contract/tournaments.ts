@@ -1,0 +1,5 @@
+import type { RouteTable } from './route-definition';
+
+export const tournamentRoutes = {} as const satisfies RouteTable;
+
+export const tournamentErrorStatuses = {} as const;

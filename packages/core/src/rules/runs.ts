@@ -1,0 +1,61 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+import type { SkillRange } from './skill';
+
+export const MIN_RUN_LEAD_TIME_MS = 15 * MINUTE_MS;
+export const MAX_RUN_LEAD_TIME_MS = 14 * DAY_MS;
+export const RUN_DURATION_MS = 3 * HOUR_MS;
+export const MIN_PLAYER_CAP = 2;
+export const MAX_PLAYER_CAP = 30;
+export const RUN_NOTE_MAX_LENGTH = 280;
+
+export const RUN_STATUSES = ['open', 'full', 'cancelled', 'done'] as const;
+export type RunStatus = (typeof RUN_STATUSES)[number];
+
+export const JOIN_REFUSAL_REASONS = [
+  'run_cancelled',
+  'run_done',
+  'removed_from_run',
+  'skill_out_of_range',
+  'run_full',
+] as const;
+export type JoinRefusalReason = (typeof JOIN_REFUSAL_REASONS)[number];
+
+export interface RunState extends SkillRange {
+  startsAt: Date;
+  cancelledAt: Date | null;
+  playerCap: number;
+  playerCount: number;
+}
+
+export interface JoinCandidate {
+  skillLevel: number;
+  isHost: boolean;
+  isRemoved: boolean;
+}
+
+export function getRunStatus(run: RunState, now: Date): RunStatus {
+  if (run.cancelledAt) return 'cancelled';
+  if (now.getTime() >= run.startsAt.getTime() + RUN_DURATION_MS) return 'done';
+  return run.playerCount >= run.playerCap ? 'full' : 'open';
+}
+
+export function isRunLive(run: RunState, now: Date): boolean {
+  const status = getRunStatus(run, now);
+  return run.startsAt <= now && (status === 'open' || status === 'full');
+}
+
+export function getJoinRefusalReason(run: RunState, candidate: JoinCandidate, now: Date): JoinRefusalReason | null {
+  const status = getRunStatus(run, now);
+  if (status === 'cancelled') return 'run_cancelled';
+  if (status === 'done') return 'run_done';
+  if (candidate.isRemoved) return 'removed_from_run';
+  const isSkillInRange = candidate.skillLevel >= run.skillMin && candidate.skillLevel <= run.skillMax;
+  if (!isSkillInRange && !candidate.isHost) return 'skill_out_of_range';
+  return status === 'full' ? 'run_full' : null;
+}
+
+export function getStartTimeRefusalReason(startsAt: Date, now: Date): 'start_too_soon' | 'start_too_late' | null {
+  const leadTimeMs = startsAt.getTime() - now.getTime();
+  if (leadTimeMs < MIN_RUN_LEAD_TIME_MS) return 'start_too_soon';
+  return leadTimeMs > MAX_RUN_LEAD_TIME_MS ? 'start_too_late' : null;
+}
