@@ -1,0 +1,10 @@
+import { program } from 'commander';
+import { runCommand } from '../infrastructure/run-command';
+import { createMigrateCommand } from './migrate';
+
+program
+  .name('npm run admin --')
+  .description('Operator commands. Each acts on the database at DATABASE_URL.')
+  .addCommand(createMigrateCommand());
+
+await runCommand(() => program.parseAsync());

@@ -1,0 +1,49 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { DB } from './schema';
+
+export type Database = Kysely<DB>;
+
+const CONNECTION_TIMEOUT_MS = 8000;
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const types = new pg.TypeOverrides();
+  // The default parser reads a date in the local time zone, which shifts birth dates.
+  types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+  // Counts and sequence values stay far below Number.MAX_SAFE_INTEGER.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  return types;
+}
+
+export function createPool(databaseUrl: string, onConnectionError: (error: Error) => void = console.error): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // An unhandled error event terminates the process. The pool emits it for idle clients, a client for itself.
+  pool.on('error', onConnectionError);
+  pool.on('connect', (client) => client.on('error', onConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+/** Opens a database for the duration of `operation`. For commands that run without a server. */
+export async function withDatabase<Result>(
+  databaseUrl: string,
+  operation: (database: Database, pool: pg.Pool) => Promise<Result>,
+): Promise<Result> {
+  const pool = createPool(databaseUrl);
+  try {
+    return await operation(createDatabase(pool), pool);
+  } finally {
+    await pool.end();
+  }
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}

@@ -1,0 +1,1 @@
+export const chatSql = `select 1`;

@@ -1,0 +1,1 @@
+export const checkInsSql = `select 1`;

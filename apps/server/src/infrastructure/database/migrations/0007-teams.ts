@@ -1,0 +1,1 @@
+export const teamsSql = `select 1`;

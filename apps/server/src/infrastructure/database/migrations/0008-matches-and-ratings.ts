@@ -1,0 +1,1 @@
+export const matchesAndRatingsSql = `select 1`;

@@ -1,0 +1,1 @@
+export const moderationSql = `select 1`;

@@ -1,0 +1,51 @@
+import { Logger, parseCronItems, run, type Runner, type Task, type TaskList } from 'graphile-worker';
+import type { ServerContext } from '../context';
+import type { Feature } from '../feature';
+import type { JobHandler } from './job';
+
+const JOB_CONCURRENCY = 4;
+
+export function buildTaskList(context: ServerContext, features: Feature[]): TaskList {
+  const handlers = features.flatMap(({ jobs = [], scheduledTasks = [] }): JobHandler[] => [
+    ...jobs,
+    ...scheduledTasks.map((task) => ({ name: task.name, handle: async () => void (await task.run(context)) })),
+  ]);
+  const tasks = handlers.map(({ name, handle }): [string, Task] => [
+    name,
+    async (payload) => {
+      try {
+        await handle(context, payload);
+      } catch (error) {
+        context.logger.error({ error, job: name }, 'job failed');
+        throw error;
+      }
+    },
+  ]);
+  return Object.fromEntries(tasks);
+}
+
+/** The worker's messages embed error text, which can contain personal data, so only their level is logged. */
+export function createWorkerLogger({ logger }: ServerContext): Logger {
+  return new Logger(() => (level, _message, metadata) => {
+    if (String(level) === 'error') logger.warn({ error: metadata?.error }, 'job worker error');
+  });
+}
+
+export function startJobWorker(
+  context: ServerContext,
+  features: Feature[],
+  { hasSchedule }: { hasSchedule: boolean },
+): Promise<Runner> {
+  const scheduledTasks = hasSchedule ? features.flatMap((feature) => feature.scheduledTasks ?? []) : [];
+  return run({
+    pgPool: context.pool,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    logger: createWorkerLogger(context),
+    taskList: buildTaskList(context, features),
+    // A failed scheduled task is not retried, because its next run processes the same rows.
+    parsedCronItems: parseCronItems(
+      scheduledTasks.map(({ name, schedule }) => ({ task: name, match: schedule, options: { maxAttempts: 1 } })),
+    ),
+  });
+}

@@ -1,0 +1,3 @@
+import { createDatabaseTemplate } from './database-template';
+
+export default createDatabaseTemplate;
