@@ -2,52 +2,62 @@ import * as v from 'valibot';
 import type { SmtpSettings } from '../mail/smtp-mailer';
 import { OperatorError } from '../run-command';
 import { addDefaultUser } from './database-url';
-import type { ServerConfig } from './server-config';
+import { environmentSchema, type Environment } from './environment-schema';
+import type { MobileAppConfig, ServerConfig } from './server-config';
 
-function createUrlSchema(protocols: string[]): v.GenericSchema<string> {
-  const message = `must be a URL that starts with ${protocols.map((protocol) => `${protocol}//`).join(' or ')}`;
-  return v.pipe(
-    v.string(),
-    v.check((value) => URL.canParse(value) && protocols.includes(new URL(value).protocol), message),
-  );
-}
-
-const environmentSchema = v.object(
-  {
-    DATABASE_URL: createUrlSchema(['postgres:', 'postgresql:']),
-    HASH_SECRET: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),
-    PUBLIC_URL: createUrlSchema(['https:', 'http:']),
-    SMTP_URL: createUrlSchema(['smtp:', 'smtps:']),
-    MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must contain an email address')),
-    HOST: v.optional(v.string(), '0.0.0.0'),
-    PORT: v.optional(v.pipe(v.string(), v.digits('must be an integer'), v.toNumber(), v.maxValue(65_535)), '3000'),
-    LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'), 'info'),
-  },
-  'is required',
-);
-
-export interface ProductionSettings {
+interface ProductionSettings {
   server: ServerConfig;
   listen: { host: string; port: number };
   mail: SmtpSettings;
+  rollbar: { accessToken: string; environment: string; endpoint: string } | null;
+  expoAccessToken: string | undefined;
   logLevel: string;
 }
 
-export function parseProductionSettings(environment: NodeJS.ProcessEnv): ProductionSettings {
-  const result = v.safeParse(environmentSchema, environment);
-  if (!result.success) {
-    const lines = result.issues.map((issue) => `  ${v.getDotPath(issue)} ${issue.message}`);
-    throw new OperatorError(['Invalid configuration (see .env.example):', ...lines].join('\n'));
+function parseEnvironment(environment: NodeJS.ProcessEnv): Environment {
+  // A blank value, as in a copy of .env.example, counts as unset.
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
+  const result = v.safeParse(environmentSchema, variables, { abortPipeEarly: true });
+  const problems = (result.issues ?? []).map((issue) => `${v.getDotPath(issue)} ${issue.message}`);
+  if ('ANDROID_PACKAGE_NAME' in variables !== 'ANDROID_CERTIFICATE_FINGERPRINTS' in variables) {
+    problems.push('ANDROID_PACKAGE_NAME and ANDROID_CERTIFICATE_FINGERPRINTS must be set together');
   }
-  const variables = result.output;
+  if (result.success && problems.length === 0) return result.output;
+  throw new OperatorError(['Invalid configuration (see .env.example):', ...problems].join('\n  '));
+}
+
+function buildMobileAppConfig(variables: Environment): MobileAppConfig {
+  const { ANDROID_PACKAGE_NAME: packageName, ANDROID_CERTIFICATE_FINGERPRINTS: fingerprints = [] } = variables;
+  const certificateFingerprints = fingerprints.map((fingerprint) => fingerprint.toUpperCase());
+  return {
+    iosAppId: variables.IOS_APP_ID ?? null,
+    android: packageName === undefined ? null : { packageName, certificateFingerprints },
+    appStoreUrl: variables.APP_STORE_URL ?? null,
+    playStoreUrl: variables.PLAY_STORE_URL ?? null,
+  };
+}
+
+/** Throws an OperatorError that names every missing or invalid variable. */
+export function parseProductionSettings(environment: NodeJS.ProcessEnv): ProductionSettings {
+  const variables = parseEnvironment(environment);
+  const accessToken = variables.ROLLBAR_ACCESS_TOKEN;
   return {
     server: {
       databaseUrl: addDefaultUser(variables.DATABASE_URL),
       hashSecret: variables.HASH_SECRET,
       publicUrl: new URL(variables.PUBLIC_URL).origin,
+      contactEmail: variables.CONTACT_EMAIL.trim(),
+      mobileApp: buildMobileAppConfig(variables),
+      trustedProxies: variables.TRUSTED_PROXIES ?? [],
+      metricsToken: variables.METRICS_TOKEN ?? null,
     },
     listen: { host: variables.HOST, port: variables.PORT },
     mail: { url: variables.SMTP_URL, from: variables.MAIL_FROM },
+    rollbar:
+      accessToken === undefined
+        ? null
+        : { accessToken, environment: variables.ROLLBAR_ENVIRONMENT, endpoint: variables.ROLLBAR_ENDPOINT },
+    expoAccessToken: variables.EXPO_ACCESS_TOKEN,
     logLevel: variables.LOG_LEVEL,
   };
 }
