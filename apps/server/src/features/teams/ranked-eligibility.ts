@@ -1,0 +1,48 @@
+import { ApiError } from '@streetball/core/contract/api-error';
+import { getRosterRefusalReason, LINEUP_SIZE } from '@streetball/core/rules/teams';
+import type { TransactionContext } from '../../infrastructure/database/transaction';
+import { isMember, lockRoster, type Roster } from './roster-queries';
+
+export function assertCaptain(roster: Roster, userId: string): void {
+  if (roster.captainId !== userId) throw new ApiError('forbidden', `Only the captain may act for team ${roster.id}`);
+}
+
+export function assertRankedRoster(roster: Roster): void {
+  const reason = getRosterRefusalReason(roster.members);
+  if (!reason) return;
+  const requirement =
+    reason === 'roster_too_small'
+      ? `at least ${LINEUP_SIZE} active members, but has ${roster.members.length}`
+      : 'only members aged 16 or over';
+  throw new ApiError(reason, `Team ${roster.id} must have ${requirement}`);
+}
+
+/** `lineupSchema` checks the size and uniqueness of `playerIds`. */
+export function assertLineup(roster: Roster, playerIds: string[]): void {
+  const nonMemberId = playerIds.find((playerId) => !isMember(roster, playerId));
+  if (nonMemberId) {
+    throw new ApiError('lineup_not_on_roster', `Player ${nonMemberId} is not an active member of team ${roster.id}`);
+  }
+}
+
+export function hasSharedMember(roster: Roster, otherRoster: Roster): boolean {
+  return roster.members.some((member) => isMember(otherRoster, member.id));
+}
+
+export function assertDisjointRosters(roster: Roster, otherRoster: Roster): void {
+  if (hasSharedMember(roster, otherRoster)) {
+    throw new ApiError('rosters_overlap', `Teams ${roster.id} and ${otherRoster.id} share an active member`);
+  }
+}
+
+/** Locks the team, and requires that `captainId` is its captain and that its roster may play ranked. */
+export async function lockRankedRoster(
+  transaction: TransactionContext,
+  teamId: string,
+  captainId: string,
+): Promise<Roster> {
+  const roster = await lockRoster(transaction, teamId);
+  assertCaptain(roster, captainId);
+  assertRankedRoster(roster);
+  return roster;
+}

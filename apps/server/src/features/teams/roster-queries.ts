@@ -1,0 +1,93 @@
+import { ApiError } from '@streetball/core/contract/api-error';
+import type { PlayerSummary } from '@streetball/core/contract/users';
+import type { QueryContext } from '../../infrastructure/context';
+import type { TransactionContext } from '../../infrastructure/database/transaction';
+
+export interface RosterMember extends PlayerSummary {
+  /** Never part of a response. */
+  isUnderSixteen: boolean;
+}
+
+/** A team that is not archived, with its active members, longest-serving first. */
+export interface Roster {
+  id: string;
+  name: string;
+  captainId: string;
+  channelId: string;
+  homeCourtId: string | null;
+  isRecruiting: boolean;
+  members: RosterMember[];
+}
+
+/** Ordered by name. An unknown or archived team is omitted. */
+export async function findRosters({ database, now }: QueryContext, teamIds: string[]): Promise<Roster[]> {
+  if (teamIds.length === 0) return [];
+  const teams = await database
+    .selectFrom('teams')
+    .select(['id', 'name', 'captainId', 'channelId', 'homeCourtId', 'isRecruiting'])
+    .where('id', 'in', teamIds)
+    .where('archivedAt', 'is', null)
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+  const members = await database
+    .selectFrom('teamMembers')
+    .innerJoin('users', 'users.id', 'teamMembers.userId')
+    .select(['teamId', 'users.id', 'users.displayName', 'users.sixteenthBirthdayAt'])
+    .where('teamId', 'in', teamIds)
+    .where('status', '=', 'active')
+    .orderBy('joinedAt')
+    .orderBy('users.displayName')
+    .execute();
+  return teams.map((team) => ({
+    ...team,
+    members: members
+      .filter((member) => member.teamId === team.id)
+      .map(({ id, displayName, sixteenthBirthdayAt }) => ({
+        id,
+        displayName,
+        isUnderSixteen: now < sixteenthBirthdayAt,
+      })),
+  }));
+}
+
+export async function getRoster(context: QueryContext, teamId: string): Promise<Roster> {
+  const [roster] = await findRosters(context, [teamId]);
+  if (!roster) throw new ApiError('not_found', `Team ${teamId} does not exist or is archived`);
+  return roster;
+}
+
+export async function findCaptainedRosters(context: QueryContext, userId: string): Promise<Roster[]> {
+  const teams = await context.database
+    .selectFrom('teams')
+    .select('id')
+    .where('captainId', '=', userId)
+    .where('archivedAt', 'is', null)
+    .execute();
+  return findRosters(
+    context,
+    teams.map((team) => team.id),
+  );
+}
+
+/**
+ * A roster cannot change while its team row is locked. To prevent deadlocks, a transaction locks all of its teams in
+ * one call, before any offer, match or tournament.
+ */
+export async function lockTeams({ database }: TransactionContext, teamIds: string[]): Promise<void> {
+  if (teamIds.length === 0) return;
+  await database.selectFrom('teams').select('id').where('id', 'in', teamIds).orderBy('id').forNoKeyUpdate().execute();
+}
+
+export async function lockRoster(transaction: TransactionContext, teamId: string): Promise<Roster> {
+  await lockTeams(transaction, [teamId]);
+  return getRoster(transaction, teamId);
+}
+
+export function getMemberIds(roster: Roster): string[] {
+  return roster.members.map((member) => member.id);
+}
+
+export function isMember(roster: Roster, userId: string): boolean {
+  return getMemberIds(roster).includes(userId);
+}
