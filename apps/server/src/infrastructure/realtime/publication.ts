@@ -1,15 +1,27 @@
+import type { Message } from '@streetball/core/contract/chat';
 import type { RealtimeEvent } from '@streetball/core/contract/realtime';
 import type { AccountTopic, Topic } from '@streetball/core/contract/topics';
 
 export const NOTIFY_CHANNEL = 'realtime_events';
+
+// Leaves room for the routing keys in a NOTIFY payload, which must be under 8,000 bytes.
+const MAX_INLINE_MESSAGE_BYTES = 5000;
 
 /** Selects connections: the subscribers of a topic, all devices of a user, or the sockets of one session. */
 export type RoutingKey = Topic | `user:${string}` | `session:${string}`;
 
 export interface Publication {
   routingKeys: RoutingKey[];
-  /** `sessionRevoked` closes the selected connections instead of being sent to them. */
-  event: RealtimeEvent | { type: 'sessionRevoked' };
+  event:
+    | RealtimeEvent
+    // Each instance loads the message and sends it as a `message` event.
+    | { type: 'messageReference'; messageId: string }
+    // Closes the selected connections instead of being sent to them.
+    | { type: 'sessionRevoked' };
+}
+
+function getUserKeys(userIds: string[]): RoutingKey[] {
+  return userIds.map((id): RoutingKey => `user:${id}`);
 }
 
 export function createTopicChange(topic: Topic): Publication {
@@ -17,7 +29,15 @@ export function createTopicChange(topic: Topic): Publication {
 }
 
 export function createAccountChange(userIds: string[], topic: AccountTopic): Publication {
-  return { routingKeys: userIds.map((id): RoutingKey => `user:${id}`), event: { type: 'changed', topic } };
+  return { routingKeys: getUserKeys(userIds), event: { type: 'changed', topic } };
+}
+
+export function createMessagePublication(userIds: string[], message: Message): Publication {
+  const isInline = Buffer.byteLength(JSON.stringify(message)) <= MAX_INLINE_MESSAGE_BYTES;
+  return {
+    routingKeys: getUserKeys(userIds),
+    event: isInline ? { type: 'message', message } : { type: 'messageReference', messageId: message.id },
+  };
 }
 
 export function createSessionRevocation(sessionIds: string[]): Publication {
