@@ -1,0 +1,46 @@
+import { idSchema } from '@streetball/core/contract/fields';
+import type { NotificationCategory } from '@streetball/core/rules/notifications';
+import { SESSION_IDLE_TIMEOUT_MS } from '@streetball/core/rules/sign-in';
+import { subMilliseconds } from 'date-fns';
+import { sql } from 'kysely';
+import * as v from 'valibot';
+import type { TransactionContext } from '../../infrastructure/database/transaction';
+import { enqueueJob, type JobDefinition } from '../../infrastructure/jobs/job';
+import { buildCategoryEnabledSql } from './preferences';
+
+// The size of one request to the push service.
+const DELIVERIES_PER_JOB = 100;
+
+export const sendPushesJob: JobDefinition<{ deliveryIds: string[] }> = {
+  name: 'send_pushes',
+  payloadSchema: v.object({ deliveryIds: v.array(idSchema) }),
+  // With the worker's exponential backoff, the last attempt is about 3.5 hours after the first.
+  maxAttemptCount: 10,
+};
+
+/** Creates a delivery for each signed-in device of each recipient who has `category` turned on. */
+export async function queuePushes(
+  transaction: TransactionContext,
+  notificationIds: string[],
+  category: NotificationCategory,
+): Promise<void> {
+  if (notificationIds.length === 0) return;
+  // The row lock skips a token that a concurrent sign-out is deleting, which would otherwise violate the foreign key.
+  const { rows } = await sql<{ id: string }>`
+    insert into push_deliveries (notification_id, push_token_id)
+    select notifications.id, push_tokens.id
+    from notifications
+    join sessions on sessions.user_id = notifications.user_id
+    join push_tokens on push_tokens.session_id = sessions.id
+    where notifications.id = any(${notificationIds})
+      and sessions.last_used_at > ${subMilliseconds(transaction.now, SESSION_IDLE_TIMEOUT_MS)}
+      and ${buildCategoryEnabledSql('notifications.user_id', category)}
+    for key share of push_tokens
+    returning id
+  `.execute(transaction.database);
+
+  for (let index = 0; index < rows.length; index += DELIVERIES_PER_JOB) {
+    const deliveryIds = rows.slice(index, index + DELIVERIES_PER_JOB).map(({ id }) => id);
+    await enqueueJob(transaction, sendPushesJob, { deliveryIds });
+  }
+}

@@ -1,0 +1,13 @@
+import type { TransactionContext } from '../../infrastructure/database/transaction';
+
+/**
+ * Deletes the inbox and preferences of the user, and every notification that names or quotes them. Push tokens are
+ * deleted with their sessions.
+ */
+export async function removeUserFromNotifications(transaction: TransactionContext, userId: string): Promise<void> {
+  const { database } = transaction;
+  await database.deleteFrom('notificationPreferences').where('userId', '=', userId).execute();
+  await database.deleteFrom('notifications').where('userId', '=', userId).execute();
+  const rows = await database.deleteFrom('notifications').where('actorId', '=', userId).returning('userId').execute();
+  transaction.publishAccountChange([...new Set(rows.map((row) => row.userId))], 'account:notifications');
+}
