@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { DAY_MS, HOUR_MS } from '../rules/durations';
-import { JOIN_REFUSAL_REASONS, MAX_PLAYER_CAP, MIN_PLAYER_CAP, RUN_NOTE_MAX_LENGTH, RUN_STATUSES } from '../rules/runs';
+import { ANNOUNCEMENT_MAX_LENGTH, JOIN_REFUSAL_REASONS, MAX_PLAYER_CAP, MIN_PLAYER_CAP, RUN_NOTE_MAX_LENGTH, RUN_STATUSES } from '../rules/runs';
 import { courtSummarySchema } from './courts';
 import {
   createIntegerSchema,
@@ -25,6 +25,11 @@ export const runSummarySchema = v.object({
   isLive: v.boolean(),
   isHost: v.boolean(),
   isJoined: v.boolean(),
+  isInvited: v.boolean(),
+  /** True while the run's weekly series continues. */
+  isWeekly: v.boolean(),
+  /** The viewer's position on the waitlist, from 1. */
+  waitlistPosition: v.nullable(v.number()),
   joinRefusalReason: v.nullable(v.picklist(JOIN_REFUSAL_REASONS)),
 });
 
@@ -36,6 +41,11 @@ const runSchema = v.object({
   note: v.string(),
   host: v.nullable(playerSummarySchema),
   players: v.array(playerSummarySchema),
+  waitlistLength: v.number(),
+  /** Newest first. Empty unless the viewer hosts or has joined the run. */
+  announcements: v.array(v.object({ id: idSchema, text: v.string(), createdAt: timestampSchema })),
+  /** The balanced sides. Empty before the first split, and unless the viewer hosts or has joined the run. */
+  sides: v.array(v.object({ players: v.array(playerSummarySchema), averageSkillLevel: v.number() })),
 });
 
 export type Run = v.InferOutput<typeof runSchema>;
@@ -61,6 +71,7 @@ export const runRoutes = {
         skillMin: skillLevelSchema,
         skillMax: skillLevelSchema,
         isHostPlaying: v.boolean(),
+        isWeekly: v.optional(v.boolean()),
         ...editableRunEntries,
       }),
       v.forward(
@@ -114,10 +125,74 @@ export const runRoutes = {
     input: v.object({ runId: idSchema, playerId: idSchema }),
     output: runSchema,
   },
+  cancelRunSeries: {
+    method: 'POST',
+    path: '/runs/:runId/series/cancellation',
+    summary: 'End the weekly series of a run and cancel its occurrences that have not started, as the host',
+    input: runIdSchema,
+    output: runSchema,
+  },
+  joinRunWaitlist: {
+    method: 'PUT',
+    path: '/runs/:runId/waitlist/me',
+    summary: 'Join the waitlist of a full run, or the run itself if it has capacity',
+    rateLimit: { maxCount: 120, windowMs: HOUR_MS },
+    input: runIdSchema,
+    output: runSchema,
+  },
+  leaveRunWaitlist: {
+    method: 'DELETE',
+    path: '/runs/:runId/waitlist/me',
+    summary: 'Leave the waitlist of a run',
+    input: runIdSchema,
+    output: runSchema,
+  },
+  getRunInvitationOptions: {
+    method: 'GET',
+    path: '/runs/:runId/invitations',
+    summary: 'List up to 30 players from recent runs to invite, and who is invited or in already',
+    input: runIdSchema,
+    output: v.object({
+      suggestedPlayers: v.array(playerSummarySchema),
+      invitedPlayerIds: v.array(idSchema),
+      joinedPlayerIds: v.array(idSchema),
+    }),
+  },
+  inviteRunPlayer: {
+    method: 'PUT',
+    path: '/runs/:runId/invitations/:playerId',
+    summary: 'Invite a player, as the host or a joined player',
+    rateLimit: { maxCount: 200, windowMs: DAY_MS },
+    input: v.object({ runId: idSchema, playerId: idSchema }),
+    output: runSchema,
+  },
+  declineRunInvitation: {
+    method: 'DELETE',
+    path: '/runs/:runId/invitations/me',
+    summary: 'Decline an invitation to a run',
+    input: runIdSchema,
+    output: runSchema,
+  },
+  postRunAnnouncement: {
+    method: 'POST',
+    path: '/runs/:runId/announcements',
+    summary: 'Send a message to every joined player, as the host',
+    rateLimit: { maxCount: 60, windowMs: HOUR_MS },
+    input: v.object({ runId: idSchema, id: idSchema, text: createParagraphSchema(1, ANNOUNCEMENT_MAX_LENGTH) }),
+    output: runSchema,
+  },
+  balanceRunSides: {
+    method: 'POST',
+    path: '/runs/:runId/sides',
+    summary: 'Split the players into even sides that differ from the current ones, as the host',
+    rateLimit: { maxCount: 200, windowMs: HOUR_MS },
+    input: runIdSchema,
+    output: runSchema,
+  },
   listMyRuns: {
     method: 'GET',
     path: '/me/runs',
-    summary: 'List the live and upcoming runs that the player hosts or has joined',
+    summary: 'List the live and upcoming runs that the player hosts, has joined, is waitlisted for or is invited to',
     input: emptySchema,
     output: v.object({ runs: v.array(runSummarySchema) }),
   },
@@ -132,4 +207,10 @@ export const runErrorStatuses = {
   run_full: 409,
   removed_from_run: 403,
   skill_out_of_range: 403,
+  waitlist_full: 409,
+  too_many_weekly_runs: 409,
+  too_many_announcements: 409,
+  too_few_run_players: 409,
+  run_invitation_not_allowed: 403,
+  invitee_skill_out_of_range: 409,
 } as const;

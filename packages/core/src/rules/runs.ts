@@ -1,3 +1,5 @@
+import { TZDate } from '@date-fns/tz';
+import { addWeeks } from 'date-fns/addWeeks';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import type { SkillRange } from './skill';
 
@@ -7,6 +9,11 @@ export const RUN_DURATION_MS = 3 * HOUR_MS;
 export const MIN_PLAYER_CAP = 2;
 export const MAX_PLAYER_CAP = 30;
 export const RUN_NOTE_MAX_LENGTH = 280;
+export const ANNOUNCEMENT_MAX_LENGTH = 280;
+export const MAX_ANNOUNCEMENT_COUNT = 20;
+export const MAX_WAITLIST_LENGTH = 50;
+export const MAX_SERIES_COUNT = 14;
+export const BROADCAST_RADIUS_METERS = 5000;
 
 export const RUN_STATUSES = ['open', 'full', 'cancelled', 'done'] as const;
 export type RunStatus = (typeof RUN_STATUSES)[number];
@@ -30,7 +37,8 @@ export interface RunState extends SkillRange {
 export interface JoinCandidate {
   skillLevel: number;
   isHost: boolean;
-  isRemoved: boolean;
+  /** The host removed the player, or one has blocked the other. */
+  isExcluded: boolean;
 }
 
 export function getRunStatus(run: RunState, now: Date): RunStatus {
@@ -48,7 +56,7 @@ export function getJoinRefusalReason(run: RunState, candidate: JoinCandidate, no
   const status = getRunStatus(run, now);
   if (status === 'cancelled') return 'run_cancelled';
   if (status === 'done') return 'run_done';
-  if (candidate.isRemoved) return 'removed_from_run';
+  if (candidate.isExcluded) return 'removed_from_run';
   const isSkillInRange = candidate.skillLevel >= run.skillMin && candidate.skillLevel <= run.skillMax;
   if (!isSkillInRange && !candidate.isHost) return 'skill_out_of_range';
   return status === 'full' ? 'run_full' : null;
@@ -58,4 +66,15 @@ export function getStartTimeRefusalReason(startsAt: Date, now: Date): 'start_too
   const leadTimeMs = startsAt.getTime() - now.getTime();
   if (leadTimeMs < MIN_RUN_LEAD_TIME_MS) return 'start_too_soon';
   return leadTimeMs > MAX_RUN_LEAD_TIME_MS ? 'start_too_late' : null;
+}
+
+/** Returns null when the start is an hour away or less, because a reminder would follow the join immediately. */
+export function calculateReminderTime(startsAt: Date, now: Date): Date | null {
+  const remindsAt = new Date(startsAt.getTime() - HOUR_MS);
+  return remindsAt > now ? remindsAt : null;
+}
+
+/** Counts from the first occurrence, so a local time that a daylight-saving change skips shifts one week only. */
+export function calculateOccurrenceStart(firstStartsAt: Date, weekIndex: number, timeZone: string): Date {
+  return new Date(addWeeks(new TZDate(firstStartsAt, timeZone), weekIndex).getTime());
 }

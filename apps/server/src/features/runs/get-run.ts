@@ -1,33 +1,47 @@
-import { ApiError } from '@streetball/core/contract/api-error';
 import type { Run } from '@streetball/core/contract/runs';
+import type { PlayerSummary } from '@streetball/core/contract/users';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
-import { findRunSummaries } from './run-summaries';
+import { findRunAnnouncements } from './run-announcements';
+import { findRunPlayers, type RunPlayer } from './run-players';
+import { getRunSummary } from './run-summaries';
+import { countWaitlistEntries } from './run-waitlist';
+
+function mapPlayerSummary({ id, displayName }: PlayerSummary): PlayerSummary {
+  return { id, displayName };
+}
+
+function groupPlayersBySide(players: RunPlayer[]): Run['sides'] {
+  const sideIndexes = new Set(players.flatMap((player) => player.sideIndex ?? []));
+  return [...sideIndexes]
+    .sort((first, second) => first - second)
+    .map((sideIndex) => {
+      const sidePlayers = players.filter((player) => player.sideIndex === sideIndex);
+      const skillTotal = sidePlayers.reduce((sum, player) => sum + player.skillLevel, 0);
+      return { players: sidePlayers.map(mapPlayerSummary), averageSkillLevel: skillTotal / sidePlayers.length };
+    });
+}
 
 export async function getRun(context: QueryContext, viewer: Viewer, runId: string): Promise<Run> {
   const { database, now } = context;
-  const [summary] = await findRunSummaries(context, viewer, (where) => where('runs.id', '=', runId));
-  if (!summary) throw new ApiError('not_found', `Run ${runId} does not exist`);
-
+  const summary = await getRunSummary(context, viewer, runId);
   const { note, ...host } = await database
     .selectFrom('runs')
     .innerJoin('users', 'users.id', 'runs.hostId')
     .select(['runs.note', 'users.id', 'users.displayName', 'users.sixteenthBirthdayAt'])
     .where('runs.id', '=', runId)
     .executeTakeFirstOrThrow();
-  const players = await database
-    .selectFrom('runPlayers')
-    .innerJoin('users', 'users.id', 'runPlayers.userId')
-    .select(['users.id', 'users.displayName', 'users.sixteenthBirthdayAt'])
-    .where('runId', '=', runId)
-    .orderBy('joinedAt')
-    .orderBy('users.id')
-    .execute();
+  const players = await findRunPlayers(database, runId);
 
   const isParticipant = summary.isHost || summary.isJoined;
-  const getVisiblePlayers = (users: typeof players): Run['players'] =>
-    users
-      .filter((user) => isParticipant || user.sixteenthBirthdayAt <= now)
-      .map(({ id, displayName }) => ({ id, displayName }));
-  return { ...summary, note, host: getVisiblePlayers([host])[0] ?? null, players: getVisiblePlayers(players) };
+  const isNamed = (user: { sixteenthBirthdayAt: Date }): boolean => isParticipant || user.sixteenthBirthdayAt <= now;
+  return {
+    ...summary,
+    note,
+    host: isNamed(host) ? mapPlayerSummary(host) : null,
+    players: players.filter(isNamed).map(mapPlayerSummary),
+    waitlistLength: await countWaitlistEntries(database, runId),
+    announcements: isParticipant ? await findRunAnnouncements(database, runId) : [],
+    sides: isParticipant ? groupPlayersBySide(players) : [],
+  };
 }

@@ -4,7 +4,8 @@ import type { Run } from '@streetball/core/contract/runs';
 import type { ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { assertRunActive, assertRunHost, changeRun } from './run-lock';
-import { deleteRunPlayer } from './run-players';
+import { sendRunNotification } from './run-notifications';
+import { releaseRunPlayer } from './run-waitlist';
 
 export function removeRunPlayer(
   context: ServerContext,
@@ -15,8 +16,9 @@ export function removeRunPlayer(
     assertRunHost(run);
     assertRunActive(run);
     if (playerId === viewer.id) throw new ApiError('invalid_input', 'playerId must not be the host; call leaveRun');
-    if (await deleteRunPlayer(transaction, runId, playerId)) {
-      await transaction.database.insertInto('runRemovals').values({ runId, userId: playerId }).execute();
-    }
+    if (!(await releaseRunPlayer(transaction, runId, playerId))) return;
+
+    await transaction.database.insertInto('runRemovals').values({ runId, userId: playerId }).execute();
+    await sendRunNotification(transaction, runId, { recipientIds: [playerId], title: 'The host removed you from a run' });
   });
 }

@@ -1,7 +1,37 @@
+import type { Database } from '../../infrastructure/database/database';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 
-// Only these functions write run_players, so runs.player_count always equals its row count.
+// Only these functions insert or delete rows of run_players, so runs.player_count always equals the row count.
 // The caller holds the run's row lock.
+
+export interface RunPlayer {
+  id: string;
+  displayName: string;
+  skillLevel: number;
+  sixteenthBirthdayAt: Date;
+  sideIndex: number | null;
+}
+
+/** In order of joining. */
+export function findRunPlayers(database: Database, runId: string): Promise<RunPlayer[]> {
+  return database
+    .selectFrom('runPlayers')
+    .innerJoin('users', 'users.id', 'runPlayers.userId')
+    .select(['users.id', 'displayName', 'skillLevel', 'sixteenthBirthdayAt', 'sideIndex'])
+    .where('runId', '=', runId)
+    .orderBy('joinedAt')
+    .orderBy('users.id')
+    .execute();
+}
+
+export async function findRunPlayerIds(
+  database: Database,
+  runId: string,
+  { excludedId }: { excludedId?: string } = {},
+): Promise<string[]> {
+  const rows = await database.selectFrom('runPlayers').select('userId').where('runId', '=', runId).execute();
+  return rows.map((row) => row.userId).filter((userId) => userId !== excludedId);
+}
 
 async function changePlayerCount({ database }: TransactionContext, runId: string, delta: number): Promise<void> {
   await database

@@ -1,0 +1,42 @@
+import { ApiError } from '@streetball/core/contract/api-error';
+import type { RouteParsedInput } from '@streetball/core/contract/routes';
+import type { Run } from '@streetball/core/contract/runs';
+import { MAX_ANNOUNCEMENT_COUNT } from '@streetball/core/rules/runs';
+import type { ServerContext } from '../../infrastructure/context';
+import type { Viewer } from '../../infrastructure/session';
+import { findRunAnnouncements } from './run-announcements';
+import { assertRunActive, assertRunHost, changeRun } from './run-lock';
+import { sendRunNotification } from './run-notifications';
+import { findRunPlayerIds } from './run-players';
+
+export function postRunAnnouncement(
+  context: ServerContext,
+  viewer: Viewer,
+  { runId, id, text }: RouteParsedInput<'postRunAnnouncement'>,
+): Promise<Run> {
+  return changeRun(context, viewer, runId, async (transaction, run) => {
+    const { database, now } = transaction;
+    assertRunHost(run);
+    const announcements = await findRunAnnouncements(database, runId);
+    if (announcements.some((announcement) => announcement.id === id)) return;
+    assertRunActive(run);
+    if (announcements.length >= MAX_ANNOUNCEMENT_COUNT) {
+      throw new ApiError('too_many_announcements', `Run ${runId} has ${MAX_ANNOUNCEMENT_COUNT} announcements`);
+    }
+
+    const insertedRow = await database
+      .insertInto('runAnnouncements')
+      .values({ id, runId, text, createdAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!insertedRow) throw new ApiError('id_conflict', `id ${id} belongs to an announcement of another run`);
+
+    await sendRunNotification(transaction, runId, {
+      recipientIds: await findRunPlayerIds(database, runId, { excludedId: viewer.id }),
+      title: `${viewer.displayName} · Run at ${run.court.name}`,
+      body: text,
+      actorId: viewer.id,
+    });
+  });
+}
