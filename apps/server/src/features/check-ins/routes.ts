@@ -1,3 +1,22 @@
 import type { Feature } from '../../infrastructure/feature';
+import { handleCommandRoute, handleRoute } from '../../infrastructure/http/route-handler';
+import { EVERY_HOUR, EVERY_MINUTE } from '../../infrastructure/jobs/job';
+import { deleteOldHourlyCounts, recordHourlyCounts } from './busy-hours';
+import { checkIn } from './check-in';
+import { checkOut, deleteExpiredCheckIns } from './check-out';
+import { sendHomeCourtAlerts } from './send-home-court-alerts';
 
-export const checkInsFeature: Feature = {};
+const EVERY_FIVE_MINUTES = '*/5 * * * *';
+
+export const checkInsFeature: Feature = {
+  routes: [
+    handleRoute('checkIn', ({ context, viewer, input }) => checkIn(context, viewer, input)),
+    handleCommandRoute('checkOut', ({ context, viewer }) => checkOut(context, viewer)),
+  ],
+  scheduledTasks: [
+    { name: 'delete_expired_check_ins', schedule: EVERY_MINUTE, run: deleteExpiredCheckIns },
+    { name: 'record_hourly_counts', schedule: EVERY_FIVE_MINUTES, run: recordHourlyCounts },
+    { name: 'send_home_court_alerts', schedule: EVERY_FIVE_MINUTES, run: sendHomeCourtAlerts },
+    { name: 'delete_old_hourly_counts', schedule: EVERY_HOUR, run: deleteOldHourlyCounts },
+  ],
+};

@@ -20,7 +20,7 @@ export function balanceRunSides(context: ServerContext, viewer: Viewer, runId: s
     const rows = await database
       .selectFrom('runPlayers')
       .innerJoin('users', 'users.id', 'runPlayers.userId')
-      .leftJoin('ratings', 'ratings.competitorId', 'users.id')
+      .leftJoin('ratings', (join) => join.on('ratings.format', '=', '1v1').onRef('ratings.competitorId', '=', 'users.id'))
       .select(['users.id', 'users.skillLevel', 'runPlayers.sideIndex', 'ratings.rating'])
       .where('runId', '=', runId)
       .execute();
