@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 import { DAY_MS, HOUR_MS } from '../rules/durations';
-import { ANNOUNCEMENT_MAX_LENGTH, JOIN_REFUSAL_REASONS, MAX_PLAYER_CAP, MIN_PLAYER_CAP, RUN_NOTE_MAX_LENGTH, RUN_STATUSES } from '../rules/runs';
+import {
+  ANNOUNCEMENT_MAX_LENGTH,
+  JOIN_REFUSAL_REASONS,
+  MAX_PLAYER_CAP,
+  MIN_PLAYER_CAP,
+  RUN_NOTE_MAX_LENGTH,
+  RUN_STATUSES,
+} from '../rules/runs';
 import { courtSummarySchema } from './courts';
 import {
   createIntegerSchema,

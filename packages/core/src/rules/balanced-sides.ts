@@ -13,7 +13,10 @@ export interface SidePlayer {
 }
 
 function calculateAverageStrength(players: SidePlayer[]): number {
-  const total = players.reduce((sum, player) => sum + player.skillLevel * RATING_POINTS_PER_SKILL_LEVEL + player.rating, 0);
+  const total = players.reduce(
+    (sum, player) => sum + player.skillLevel * RATING_POINTS_PER_SKILL_LEVEL + player.rating,
+    0,
+  );
   return total / players.length;
 }
 

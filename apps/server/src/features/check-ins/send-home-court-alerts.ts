@@ -48,5 +48,6 @@ export async function sendHomeCourtAlerts(context: ServerContext): Promise<void>
     .groupBy('courts.id')
     .having((having) => having.fn.countAll(), '>=', BUSY_COURT_PLAYER_COUNT)
     .execute();
-  for (const court of busyCourts) await runTransaction(context, (transaction) => sendHomeCourtAlert(transaction, court));
+  for (const court of busyCourts)
+    await runTransaction(context, (transaction) => sendHomeCourtAlert(transaction, court));
 }

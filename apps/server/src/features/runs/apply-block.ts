@@ -7,7 +7,11 @@ import { buildRunActiveSql } from './run-summaries';
 import { deleteWaitlistEntry, releaseRunPlayer } from './run-waitlist';
 
 /** Notifies neither user. Every active run of both is locked, so that a concurrent join waits and then sees the block. */
-export async function applyBlockToRuns(transaction: TransactionContext, blockerId: string, blockedId: string): Promise<void> {
+export async function applyBlockToRuns(
+  transaction: TransactionContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
   const { database, now } = transaction;
   const userIds = [blockerId, blockedId];
   const runs = await lockRuns(transaction, sql`runs.host_id = any(${userIds}::uuid[]) and ${buildRunActiveSql(now)}`);

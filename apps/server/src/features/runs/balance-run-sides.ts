@@ -20,7 +20,9 @@ export function balanceRunSides(context: ServerContext, viewer: Viewer, runId: s
     const rows = await database
       .selectFrom('runPlayers')
       .innerJoin('users', 'users.id', 'runPlayers.userId')
-      .leftJoin('ratings', (join) => join.on('ratings.format', '=', '1v1').onRef('ratings.competitorId', '=', 'users.id'))
+      .leftJoin('ratings', (join) =>
+        join.on('ratings.format', '=', '1v1').onRef('ratings.competitorId', '=', 'users.id'),
+      )
       .select(['users.id', 'users.skillLevel', 'runPlayers.sideIndex', 'ratings.rating'])
       .where('runId', '=', runId)
       .execute();
@@ -28,7 +30,12 @@ export function balanceRunSides(context: ServerContext, viewer: Viewer, runId: s
 
     for (const [sideIndex, side] of balanceSides(players, Math.random).entries()) {
       const userIds = side.map((player) => player.id);
-      await database.updateTable('runPlayers').set({ sideIndex }).where('runId', '=', runId).where('userId', 'in', userIds).execute();
+      await database
+        .updateTable('runPlayers')
+        .set({ sideIndex })
+        .where('runId', '=', runId)
+        .where('userId', 'in', userIds)
+        .execute();
     }
   });
 }

@@ -12,7 +12,11 @@ const RECENT_RUN_COUNT = 20;
 const MAX_SUGGESTION_COUNT = 30;
 
 /** The players of the viewer's recent runs who fit `run` and have not joined it, most frequent first. */
-function findSuggestedPlayers({ database, now }: QueryContext, viewer: Viewer, run: RunSummary): Promise<PlayerSummary[]> {
+function findSuggestedPlayers(
+  { database, now }: QueryContext,
+  viewer: Viewer,
+  run: RunSummary,
+): Promise<PlayerSummary[]> {
   const joinedRunIds = database
     .selectFrom('runPlayers')
     .select('runId')

@@ -45,7 +45,13 @@ async function inviteToOccurrence(transaction: TransactionContext, runId: string
     .set({ invitationsDueAt: null })
     .where('id', '=', runId)
     .where('invitationsDueAt', 'is not', null)
-    .returning(['id', 'hostId', 'seriesId', 'weekIndex', sql<boolean>`${buildRunActiveSql(transaction.now)}`.as('isActive')])
+    .returning([
+      'id',
+      'hostId',
+      'seriesId',
+      'weekIndex',
+      sql<boolean>`${buildRunActiveSql(transaction.now)}`.as('isActive'),
+    ])
     .executeTakeFirst();
   if (!run?.isActive) return;
 

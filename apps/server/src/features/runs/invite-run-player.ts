@@ -27,7 +27,8 @@ export function inviteRunPlayer(
       inviteeRun.joinRefusalReason === 'removed_from_run' ||
       (viewer.isAdult && invitee.isUnderSixteen) ||
       (await isBlockedBetween(transaction.database, viewer.id, playerId));
-    if (isRefused) throw new ApiError('run_invitation_not_allowed', `Player ${playerId} cannot be invited to run ${runId}`);
+    if (isRefused)
+      throw new ApiError('run_invitation_not_allowed', `Player ${playerId} cannot be invited to run ${runId}`);
     if (inviteeRun.joinRefusalReason === 'skill_out_of_range') {
       throw new ApiError('invitee_skill_out_of_range', `Player ${playerId} is outside the skill limit of run ${runId}`);
     }

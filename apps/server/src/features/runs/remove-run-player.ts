@@ -19,6 +19,9 @@ export function removeRunPlayer(
     if (!(await releaseRunPlayer(transaction, runId, playerId))) return;
 
     await transaction.database.insertInto('runRemovals').values({ runId, userId: playerId }).execute();
-    await sendRunNotification(transaction, runId, { recipientIds: [playerId], title: 'The host removed you from a run' });
+    await sendRunNotification(transaction, runId, {
+      recipientIds: [playerId],
+      title: 'The host removed you from a run',
+    });
   });
 }

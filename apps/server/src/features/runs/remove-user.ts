@@ -29,7 +29,8 @@ export async function withdrawUserFromRuns(transaction: TransactionContext, user
 export async function removeUserFromRuns(transaction: TransactionContext, userId: string): Promise<void> {
   const { database } = transaction;
   await withdrawUserFromRuns(transaction, userId);
-  for (const run of await lockRuns(transaction, buildUserRunSql(userId))) await deleteRunPlayer(transaction, run.id, userId);
+  for (const run of await lockRuns(transaction, buildUserRunSql(userId)))
+    await deleteRunPlayer(transaction, run.id, userId);
 
   const hostedRunIds = database.selectFrom('runs').select('id').where('hostId', '=', userId);
   await database.deleteFrom('runAnnouncements').where('runId', 'in', hostedRunIds).execute();

@@ -36,7 +36,9 @@ export const runsFeature: Feature = {
       getRunInvitationOptions(createQueryContext(context), viewer, input.runId),
     ),
     handleRoute('inviteRunPlayer', ({ context, viewer, input }) => inviteRunPlayer(context, viewer, input)),
-    handleRoute('declineRunInvitation', ({ context, viewer, input }) => declineRunInvitation(context, viewer, input.runId)),
+    handleRoute('declineRunInvitation', ({ context, viewer, input }) =>
+      declineRunInvitation(context, viewer, input.runId),
+    ),
     handleRoute('postRunAnnouncement', ({ context, viewer, input }) => postRunAnnouncement(context, viewer, input)),
     handleRoute('balanceRunSides', ({ context, viewer, input }) => balanceRunSides(context, viewer, input.runId)),
     handleRoute('listMyRuns', async ({ context, viewer }) => ({

@@ -8,7 +8,9 @@ export async function findRunAudienceIds(database: Database, runId: string): Pro
     .where('id', '=', runId)
     .union(database.selectFrom('runPlayers').select('userId').where('runId', '=', runId))
     .union(database.selectFrom('runWaitlistEntries').select('userId').where('runId', '=', runId))
-    .union(database.selectFrom('runInvitations').select('userId').where('runId', '=', runId).where('isPending', '=', true))
+    .union(
+      database.selectFrom('runInvitations').select('userId').where('runId', '=', runId).where('isPending', '=', true),
+    )
     .execute();
   return rows.map((row) => row.userId);
 }

@@ -16,7 +16,11 @@ export async function insertRunInvitations(
 }
 
 /** The row stays, so that the user is invited to each run at most once. */
-export async function closeRunInvitation(transaction: TransactionContext, runId: string, userId: string): Promise<void> {
+export async function closeRunInvitation(
+  transaction: TransactionContext,
+  runId: string,
+  userId: string,
+): Promise<void> {
   await transaction.database
     .updateTable('runInvitations')
     .set({ isPending: false })

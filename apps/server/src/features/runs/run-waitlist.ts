@@ -16,7 +16,11 @@ export async function countWaitlistEntries(database: Database, runId: string): P
   return entryCount;
 }
 
-export async function deleteWaitlistEntry(transaction: TransactionContext, runId: string, userId: string): Promise<void> {
+export async function deleteWaitlistEntry(
+  transaction: TransactionContext,
+  runId: string,
+  userId: string,
+): Promise<void> {
   await transaction.database
     .deleteFrom('runWaitlistEntries')
     .where('runId', '=', runId)
@@ -56,7 +60,11 @@ export async function promoteWaitlistedPlayers(transaction: TransactionContext, 
 }
 
 /** Deletes the user from the joined list and promotes a replacement. Returns false if the user was not in the run. */
-export async function releaseRunPlayer(transaction: TransactionContext, runId: string, userId: string): Promise<boolean> {
+export async function releaseRunPlayer(
+  transaction: TransactionContext,
+  runId: string,
+  userId: string,
+): Promise<boolean> {
   const isDeleted = await deleteRunPlayer(transaction, runId, userId);
   if (isDeleted) await promoteWaitlistedPlayers(transaction, runId);
   return isDeleted;

@@ -24,12 +24,19 @@ export function updateRun(
     const isRescheduled = startsAt.toISOString() !== run.startsAt;
     if (isRescheduled) assertRunStartTime(startsAt, now);
     if (playerCap < run.playerCount) {
-      throw new ApiError('cap_below_player_count', `playerCap must be at least ${run.playerCount}, received ${playerCap}`);
+      throw new ApiError(
+        'cap_below_player_count',
+        `playerCap must be at least ${run.playerCount}, received ${playerCap}`,
+      );
     }
 
     const previous = await database.selectFrom('runs').select('note').where('id', '=', runId).executeTakeFirstOrThrow();
     const schedule = isRescheduled ? { startsAt, reminderDueAt: calculateReminderTime(startsAt, now) } : {};
-    await database.updateTable('runs').set({ playerCap, note, ...schedule }).where('id', '=', runId).execute();
+    await database
+      .updateTable('runs')
+      .set({ playerCap, note, ...schedule })
+      .where('id', '=', runId)
+      .execute();
 
     if (isRescheduled) {
       const recipientIds = await findRunGuestIds(database, { id: runId, hostId: viewer.id });
