@@ -1,0 +1,20 @@
+import type { PublicTournament } from '@streetball/core/contract/tournaments';
+import type { Database } from '../../infrastructure/database/database';
+import { findEntrants } from './entrants';
+import { findTournamentState, type TournamentState } from './tournament-state';
+
+export async function buildPublicTournament(database: Database, state: TournamentState): Promise<PublicTournament> {
+  const { entries, removedEntrantIds, startsAt, ...publicFields } = state;
+  return {
+    ...publicFields,
+    startsAt: startsAt.toISOString(),
+    entrantCount: entries.length,
+    entrants: await findEntrants(database, state),
+  };
+}
+
+/** The organiser and every entrant are 16 or over, so the result can be shown without a session. */
+export async function findPublicTournament(database: Database, id: string): Promise<PublicTournament | undefined> {
+  const state = await findTournamentState(database, id);
+  return state && buildPublicTournament(database, state);
+}

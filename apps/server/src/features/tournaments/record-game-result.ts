@@ -1,0 +1,77 @@
+import { ApiError } from '@streetball/core/contract/api-error';
+import type { RouteParsedInput } from '@streetball/core/contract/routes';
+import type { Tournament } from '@streetball/core/contract/tournaments';
+import {
+  getChampionSlot,
+  getResultRefusalReason,
+  isResultLocked,
+  type GamePosition,
+  type ResultRefusalReason,
+} from '@streetball/core/rules/bracket';
+import type { ServerContext } from '../../infrastructure/context';
+import type { TransactionContext } from '../../infrastructure/database/transaction';
+import type { Viewer } from '../../infrastructure/session';
+import { assertNotCancelled, changeOwnTournament } from './change-tournament';
+import { deleteResult, replaceResult } from './results';
+import { getPlayerIds, notifyPlayers, notifyReadyGames } from './tournament-notifications';
+import { getTournamentState, type TournamentState } from './tournament-state';
+
+const REFUSAL_CAUSES: Record<ResultRefusalReason, string> = {
+  not_found: 'is not in the bracket',
+  game_not_ready: 'does not have two entrants',
+  result_locked: 'cannot change, because a later game has a result',
+  game_tied: 'must have a score.a that differs from score.b',
+};
+
+function createRefusal(reason: ResultRefusalReason, { roundIndex, gameIndex }: GamePosition): ApiError {
+  return new ApiError(reason, `The game at roundIndex ${roundIndex}, gameIndex ${gameIndex} ${REFUSAL_CAUSES[reason]}`);
+}
+
+/** Derives the status and champion from the results. A correction can therefore reopen a finished tournament. */
+async function applyResultChange(transaction: TransactionContext, previous: TournamentState): Promise<void> {
+  const { database } = transaction;
+  const tournament = await getTournamentState(database, previous.id);
+  const championSlot = getChampionSlot(tournament.bracket);
+  const championId = championSlot.kind === 'entrant' ? championSlot.entrantId : null;
+  const status = championSlot.kind === 'undecided' ? 'live' : 'finished';
+  await database.updateTable('tournaments').set({ status, championId }).where('id', '=', tournament.id).execute();
+  await notifyReadyGames(transaction, tournament, previous.bracket);
+  if (championId === previous.championId) return;
+
+  for (const entrantId of [previous.championId, championId].filter((id) => id !== null)) {
+    for (const playerId of getPlayerIds(tournament, [entrantId])) transaction.publishChange(`player:${playerId}`);
+    if (tournament.format === '3v3') transaction.publishChange(`team:${entrantId}`);
+  }
+  if (championId) {
+    const body = 'You won it all. The title is on your profile.';
+    await notifyPlayers(transaction, tournament, getPlayerIds(tournament, [championId]), body);
+  }
+}
+
+export function recordGameResult(
+  context: ServerContext,
+  viewer: Viewer,
+  { tournamentId, ...recorded }: RouteParsedInput<'recordGameResult'>,
+): Promise<Tournament> {
+  return changeOwnTournament(context, viewer, tournamentId, async (transaction, tournament) => {
+    assertNotCancelled(tournament);
+    const reason = getResultRefusalReason(tournament.bracket, recorded);
+    if (reason) throw createRefusal(reason, recorded);
+    await replaceResult(transaction.database, tournamentId, recorded);
+    await applyResultChange(transaction, tournament);
+  });
+}
+
+export function clearGameResult(
+  context: ServerContext,
+  viewer: Viewer,
+  { tournamentId, ...position }: RouteParsedInput<'clearGameResult'>,
+): Promise<Tournament> {
+  return changeOwnTournament(context, viewer, tournamentId, async (transaction, tournament) => {
+    assertNotCancelled(tournament);
+    if (!tournament.bracket[position.roundIndex]?.[position.gameIndex]) throw createRefusal('not_found', position);
+    if (isResultLocked(tournament.bracket, position)) throw createRefusal('result_locked', position);
+    await deleteResult(transaction.database, tournamentId, position);
+    await applyResultChange(transaction, tournament);
+  });
+}
