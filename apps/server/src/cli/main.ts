@@ -1,10 +1,12 @@
 import { program } from 'commander';
 import { runCommand } from '../infrastructure/run-command';
+import { createImportCourtsCommand } from './import-courts';
 import { createMigrateCommand } from './migrate';
 
 program
   .name('npm run admin --')
   .description('Operator commands. Each acts on the database at DATABASE_URL.')
-  .addCommand(createMigrateCommand());
+  .addCommand(createMigrateCommand())
+  .addCommand(createImportCourtsCommand());
 
 await runCommand(() => program.parseAsync());

@@ -17,13 +17,20 @@ const BANDS_PER_DEGREE = 1000;
  * A court that does not exist yet has no row to lock. Instead, this locks the latitude bands (111 m each) that the
  * duplicate radius intersects, in ascending order. Two positions within that radius always share a band.
  */
-export async function lockCourtPosition(database: Database, position: Coordinates): Promise<void> {
-  const bandIndexes = calculateBoundingBoxes(position, DUPLICATE_COURT_RADIUS_METERS)
+export async function lockCourtPositions(database: Database, positions: Coordinates[]): Promise<void> {
+  const bandIndexes = positions
+    .flatMap((position) => calculateBoundingBoxes(position, DUPLICATE_COURT_RADIUS_METERS))
     .flatMap(({ south, north }) => [south, north])
     .map((lat) => Math.floor(lat * BANDS_PER_DEGREE));
-  for (const bandIndex of new Set(bandIndexes)) {
-    await sql`select pg_advisory_xact_lock(${LATITUDE_BAND_LOCK_CLASS}, ${bandIndex})`.execute(database);
-  }
+  const sortedIndexes = [...new Set(bandIndexes)].sort((first, second) => first - second);
+  await sql`
+    select pg_advisory_xact_lock(${LATITUDE_BAND_LOCK_CLASS}, band_index)
+    from unnest(${sortedIndexes}::integer[]) as band_index
+  `.execute(database);
+}
+
+export function lockCourtPosition(database: Database, position: Coordinates): Promise<void> {
+  return lockCourtPositions(database, [position]);
 }
 
 /** Call lockCourtPosition first. */

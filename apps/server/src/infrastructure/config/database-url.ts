@@ -1,4 +1,7 @@
 import { userInfo } from 'node:os';
+import * as v from 'valibot';
+import { OperatorError } from '../run-command';
+import { databaseUrlSchema } from './environment-schema';
 
 const DEVELOPMENT_DATABASE_URL = 'postgres://localhost:5432/streetball_development';
 
@@ -11,5 +14,7 @@ export function addDefaultUser(databaseUrl: string): string {
 
 /** For development, tests and operator commands. The production server has no default. */
 export function getDatabaseUrl(): string {
-  return addDefaultUser(process.env.DATABASE_URL ?? DEVELOPMENT_DATABASE_URL);
+  const result = v.safeParse(databaseUrlSchema, process.env.DATABASE_URL || DEVELOPMENT_DATABASE_URL);
+  if (!result.success) throw new OperatorError(`DATABASE_URL ${result.issues[0].message}`);
+  return addDefaultUser(result.output);
 }

@@ -24,6 +24,9 @@ export const accountsAndCourtsSql = `
   create index courts_search_terms_index on courts using gin (search_terms);
   create index courts_added_by_index on courts (added_by) where added_by is not null;
 
+  -- One hash for each row that import-courts has processed.
+  create table court_import_fingerprints (fingerprint text collate "C" primary key);
+
   create table users (
     id uuid primary key default gen_random_uuid(),
     email text constraint users_email_unique unique,
