@@ -7,14 +7,14 @@ import type { ServerContext } from '../../infrastructure/context';
 import type { Reports } from '../../infrastructure/database/schema';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
-import { copyTarget, type EvidenceItem } from './evidence';
+import { copyTarget, type TargetCopy } from './evidence';
 import { publishModerationChange } from './publish-moderation-change';
 
 /** Does nothing when a unique index identifies the report as a duplicate. */
 async function insertReport(
   transaction: TransactionContext,
   report: Omit<Insertable<Reports>, 'createdAt'>,
-  evidenceItems: EvidenceItem[],
+  evidenceItems: TargetCopy['items'],
 ): Promise<void> {
   const { database, now } = transaction;
   const insertedReport = await database
@@ -47,7 +47,8 @@ export function createReport(
     if (existing?.reporterId === viewer.id) return;
     if (existing) throw new ApiError('id_conflict', `id ${input.id} belongs to another player's report`);
 
-    const { targetId, subjectId, items } = await copyTarget(database, input);
+    const { targetId, subjectId, items } = await copyTarget(database, input, viewer.id);
+    if (subjectId === viewer.id) throw new ApiError('forbidden', `Player ${viewer.id} cannot report their own content`);
     await insertReport(transaction, { ...input, targetId, subjectId, reporterId: viewer.id }, items);
   });
 }

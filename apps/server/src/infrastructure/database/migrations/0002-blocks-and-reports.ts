@@ -21,7 +21,7 @@ export const blocksAndReportsSql = `
     reporter_id uuid references users,
     target_type report_target_type not null,
     target_id uuid not null,
-    -- The player responsible for the target: the user, the message's sender, the captain or the court's contributor.
+    -- The player responsible for the target: the user, the message's sender or the team's captain.
     subject_id uuid references users,
     reason report_reason not null,
     details text not null,
@@ -34,7 +34,7 @@ export const blocksAndReportsSql = `
   create unique index reports_open_unique on reports (reporter_id, target_id, reason) where status = 'open';
   create unique index reports_system_unique on reports (target_id, reason)
     where reason in ('unresolved_dispute', 'repeated_opponents');
-  create index reports_open_index on reports (created_at, id) where status = 'open';
+  create index reports_open_index on reports ((reason <> 'minor_safety'), created_at, id) where status = 'open';
   create index reports_resolved_index on reports (resolved_at, id) where status <> 'open';
   create index reports_target_index on reports (target_id, status);
   create index reports_reporter_index on reports (reporter_id);
