@@ -192,5 +192,6 @@ export const matchErrorStatuses = {
   match_not_confirmed: 409,
   correction_expired: 409,
   proposal_changed: 409,
+  proposal_unchanged: 422,
   proposal_out_of_range: 422,
 } as const;

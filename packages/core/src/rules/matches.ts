@@ -17,6 +17,17 @@ export const VOID_REASONS = [
 ] as const;
 export type VoidReason = (typeof VOID_REASONS)[number];
 
+/** Shown on the match, in its chat and in the notification. */
+export const VOID_REASON_TEXTS: Record<VoidReason, string> = {
+  cancelled: 'It was called off before the start.',
+  side_unavailable: 'One side can no longer play.',
+  no_submission: 'Nobody entered a score within 72 hours.',
+  not_played: 'The match wasn’t played.',
+  unresolved_dispute: 'The scores still didn’t match after 7 days.',
+  moderator: 'A moderator reviewed the dispute and voided the match.',
+  reversed: 'A moderator reversed the result, with its rating change and court points.',
+};
+
 export const MATCH_ACTIONS = [
   'answer_proposal',
   'complete_lineup',

@@ -33,7 +33,7 @@ export interface ConfirmationState {
 export type Settlement =
   { status: 'confirmed'; score: Score; method: ConfirmationMethod } | { status: 'void'; reason: VoidReason };
 
-export type Transition = Settlement | { status: 'awaiting_confirm' | 'disputed' };
+type Transition = Settlement | { status: 'awaiting_confirm' } | { status: 'disputed' };
 
 export const SUBMISSION_REFUSAL_REASONS = ['match_closed', 'match_not_started', 'correction_expired'] as const;
 export type SubmissionRefusalReason = (typeof SUBMISSION_REFUSAL_REASONS)[number];

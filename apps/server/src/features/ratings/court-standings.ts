@@ -1,0 +1,56 @@
+import type { CourtStanding } from '@streetball/core/contract/ratings';
+import { COUNTED_RESULT_COUNT, COURT_WINDOW_DAY_COUNT } from '@streetball/core/rules/court-points';
+import { DAY_MS } from '@streetball/core/rules/durations';
+import { sql, type RawBuilder } from 'kysely';
+import type { QueryContext } from '../../infrastructure/context';
+
+interface StandingRow extends Omit<CourtStanding, 'player'> {
+  userId: string;
+  displayName: string;
+}
+
+export function getCourtWindowStart(now: Date): Date {
+  return new Date(now.getTime() - COURT_WINDOW_DAY_COUNT * DAY_MS);
+}
+
+/**
+ * The standings of one court, computed on read because results expire with time. `courtId` is a parameter or a column
+ * of an outer query.
+ */
+export function buildStandingsSql(courtId: string | RawBuilder<unknown>, now: Date): RawBuilder<unknown> {
+  return sql`(
+    select user_id,
+      sum(points) as points,
+      count(*) filter (where points > 0) as win_count,
+      count(*) filter (where points = 0) as loss_count,
+      row_number() over (
+        order by sum(points) desc, max(played_at) filter (where points > 0) desc nulls last, user_id
+      ) as rank
+    from (
+      select user_id, points, played_at,
+        row_number() over (partition by user_id order by played_at desc, match_id rows unbounded preceding) as recency
+      from court_results
+      where court_id = ${courtId} and played_at >= ${getCourtWindowStart(now)}
+    ) as results
+    where recency <= ${COUNTED_RESULT_COUNT}
+    group by user_id
+  )`;
+}
+
+/** Holds for the row of the standings whose player holds the crown. */
+export const IS_CROWN_HOLDER_SQL = sql`(standings.rank = 1 and standings.points > 0)`;
+
+/** Best first. `condition` selects among the rows of `standings`, after they are ranked. */
+export async function findCourtStandings(
+  { database, now }: QueryContext,
+  courtId: string,
+  condition: RawBuilder<unknown>,
+): Promise<CourtStanding[]> {
+  const { rows } = await sql<StandingRow>`
+    select standings.*, (select display_name from users where id = standings.user_id) as display_name
+    from ${buildStandingsSql(courtId, now)} as standings
+    where ${condition}
+    order by rank
+  `.execute(database);
+  return rows.map(({ userId, displayName, ...standing }) => ({ ...standing, player: { id: userId, displayName } }));
+}
