@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
 import type { RouteHandler } from './http/route-handler';
 import type { JobHandler, ScheduledTask } from './jobs/job';
+import type { MessageHandlers } from './realtime/message-handlers';
 import type { Viewer } from './session';
 
 export type TopicAuthorizer = (context: ServerContext, viewer: Viewer, id: string) => Promise<boolean> | boolean;
@@ -14,6 +15,8 @@ export interface Feature {
   scheduledTasks?: ScheduledTask[];
   /** A subscription to a topic kind without an authorizer is refused. */
   topicAuthorizers?: Partial<Record<TopicKind, TopicAuthorizer>>;
+  /** Exactly one feature provides these. */
+  messageHandlers?: MessageHandlers;
   /** Registers HTTP routes outside the JSON API, in an encapsulated Fastify scope. */
   registerPages?: (http: FastifyInstance, context: ServerContext) => Promise<void> | void;
 }

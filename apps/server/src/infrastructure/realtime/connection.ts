@@ -1,38 +1,39 @@
-import { clientFrameSchema, CLOSE_CODES, type ClientFrame } from '@streetball/core/contract/realtime';
+import { ApiError } from '@streetball/core/contract/api-error';
+import type { MessageDraft } from '@streetball/core/contract/chat';
+import { CLOSE_CODES, type ClientFrame, type ServerFrame } from '@streetball/core/contract/realtime';
 import { parseTopic, type Topic } from '@streetball/core/contract/topics';
-import * as v from 'valibot';
+import { MINUTE_MS } from '@streetball/core/rules/durations';
 import type { WebSocket } from 'ws';
-import type { ServerContext } from '../context';
-import type { Feature } from '../feature';
-import type { TokenAuthenticator, Viewer } from '../session';
-import { sendFrame, type ConnectionRegistry } from './connection-registry';
+import type { Viewer } from '../session';
+import { sendFrame } from './connection-registry';
+import type { ConnectionServices } from './connection-services';
+import { readFrames } from './frame-reader';
+import { startHeartbeat } from './heartbeat';
 import type { RoutingKey } from './publication';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-const FRAME_WINDOW_MS = 10_000;
-const MAX_FRAME_COUNT_PER_WINDOW = 200;
+const SESSION_VERIFICATION_INTERVAL_MS = 5 * MINUTE_MS;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
-const frameTextSchema = v.pipe(v.string(), v.parseJson(), clientFrameSchema);
+interface VerifiedSession {
+  id: string;
+  token: string;
+  viewer: Viewer;
+  verifiedAtMs: number;
+}
 
-export interface ConnectionServices {
-  context: ServerContext;
-  registry: ConnectionRegistry;
-  authenticateToken: TokenAuthenticator;
-  topicAuthorizers: NonNullable<Feature['topicAuthorizers']>;
+function getIdentityKeys({ id, viewer }: VerifiedSession): RoutingKey[] {
+  return [`user:${viewer.id}`, `session:${id}`];
 }
 
 /** The protocol state of one socket. Frames are processed serially, in the order of arrival. */
 export class Connection {
   readonly #socket: WebSocket;
   readonly #services: ConnectionServices;
-  #viewer: Viewer | null = null;
-  #identityKeys: RoutingKey[] = [];
+  readonly #authenticationTimer: NodeJS.Timeout;
+  #session: VerifiedSession | null = null;
   #topics: Topic[] = [];
   #lastTask = Promise.resolve();
-  #windowStartMs = 0;
-  #windowFrameCount = 0;
-  #authenticationTimer: NodeJS.Timeout;
 
   constructor(socket: WebSocket, services: ConnectionServices) {
     this.#socket = socket;
@@ -41,56 +42,83 @@ export class Connection {
       () => socket.close(CLOSE_CODES.authenticationTimeout, 'authenticate frame not received'),
       AUTHENTICATION_TIMEOUT_MS,
     );
-    socket.on('message', (data: Buffer) => this.#receiveText(data.toString()));
-    socket.on('error', () => socket.terminate());
-    socket.on('close', () => this.#enqueueTask(() => this.#releaseResources()));
+    readFrames(socket, (frame) => this.#enqueueTask(() => this.#handleFrame(frame)));
+    startHeartbeat(socket, () => this.#enqueueTask(() => this.#verifyStaleSession()));
+    // ws closes the socket itself after a protocol error. Without a listener, the event would end the process.
+    socket.on('error', (error) => services.context.logger.debug({ error }, 'WebSocket protocol error'));
+    socket.on('close', () => void this.#lastTask.then(() => this.#releaseResources()));
   }
 
-  #enqueueTask(task: () => Promise<void> | void): void {
-    this.#lastTask = this.#lastTask.then(task).catch((error: unknown) => {
-      this.#services.context.logger.error({ error, userId: this.#viewer?.id }, 'frame failed');
-      this.#socket.close(INTERNAL_ERROR_CLOSE_CODE);
+  /** Recovers from lost publications, any of which may have been the revocation of this session. */
+  resynchronize(): void {
+    this.#enqueueTask(async () => {
+      if (this.#session && (await this.#verifySession(this.#session.token))) this.#sendFrame({ type: 'resync' });
     });
   }
 
-  #receiveText(text: string): void {
-    if (performance.now() - this.#windowStartMs > FRAME_WINDOW_MS) {
-      this.#windowStartMs = performance.now();
-      this.#windowFrameCount = 0;
-    }
-    if (++this.#windowFrameCount > MAX_FRAME_COUNT_PER_WINDOW) {
-      return this.#socket.close(CLOSE_CODES.rateLimited, 'frame rate exceeded');
-    }
-    const result = v.safeParse(frameTextSchema, text, { abortEarly: true });
-    if (!result.success) return this.#socket.close(CLOSE_CODES.invalidFrame, 'frame does not match the schema');
-    this.#enqueueTask(() => this.#handleFrame(result.output));
+  #isOpen(): boolean {
+    return this.#socket.readyState === this.#socket.OPEN;
+  }
+
+  #sendFrame(frame: ServerFrame): void {
+    sendFrame([this.#socket], frame);
+  }
+
+  #enqueueTask(task: () => Promise<void>): void {
+    this.#lastTask = this.#lastTask
+      .then(() => (this.#isOpen() ? task() : undefined))
+      .catch((error: unknown) => {
+        this.#services.context.logger.error({ error, userId: this.#session?.viewer.id }, 'frame failed');
+        this.#socket.close(INTERNAL_ERROR_CLOSE_CODE);
+      });
   }
 
   async #handleFrame(frame: ClientFrame): Promise<void> {
-    if (this.#socket.readyState !== this.#socket.OPEN) return;
-    if (!this.#viewer) {
+    if (!this.#session) {
       if (frame.type === 'authenticate') return this.#authenticateSession(frame.token);
       return this.#socket.close(CLOSE_CODES.unauthenticated, 'first frame must be authenticate');
     }
+    await this.#verifyStaleSession();
+    if (!this.#isOpen()) return;
+
     switch (frame.type) {
       case 'authenticate':
         return this.#socket.close(CLOSE_CODES.invalidFrame, 'already authenticated');
       case 'subscribe':
-        return this.#replaceSubscriptions(this.#viewer, frame.topics);
+        return this.#replaceSubscriptions(this.#session.viewer, frame.topics);
+      case 'sendMessage':
+        return this.#sendMessage(this.#session.viewer, frame);
       case 'ping':
-        return sendFrame(this.#socket, { type: 'pong' });
+        return this.#sendFrame({ type: 'pong' });
     }
   }
 
-  async #authenticateSession(token: string): Promise<void> {
-    const { context, registry, authenticateToken } = this.#services;
+  /** Closes the socket and resolves to null unless `token` belongs to a valid session with a profile. */
+  async #verifySession(token: string): Promise<VerifiedSession | null> {
+    const { context, authenticateToken } = this.#services;
     const session = await authenticateToken(context, token);
+    if (!session?.viewer) {
+      this.#socket.close(CLOSE_CODES.unauthenticated, 'invalid session token');
+      return null;
+    }
+    this.#session = { id: session.id, token, viewer: session.viewer, verifiedAtMs: context.clock.getNow().getTime() };
+    return this.#session;
+  }
+
+  /** Covers expiry, and a revocation that was committed but never published. */
+  async #verifyStaleSession(): Promise<void> {
+    if (!this.#session) return;
+    const ageMs = this.#services.context.clock.getNow().getTime() - this.#session.verifiedAtMs;
+    if (ageMs >= SESSION_VERIFICATION_INTERVAL_MS) await this.#verifySession(this.#session.token);
+  }
+
+  async #authenticateSession(token: string): Promise<void> {
     clearTimeout(this.#authenticationTimer);
-    if (!session?.viewer) return this.#socket.close(CLOSE_CODES.unauthenticated, 'invalid session token');
-    this.#viewer = session.viewer;
-    this.#identityKeys = [`user:${session.viewer.id}`, `session:${session.id}`];
-    registry.addSocket(this.#socket, this.#identityKeys);
-    sendFrame(this.#socket, { type: 'authenticated' });
+    const session = await this.#verifySession(token);
+    if (!session) return;
+    this.#services.registry.addSocket(this.#socket, getIdentityKeys(session));
+    // A revocation published between the first verification and the registration did not reach this socket.
+    if (await this.#verifySession(token)) this.#sendFrame({ type: 'authenticated' });
   }
 
   async #replaceSubscriptions(viewer: Viewer, requestedTopics: Topic[]): Promise<void> {
@@ -105,11 +133,24 @@ export class Connection {
     registry.removeSocket(this.#socket, this.#topics);
     registry.addSocket(this.#socket, topics);
     this.#topics = topics;
-    sendFrame(this.#socket, { type: 'subscribed', topics, refusedTopics });
+    this.#sendFrame({ type: 'subscribed', topics, refusedTopics });
+  }
+
+  async #sendMessage(viewer: Viewer, draft: MessageDraft): Promise<void> {
+    const { context, messageHandlers } = this.#services;
+    try {
+      const message = await messageHandlers.sendMessage(context, viewer, draft);
+      this.#sendFrame({ type: 'messageAccepted', id: draft.id, message });
+    } catch (error) {
+      // Any other error closes the socket, and the client resends after it reconnects.
+      if (!(error instanceof ApiError)) throw error;
+      this.#sendFrame({ type: 'messageRefused', id: draft.id, error: error.toBody() });
+    }
   }
 
   #releaseResources(): void {
     clearTimeout(this.#authenticationTimer);
-    this.#services.registry.removeSocket(this.#socket, [...this.#identityKeys, ...this.#topics]);
+    if (!this.#session) return;
+    this.#services.registry.removeSocket(this.#socket, [...getIdentityKeys(this.#session), ...this.#topics]);
   }
 }

@@ -1,0 +1,92 @@
+import type { MessageDraft } from '@streetball/core/contract/chat';
+import { MESSAGE_RATE_LIMIT } from '@streetball/core/rules/chat';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../infrastructure/context';
+import type { Viewer } from '../../infrastructure/session';
+import { buildBlockedBetweenSql } from '../blocks/block-queries';
+import { buildDirectMessageRefusedSql } from './direct-message-rules';
+import { BURST_DURATION_MS, messageNotificationJob, NOTIFICATION_DELAY_SECONDS } from './notify-message';
+
+export interface InsertResult {
+  /** Null when one of the checks below prevented the insert. */
+  sequenceNumber: number | null;
+  memberIds: string[];
+  isDuplicate: boolean;
+  /** The current display name. Null when the sender is not a member. */
+  senderName: string | null;
+  isDirectMessageRefused: boolean;
+  /** Set when the sender is at the rate limit: the time of the message that must leave the window first. */
+  rateLimitStartedAt: Date | null;
+}
+
+/**
+ * Checks, numbers and stores a message and enqueues its notifications in one statement. It is the most frequent write
+ * of the server, and one statement holds the lock on the channel row for no network round trip.
+ */
+export async function insertMessage(
+  { pool, database }: ServerContext,
+  sender: Viewer,
+  { id, channelId, text }: MessageDraft,
+  now: Date,
+): Promise<InsertResult> {
+  const rateWindowStart = new Date(now.getTime() - MESSAGE_RATE_LIMIT.windowMs);
+  const expiredBurstStart = new Date(now.getTime() - BURST_DURATION_MS);
+  const query = sql`
+    with checks as materialized (
+      select
+        exists (select from messages where id = ${id}) as "isDuplicate",
+        (
+          select display_name from channel_members join users on users.id = channel_members.user_id
+          where channel_id = ${channelId} and user_id = ${sender.id} and users.deleted_at is null
+          for key share of users
+        ) as "senderName",
+        ${buildDirectMessageRefusedSql(channelId, sender, now)} as "isDirectMessageRefused",
+        (
+          select created_at from messages where sender_id = ${sender.id} and created_at > ${rateWindowStart}
+          order by created_at desc offset ${sql.lit(MESSAGE_RATE_LIMIT.maxCount - 1)} limit 1
+        ) as "rateLimitStartedAt"
+    ),
+    numbered_channel as (
+      update channels set last_sequence_number = last_sequence_number + 1, last_activity_at = ${now}
+      from checks
+      where channels.id = ${channelId} and "senderName" is not null
+        and not "isDuplicate" and not "isDirectMessageRefused" and "rateLimitStartedAt" is null
+      returning channels.id, last_sequence_number
+    ),
+    inserted_message as (
+      insert into messages (id, channel_id, sequence_number, kind, sender_id, text, created_at)
+      select ${id}, id, last_sequence_number, 'text', ${sender.id}, ${text}, ${now} from numbered_channel
+      returning id, sequence_number
+    ),
+    new_bursts as (
+      update channel_members set burst_started_at = ${now}
+      from inserted_message
+      where channel_id = ${channelId} and user_id <> ${sender.id}
+        and (burst_started_at is null or burst_started_at <= ${expiredBurstStart})
+        and not ${buildBlockedBetweenSql('channel_members.user_id', sender.id)}
+      returning json_build_object('messageId', inserted_message.id, 'recipientId', user_id) as payload
+    )
+    select
+      checks.*,
+      (select sequence_number from inserted_message) as "sequenceNumber",
+      array(select user_id from channel_members where channel_id = ${channelId}) as "memberIds",
+      (
+        select count(graphile_worker.add_job(
+          ${messageNotificationJob.name},
+          payload,
+          run_at => now() + make_interval(secs => ${NOTIFICATION_DELAY_SECONDS}),
+          max_attempts => ${messageNotificationJob.maxAttemptCount}
+        )) from new_bursts
+      ) as "jobCount"
+    from checks
+  `.compile(database);
+
+  // A named statement is planned once per connection. Kysely cannot name a statement, so the driver runs it.
+  const { rows } = await pool.query<InsertResult>({
+    name: 'insert_message',
+    text: query.sql,
+    values: [...query.parameters],
+  });
+  // `checks` has exactly one row.
+  return rows[0] as InsertResult;
+}
