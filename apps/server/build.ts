@@ -1,4 +1,5 @@
 import { build } from 'esbuild';
+import { cp } from 'node:fs/promises';
 import packageJson from './package.json' with { type: 'json' };
 
 // @streetball/core is TypeScript source, so it is bundled. Every other dependency is loaded from node_modules.
@@ -15,3 +16,8 @@ await build({
   sourcemap: true,
   logLevel: 'info',
 });
+
+// The public pages read these directories relative to their module, which is now the bundle.
+for (const directoryName of ['templates', 'assets']) {
+  await cp(`src/features/public-pages/${directoryName}`, `dist/${directoryName}`, { recursive: true });
+}

@@ -1,0 +1,23 @@
+import type { QueryContext } from '../../infrastructure/context';
+import { buildDirectionsUrl, listCourtFacts } from './page-text';
+import { findPublicRun } from './public-runs';
+import type { Page } from './send-page';
+
+export async function buildRunPage(context: QueryContext, runId: string): Promise<Page | undefined> {
+  const run = await findPublicRun(context, runId);
+  if (!run) return undefined;
+  const { court, start } = run;
+  return {
+    template: 'run',
+    path: `/runs/${run.id}`,
+    title: `Pickup run at ${court.name}`,
+    description: `${start.weekday}, ${start.date} at ${start.time} · ${run.skillText} · ${run.tag.label}`,
+    opensApp: true,
+    values: {
+      run,
+      isActive: run.status === 'open' || run.status === 'full',
+      courtFacts: listCourtFacts(court),
+      directionsUrl: buildDirectionsUrl(court),
+    },
+  };
+}
