@@ -2,7 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import { readFile } from 'node:fs/promises';
 
 const CONTENT_TYPES = {
-  'site.css': 'text/css; charset=utf-8',
+  'theme.css': 'text/css; charset=utf-8',
+  'layout.css': 'text/css; charset=utf-8',
+  'controls.css': 'text/css; charset=utf-8',
   'share.css': 'text/css; charset=utf-8',
   'bracket.css': 'text/css; charset=utf-8',
   'icon.svg': 'image/svg+xml',

@@ -12,6 +12,7 @@ import { findPublicRun } from './public-runs';
 import { buildRunCalendar } from './run-calendar';
 import { buildRunPage } from './run-page';
 import { sendPage, type Page } from './send-page';
+import { buildTeamPage } from './team-page';
 
 type SharePageBuilder = (context: QueryContext, id: string) => Promise<Page | undefined> | Page;
 
@@ -19,6 +20,7 @@ type SharePageBuilder = (context: QueryContext, id: string) => Promise<Page | un
 const SHARE_PAGE_BUILDERS: Record<string, SharePageBuilder> = {
   runs: buildRunPage,
   courts: buildCourtPage,
+  teams: buildTeamPage,
   matches: (_context, id) => buildMatchPage(id),
   players: (_context, id) => buildPlayerPage(id),
 };
