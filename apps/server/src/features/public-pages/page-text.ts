@@ -1,26 +1,8 @@
-import { tz } from '@date-fns/tz';
 import type { CourtSummary } from '@streetball/core/contract/courts';
-import { format } from 'date-fns';
 
 export interface StatusTag {
   label: string;
   tone: 'accent' | 'success' | 'danger' | 'neutral';
-}
-
-export interface CourtTime {
-  weekday: string;
-  date: string;
-  time: string;
-}
-
-/** A link preview is cached for days, so a page never says "today". */
-export function formatCourtTime(instant: Date | string, timeZone: string): CourtTime {
-  const options = { in: tz(timeZone) };
-  return {
-    weekday: format(instant, 'EEE', options),
-    date: format(instant, 'MMM d', options),
-    time: format(instant, 'h:mm a', options),
-  };
 }
 
 export function formatCount(count: number, noun: string): string {

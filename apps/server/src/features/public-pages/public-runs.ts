@@ -1,11 +1,12 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
+import { formatCourtTime } from '@streetball/core/rules/court-time';
 import { getRunStatus, isRunLive, RUN_DURATION_MS, type RunState, type RunStatus } from '@streetball/core/rules/runs';
 import { formatSkillRange } from '@streetball/core/rules/skill';
 import { subMilliseconds } from 'date-fns';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
 import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries';
-import { formatCount, formatCourtTime, type CourtTime, type StatusTag } from './page-text';
+import { formatCount, type StatusTag } from './page-text';
 
 const MAX_RUN_COUNT = 10;
 
@@ -14,7 +15,7 @@ export interface PublicRun {
   id: string;
   court: CourtSummary;
   startsAt: Date;
-  start: CourtTime;
+  startText: string;
   skillText: string;
   playerCap: number;
   playerCount: number;
@@ -47,7 +48,7 @@ async function findPublicRuns({ database, now }: QueryContext, condition: Expres
     id: row.id,
     court: mapCourtSummary(row),
     startsAt: row.startsAt,
-    start: formatCourtTime(row.startsAt, row.timeZone),
+    startText: formatCourtTime(row.startsAt, row.timeZone),
     skillText: formatSkillRange(row),
     playerCap: row.playerCap,
     playerCount: row.playerCount,

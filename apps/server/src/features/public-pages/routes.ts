@@ -13,6 +13,7 @@ import { buildRunCalendar } from './run-calendar';
 import { buildRunPage } from './run-page';
 import { sendPage, type Page } from './send-page';
 import { buildTeamPage } from './team-page';
+import { buildTournamentPage } from './tournament-page';
 
 type SharePageBuilder = (context: QueryContext, id: string) => Promise<Page | undefined> | Page;
 
@@ -21,6 +22,7 @@ const SHARE_PAGE_BUILDERS: Record<string, SharePageBuilder> = {
   runs: buildRunPage,
   courts: buildCourtPage,
   teams: buildTeamPage,
+  tournaments: buildTournamentPage,
   matches: (_context, id) => buildMatchPage(id),
   players: (_context, id) => buildPlayerPage(id),
 };

@@ -13,7 +13,7 @@ describe('GET /runs/:id', () => {
 
     expect(['og:title', 'og:description', 'og:url', 'og:image'].map(page.getMetaContent)).toEqual([
       'Pickup run at Riverside Park',
-      'Sun, Jan 10 at 3:00 PM · Skill 3–4 · 9 spots left',
+      'Sun, Jan 10, 3:00 PM · Skill 3–4 · 9 spots left',
       `https://streetball.example/runs/${runId}`,
       'https://streetball.example/assets/link-preview.png',
     ]);

@@ -6,12 +6,12 @@ import type { Page } from './send-page';
 export async function buildRunPage(context: QueryContext, runId: string): Promise<Page | undefined> {
   const run = await findPublicRun(context, runId);
   if (!run) return undefined;
-  const { court, start } = run;
+  const { court } = run;
   return {
     template: 'run',
     path: `/runs/${run.id}`,
     title: `Pickup run at ${court.name}`,
-    description: `${start.weekday}, ${start.date} at ${start.time} · ${run.skillText} · ${run.tag.label}`,
+    description: `${run.startText} · ${run.skillText} · ${run.tag.label}`,
     opensApp: true,
     values: {
       run,

@@ -18,6 +18,11 @@ h1 {
   font: 800 clamp(2.75rem, 14vw, 4.5rem) / 0.98 var(--display-font);
   text-transform: uppercase;
 }
+h1,
+.subheading,
+.stores p {
+  text-wrap: balance;
+}
 h2 {
   font: 800 1.5rem/1.2 var(--display-font);
 }
@@ -71,8 +76,8 @@ a {
   content: '';
   position: absolute;
   z-index: -1;
-  top: 0;
-  right: -4rem;
+  top: -2rem;
+  right: -5rem;
   width: 22rem;
   height: 22rem;
   background: url('court-lines.svg');
