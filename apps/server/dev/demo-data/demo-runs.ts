@@ -1,8 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@streetball/core/rules/durations';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { randomUUID } from 'node:crypto';
+import { balanceRunSides } from '../../src/features/runs/balance-run-sides';
 import { createRun } from '../../src/features/runs/create-run';
-import { joinRun } from '../../src/features/runs/join-run';
+import { inviteRunPlayer } from '../../src/features/runs/invite-run-player';
+import { joinRunWaitlist } from '../../src/features/runs/join-run';
+import { postRunAnnouncement } from '../../src/features/runs/post-run-announcement';
 import type { DemoPlayerName } from './demo-accounts';
 import { getDemoTime, type DemoContext } from './demo-context';
 import type { DemoCourtName } from './demo-courts';
@@ -10,11 +13,15 @@ import type { DemoCourtName } from './demo-courts';
 interface DemoRun {
   court: DemoCourtName;
   startsAt: Date;
-  /** The first player hosts. */
+  /** The first player hosts. Players beyond the cap are waitlisted. */
   players: [DemoPlayerName, ...DemoPlayerName[]];
   playerCap: number;
   skillRange?: [number, number];
   note?: string;
+  isWeekly?: boolean;
+  invitee?: DemoPlayerName;
+  announcement?: string;
+  hasSides?: boolean;
 }
 
 function buildDemoRuns(demo: DemoContext): DemoRun[] {
@@ -41,11 +48,12 @@ function buildDemoRuns(demo: DemoContext): DemoRun[] {
       players: ['Coach Lou', 'Rook', 'Old Man Winter', 'Lil Theo'],
       playerCap: 15,
       note: 'Open gym. Everyone gets minutes.',
+      invitee: 'JayRock',
     },
     {
       court: 'Mural Courts',
       startsAt: getDemoTime(demo, 1, 18, 30),
-      players: ['Buckets', 'Priya', 'Ace', 'DreDay', 'Marisol', 'Zee'],
+      players: ['Buckets', 'Priya', 'Ace', 'DreDay', 'Marisol', 'Zee', 'Glide', 'Lefty'],
       playerCap: 6,
       skillRange: [3, 5],
       note: 'Half court threes, ones and twos.',
@@ -56,6 +64,8 @@ function buildDemoRuns(demo: DemoContext): DemoRun[] {
       players: ['JayRock', 'TJay', 'Lefty', 'Zee', 'Moe', 'MikaB'],
       playerCap: 10,
       note: 'The usual. Lights stay on until 10.',
+      isWeekly: true,
+      hasSides: true,
     },
     {
       court: 'Foundry Yard',
@@ -70,6 +80,7 @@ function buildDemoRuns(demo: DemoContext): DemoRun[] {
       startsAt: getDemoTime(demo, 4, 7),
       players: ['Old Man Winter', 'Moe', 'Big Sol', 'JayRock'],
       playerCap: 10,
+      announcement: 'The main gate is locked that early. Use the one by the water tower.',
     },
     {
       court: 'Fishtown Fieldhouse',
@@ -79,6 +90,17 @@ function buildDemoRuns(demo: DemoContext): DemoRun[] {
       skillRange: [4, 5],
     },
   ];
+}
+
+/** A series from an earlier load continues by itself. */
+async function isHostingSeries({ context, players }: DemoContext, host: DemoPlayerName): Promise<boolean> {
+  const series = await context.database
+    .selectFrom('runSeries')
+    .select('id')
+    .where('hostId', '=', players[host].id)
+    .where('cancelledAt', 'is', null)
+    .executeTakeFirst();
+  return series !== undefined;
 }
 
 export async function createDemoRuns(demo: DemoContext): Promise<void> {
@@ -97,10 +119,15 @@ export async function createDemoRuns(demo: DemoContext): Promise<void> {
       playerCap,
       note,
       isHostPlaying: true,
+      isWeekly: run.isWeekly && !(await isHostingSeries(demo, host)),
     });
     for (const joiner of joiners) {
       clock.advanceTime(MINUTE_MS);
-      await joinRun(context, players[joiner], id);
+      await joinRunWaitlist(context, players[joiner], id);
     }
+    if (run.invitee) await inviteRunPlayer(context, players[host], { runId: id, playerId: players[run.invitee].id });
+    if (run.hasSides) await balanceRunSides(context, players[host], id);
+    if (run.announcement)
+      await postRunAnnouncement(context, players[host], { runId: id, id: randomUUID(), text: run.announcement });
   }
 }

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { createTestPlayer, createTestPlayers } from '../../../test/factories/players';
-import { createHostedRun } from '../../../test/factories/runs';
+import { createFullRun, createHostedRun, createJoinedPlayer } from '../../../test/factories/runs';
 import { it } from '../../../test/fixtures';
 import { connectSocket } from '../../../test/test-socket';
 
@@ -41,5 +42,93 @@ describe('joinRun', () => {
     await player.call('joinRun', { runId });
 
     await expect.poll(() => socket.frames).toContainEqual({ type: 'changed', topic: `run:${runId}` });
+  });
+
+  it.for([3, 4])('admits skill level %i to a run for levels 3 to 4', async (skillLevel, { server }) => {
+    const { runId } = await createHostedRun(server, { skillMin: 3, skillMax: 4 });
+    const player = await createTestPlayer(server, { skillLevel });
+
+    expect(await player.call('joinRun', { runId })).toMatchObject({ isJoined: true });
+  });
+
+  it('fills a cap of 2 with two players when the host does not play', async ({ server }) => {
+    const { runId } = await createHostedRun(server, { playerCap: 2, isHostPlaying: false });
+    await createJoinedPlayer(server, runId);
+    const player = await createTestPlayer(server);
+
+    expect(await player.call('joinRun', { runId })).toMatchObject({ status: 'full', playerCount: 2 });
+  });
+
+  it('counts a repeated join once', async ({ server }) => {
+    const { runId, player } = await createFullRun(server);
+
+    expect(await player.call('joinRun', { runId })).toMatchObject({ playerCount: 2, isJoined: true });
+  });
+
+  it('exempts the host from the skill limit', async ({ server }) => {
+    const { host, runId } = await createHostedRun(server, { skillMin: 5, isHostPlaying: false });
+
+    expect(await host.call('joinRun', { runId })).toMatchObject({ isJoined: true });
+  });
+
+  it('keeps a player whose skill level leaves the limit after joining', async ({ server }) => {
+    const { runId } = await createHostedRun(server, { skillMin: 3 });
+    const player = await createJoinedPlayer(server, runId);
+
+    await player.call('updateProfile', { skillLevel: 1 });
+
+    expect(await player.call('getRun', { runId })).toMatchObject({ isJoined: true, joinRefusalReason: null });
+  });
+
+  it('admits a player to a live run', async ({ server }) => {
+    const { runId } = await createHostedRun(server);
+    const player = await createTestPlayer(server);
+    server.clock.setTime('2027-01-10T22:59:59Z');
+
+    expect(await player.call('joinRun', { runId })).toMatchObject({ isJoined: true, isLive: true });
+  });
+
+  it('refuses a run that is done', async ({ server }) => {
+    const { runId } = await createHostedRun(server);
+    const player = await createTestPlayer(server);
+    server.clock.setTime('2027-01-10T23:00:00Z');
+
+    await expect(player.call('joinRun', { runId })).rejects.toMatchObject({ code: 'run_done' });
+  });
+
+  it('refuses a cancelled run', async ({ server }) => {
+    const { host, runId } = await createHostedRun(server);
+    const player = await createTestPlayer(server);
+    await host.call('cancelRun', { runId });
+
+    await expect(player.call('joinRun', { runId })).rejects.toMatchObject({ code: 'run_cancelled' });
+  });
+
+  it('refuses an unknown run', async ({ server }) => {
+    const player = await createTestPlayer(server);
+
+    await expect(player.call('joinRun', { runId: randomUUID() })).rejects.toMatchObject({ code: 'not_found' });
+  });
+});
+
+describe('leaveRun', () => {
+  it('reopens a full run', async ({ server }) => {
+    const { runId, player } = await createFullRun(server);
+
+    expect(await player.call('leaveRun', { runId })).toMatchObject({ status: 'open', playerCount: 1, isJoined: false });
+  });
+
+  it('counts a repeated leave once', async ({ server }) => {
+    const { runId, player } = await createFullRun(server);
+    await player.call('leaveRun', { runId });
+
+    expect(await player.call('leaveRun', { runId })).toMatchObject({ playerCount: 1 });
+  });
+
+  it('allows the player to rejoin', async ({ server }) => {
+    const { runId, player } = await createFullRun(server);
+    await player.call('leaveRun', { runId });
+
+    expect(await player.call('joinRun', { runId })).toMatchObject({ isJoined: true });
   });
 });
