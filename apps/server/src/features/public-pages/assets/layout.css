@@ -136,7 +136,7 @@ footer {
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  column-gap: 1.25rem;
+  column-gap: 0.875rem;
   padding-block: 2rem 1rem;
 }
 footer a {
