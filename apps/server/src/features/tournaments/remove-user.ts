@@ -7,7 +7,7 @@ import { deleteUnseededEntry } from './entries';
  * Cancels the user's unfinished tournaments and withdraws their own entries. A seeded bracket keeps the entry, and its
  * organiser records a forfeit. Team entries follow from applyRosterChangeToTournaments.
  */
-export async function removeUserFromTournaments(transaction: TransactionContext, userId: string): Promise<void> {
+export async function withdrawUserFromTournaments(transaction: TransactionContext, userId: string): Promise<void> {
   const { database } = transaction;
   const organisedIds = database.selectFrom('tournaments').select('id').where('organiserId', '=', userId);
   const enteredIds = database
@@ -25,8 +25,13 @@ export async function removeUserFromTournaments(transaction: TransactionContext,
     await changeTournament(transaction, id, async (tournament) => {
       await deleteUnseededEntry(transaction, tournament, userId);
       if (tournament.organiser.id !== userId) return;
-      await markCancelled(transaction, tournament, 'Cancelled: the organiser is no longer on Streetball.');
+      await markCancelled(transaction, tournament, 'Cancelled: the organiser is no longer available.');
     });
   }
-  await database.deleteFrom('tournamentPlayers').where('userId', '=', userId).execute();
+}
+
+/** Also erases the record of which entries the user played on, and with it their titles. */
+export async function removeUserFromTournaments(transaction: TransactionContext, userId: string): Promise<void> {
+  await withdrawUserFromTournaments(transaction, userId);
+  await transaction.database.deleteFrom('tournamentPlayers').where('userId', '=', userId).execute();
 }
