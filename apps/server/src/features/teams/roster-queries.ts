@@ -91,3 +91,7 @@ export function getMemberIds(roster: Roster): string[] {
 export function isMember(roster: Roster, userId: string): boolean {
   return getMemberIds(roster).includes(userId);
 }
+
+export function getPlayerSummaries(players: PlayerSummary[]): PlayerSummary[] {
+  return players.map(({ id, displayName }) => ({ id, displayName }));
+}

@@ -1,0 +1,64 @@
+import { ApiError } from '@streetball/core/contract/api-error';
+import type { Offer } from '@streetball/core/contract/offer-schemas';
+import { getOfferStatus, getRequestStatus } from '@streetball/core/rules/offers';
+import type { ServerContext } from '../../infrastructure/context';
+import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
+import type { Viewer } from '../../infrastructure/session';
+import { lockTeams } from '../teams/roster-queries';
+import { getOffer } from './get-offer';
+import { publishOfferChange } from './offer-events';
+import {
+  getOfferRecord,
+  getRequestRecord,
+  lockOpenOffers,
+  type OfferRecord,
+  type RequestRecord,
+} from './offer-records';
+import { assertOfferVisible } from './offer-visibility';
+
+interface OfferChange {
+  offerId: string;
+  /** The request that the operation changes. */
+  requestId?: string;
+  /** The team with which the viewer responds. */
+  teamId?: string;
+}
+
+/** Runs `operation` with the offer and every team involved locked, and returns the offer as the viewer then sees it. */
+export function changeOffer(
+  context: ServerContext,
+  viewer: Viewer,
+  { offerId, requestId, teamId }: OfferChange,
+  operation: (transaction: TransactionContext, offer: OfferRecord) => Promise<void>,
+): Promise<Offer> {
+  return runTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    // The team columns never change, so they can be read before the locks.
+    const { posterTeamId, opponentTeamId } = await getOfferRecord(database, offerId);
+    const request = requestId ? await getRequestRecord(database, offerId, requestId) : null;
+    const teamIds = [posterTeamId, opponentTeamId, request?.requesterTeamId, teamId].flatMap((id) => id ?? []);
+    await lockTeams(transaction, teamIds);
+    await lockOpenOffers(transaction, [offerId]);
+
+    const offer = await getOfferRecord(database, offerId);
+    await assertOfferVisible(database, viewer.id, offer);
+    await operation(transaction, offer);
+    await publishOfferChange(transaction, offer);
+    return getOffer(transaction, viewer, offerId);
+  });
+}
+
+export function assertPoster(offer: OfferRecord, viewer: Viewer): void {
+  if (offer.posterUserId !== viewer.id)
+    throw new ApiError('forbidden', `Only the poster may do this to offer ${offer.id}`);
+}
+
+export function assertOfferOpen(offer: OfferRecord, now: Date): void {
+  const status = getOfferStatus(offer, now);
+  if (status !== 'open') throw new ApiError('offer_closed', `Offer ${offer.id} is ${status}`);
+}
+
+export function assertRequestPending(request: RequestRecord, now: Date): void {
+  const status = getRequestStatus(request, now);
+  if (status !== 'pending') throw new ApiError('request_closed', `Request ${request.id} is ${status}`);
+}

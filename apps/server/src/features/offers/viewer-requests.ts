@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { RequestRecord } from './offer-records';
+
+/** The requests of the viewer and of the viewer's teams: those that are pending or accepted first, then the newest. */
+export function findViewerRequests(
+  database: Database,
+  offerIds: string[],
+  viewerId: string,
+  viewerTeamIds: string[],
+): Promise<RequestRecord[]> {
+  return database
+    .selectFrom('offerRequests')
+    .selectAll()
+    .where('offerId', 'in', offerIds)
+    .where(
+      sql<boolean>`case when requester_team_id is null then requester_user_id = ${viewerId}
+      else requester_team_id = any(${viewerTeamIds}::uuid[]) end`,
+    )
+    .orderBy(sql`status in ('pending', 'accepted')`, 'desc')
+    .orderBy(sql`status = 'declined'`, 'desc')
+    .orderBy('createdAt', 'desc')
+    .execute();
+}

@@ -1,0 +1,11 @@
+import type { TransactionContext } from '../../infrastructure/database/transaction';
+import { addSystemMessage } from '../chat/channels';
+import type { Roster } from './roster-queries';
+import { createTeamNotifications } from './team-events';
+
+/** The caller holds the team's row lock, and `captainId` is an active member. */
+export async function setCaptain(transaction: TransactionContext, roster: Roster, captainId: string): Promise<void> {
+  await transaction.database.updateTable('teams').set({ captainId }).where('id', '=', roster.id).execute();
+  await addSystemMessage(transaction, roster.channelId, { text: 'is now the captain', actorId: captainId });
+  await createTeamNotifications(transaction, roster, { recipientIds: [captainId], body: 'You’re the captain now' });
+}
