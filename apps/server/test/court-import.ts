@@ -1,24 +1,8 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
 import { importCourts } from '../src/features/courts/import/import-courts';
 import { createQueryContext } from '../src/infrastructure/context';
 import { getPositionNorth } from './factories/courts';
+import { writeTemporaryFile } from './temporary-files';
 import type { TestServer } from './test-server';
-
-/** The directory is removed when the current test finishes. */
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), 'streetball-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return directory;
-}
-
-export async function writeTemporaryFile(fileName: string, content: string | Buffer) {
-  const path = join(await createTemporaryDirectory(), fileName);
-  await writeFile(path, content);
-  return path;
-}
 
 export async function importFile(server: TestServer, fileName: string, content: string | Buffer, options = {}) {
   return importCourts(createQueryContext(server.context), await writeTemporaryFile(fileName, content), {

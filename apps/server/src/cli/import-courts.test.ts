@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { runAdminCommand } from '../../test/admin-command';
-import { writeTemporaryFile } from '../../test/court-import';
 import { it } from '../../test/fixtures';
+import { writeTemporaryFile } from '../../test/temporary-files';
 
 describe('import-courts', () => {
   it('prints progress, the reason for each skipped row, and the counts', async ({ server }) => {

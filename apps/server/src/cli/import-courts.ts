@@ -38,7 +38,9 @@ async function runImport(file: string, { dryRun: isDryRun, ...options }: Command
   );
   console.log(formatImportResult(result, isDryRun));
   if (result.courtRows.length === 0 && result.skippedRows.every((row) => row.category === 'invalid')) {
-    throw new OperatorError(`Cannot import ${path}: every row is invalid.\nNothing was imported.`);
+    throw new OperatorError(
+      `Cannot import ${path}: every row is invalid, for the reasons above.\nNothing was imported.`,
+    );
   }
 }
 

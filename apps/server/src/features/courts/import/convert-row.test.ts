@@ -40,7 +40,7 @@ describe('OpenStreetMap tags', () => {
   it.for([
     [{ hoops: '40' }, 'ignored "40", which is not a hoop count from 1 to 12'],
     [{ indoor: 'sometimes' }, 'ignored "sometimes", which is not yes or no for indoor'],
-    [{ name: 'A\u0000B' }, 'ignored "A\\u0000B", which is not a name of 2 to 80 characters without profanity'],
+    [{ name: 'A' }, 'ignored "A", which is not a name of 2 to 80 characters without profanity'],
     [{ name: 'Fuck Park' }, 'ignored "Fuck Park", which is not a name of 2 to 80 characters without profanity'],
     [{ opening_hours: 'x'.repeat(300) }, 'ignored the access notes, which are too long or unreadable'],
   ])('%j imports the court with a warning', async ([tags, warning], { server }) => {

@@ -8,6 +8,8 @@ import { assertAcceptableName } from '../../../infrastructure/profanity';
 
 const COORDINATE_PATTERN = /^(?<number>[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?)°?(?<hemisphere>[NSEW])?$/i;
 
+const HTML_TAG_PATTERN = /<\/?[a-z][^<>]*>/gi;
+
 const HEMISPHERE_SIGNS: Record<'lat' | 'lng', Record<string, number>> = { lat: { N: 1, S: -1 }, lng: { E: 1, W: -1 } };
 
 const BOOLEAN_WORDS = new Map([
@@ -27,7 +29,7 @@ const SURFACE_WORDS: Record<CourtSurface, string[]> = {
 
 /** Reads decimal degrees. A comma is a decimal separator, since no coordinate reaches a thousand. */
 export function parseCoordinate(text: string, axis: 'lat' | 'lng'): number | null {
-  const compactText = text.replace(/^'|\s/g, '').replace(/[−–]/, '-').replace(',', '.');
+  const compactText = text.normalize('NFKC').replace(/^'|\s/g, '').replace(/[−–]/, '-').replace(',', '.');
   const { number, hemisphere } = COORDINATE_PATTERN.exec(compactText)?.groups ?? {};
   if (number === undefined) return null;
   if (hemisphere === undefined) return Number(number);
@@ -36,7 +38,7 @@ export function parseCoordinate(text: string, axis: 'lat' | 'lng'): number | nul
 }
 
 export function parseName(text: string): string | null {
-  const result = v.safeParse(courtNameSchema, decodeHTMLStrict(text));
+  const result = v.safeParse(courtNameSchema, decodeHTMLStrict(text.replace(HTML_TAG_PATTERN, ' ')));
   if (!result.success) return null;
   try {
     assertAcceptableName(result.output);
@@ -48,7 +50,7 @@ export function parseName(text: string): string | null {
 }
 
 export function parseHoopCount(text: string): number | null {
-  const hoopCount = Number(/^\+?(\d+)([.,]0{1,2})?( hoops?)?$/i.exec(text)?.[1]);
+  const hoopCount = Number(/^\+?(\d+)([.,]0{1,2})?( hoops?)?$/i.exec(text.normalize('NFKC'))?.[1]);
   return v.is(hoopCountSchema, hoopCount) ? hoopCount : null;
 }
 

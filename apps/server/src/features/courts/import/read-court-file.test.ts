@@ -13,6 +13,8 @@ describe('import formats', () => {
     ['tabs', 'name\tlat\tlng\nPeña Park\t40.5\t-73.25\n'],
     ['a title and empty rows', 'Courts, 2027\n\nname,lat,lng\n,,\nPeña Park,40.5,-73.25\n\n'],
     ['hemisphere letters', 'name,lat,lng\nPeña Park,40.5° N,73.25° W\n'],
+    ['full-width digits', 'name,lat,lng\nPeña Park,４０．５,－７３．２５\n'],
+    ['HTML tags and NUL padding', 'name,lat,lng\n<b>Peña Park</b>\0\0,40.5,-73.25\n'],
     ['an HTML entity and extra spaces', 'name,lat,lng\n Pe&ntilde;a   Park , 40.5 , −73.25\n'],
   ])('reads %s', async ([, content], { server }) => {
     await importFile(server, 'courts.csv', content);

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@streetball/core/rules/geography';
+import { stripVTControlCharacters } from 'node:util';
 import { getColumnKey } from './columns';
 
 export interface SourceRow {
@@ -24,7 +25,9 @@ const MISSING_VALUE_PATTERN = /^(|null|nan|none|unknown|#?n\/?a|\\N|[-–—?.]+
 /** Arrays are joined with the semicolon that OpenStreetMap uses for multiple values. */
 function convertToText(value: unknown): string {
   if (Array.isArray(value)) return value.filter((item) => typeof item === 'string').join(';');
-  return ['string', 'number', 'boolean'].includes(typeof value) ? String(value).trim() : '';
+  if (!['string', 'number', 'boolean'].includes(typeof value)) return '';
+  // Fixed-width exports pad values with NUL.
+  return stripVTControlCharacters(String(value)).replaceAll('\0', '').trim();
 }
 
 export function buildRowValues(entries: [string, unknown][]): Map<string, string> {
