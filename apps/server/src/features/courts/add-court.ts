@@ -23,7 +23,8 @@ export function addCourt(context: ServerContext, viewer: Viewer, input: RoutePar
       .where('id', '=', input.id)
       .executeTakeFirst();
     if (existing?.addedBy === viewer.id) return getCourt(database, input.id);
-    if (existing) throw new ApiError('id_conflict', `id ${input.id} belongs to another player's court`);
+    const conflictError = new ApiError('id_conflict', `id ${input.id} belongs to another court`);
+    if (existing) throw conflictError;
 
     await assertCourtNotListed(database, input);
     await database
@@ -35,7 +36,10 @@ export function addCourt(context: ServerContext, viewer: Viewer, input: RoutePar
         addedBy: viewer.id,
         createdAt: now,
       })
-      .execute();
+      // The position lock does not exclude a concurrent request with the same id at another latitude.
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => conflictError);
     publishCourtChange(transaction, input);
     return getCourt(database, input.id);
   });
