@@ -3,19 +3,31 @@ import { systemClock } from './infrastructure/clock';
 import { parseProductionSettings } from './infrastructure/config/production-settings';
 import { createSmtpMailer } from './infrastructure/mail/smtp-mailer';
 import { createLogger } from './infrastructure/monitoring/logger';
+import { createRollbarErrorReporter } from './infrastructure/monitoring/rollbar-error-reporter';
+import { handleProcessEvents } from './infrastructure/process-lifecycle';
 import { createExpoPushSender } from './infrastructure/push/expo-push-sender';
 import { runCommand } from './infrastructure/run-command';
 
 await runCommand(async () => {
   const settings = parseProductionSettings(process.env);
+  const errorReporter = settings.rollbar ? createRollbarErrorReporter(settings.rollbar) : undefined;
+  const logger = createLogger(settings.logLevel, { errorReporter });
+  if (!errorReporter) logger.warn('ROLLBAR_ACCESS_TOKEN is not set, so errors are only logged');
+
   const server = createServer({
     config: settings.server,
     clock: systemClock,
-    logger: createLogger(settings.logLevel),
+    logger,
     mailer: createSmtpMailer(settings.mail),
-    pushSender: createExpoPushSender(process.env.EXPO_ACCESS_TOKEN),
+    pushSender: createExpoPushSender(settings.expoAccessToken),
   });
-  await server.start(settings.listen);
+  handleProcessEvents({
+    logger,
+    errorReporter,
+    stopServer: server.stop,
+    shutdownTimeoutMs: settings.shutdownTimeoutMs,
+  });
+  const url = await server.start(settings.listen);
   await server.startJobWorker({ hasSchedule: true });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  logger.info({ url }, 'listening');
 });

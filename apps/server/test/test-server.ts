@@ -3,7 +3,7 @@ import { AdjustableClock } from '../dev/adjustable-clock';
 import { createPreviewServer } from '../dev/create-preview-server';
 import { createDevelopmentConfig } from '../dev/development-config';
 import { FEATURES } from '../src/features/features';
-import { buildTaskList, createWorkerLogger } from '../src/infrastructure/jobs/job-worker';
+import { buildWorkerOptions } from '../src/infrastructure/jobs/job-worker';
 import { createLogger } from '../src/infrastructure/monitoring/logger';
 import { InMemoryMailer } from './in-memory-mailer';
 import { InMemoryPushSender } from './in-memory-push-sender';
@@ -24,7 +24,7 @@ export async function startTestServer(databaseUrl: string, overrides = {}) {
   const dependencies = {
     config: createDevelopmentConfig(databaseUrl, 'https://streetball.example'),
     clock: new AdjustableClock(TEST_START_TIME),
-    logger: createLogger('info', { write: recordLogLine }),
+    logger: createLogger('info', { destination: { write: recordLogLine } }),
     mailer: new InMemoryMailer(),
     pushSender: new InMemoryPushSender(),
     ...overrides,
@@ -42,11 +42,7 @@ export async function startTestServer(databaseUrl: string, overrides = {}) {
     anonymous: createTestClient(url, null),
     startJobWorker: () => server.startJobWorker({ hasSchedule: false }),
     /** Runs queued jobs until none is due. */
-    runJobs: () =>
-      runOnce(
-        { pgPool: context.pool, noHandleSignals: true, logger: createWorkerLogger(context) },
-        buildTaskList(context, FEATURES),
-      ),
+    runJobs: () => runOnce(buildWorkerOptions(context, FEATURES)),
     /** Runs every scheduled task once, at the time of the test clock. */
     async runScheduledTasks() {
       for (const task of FEATURES.flatMap((feature) => feature.scheduledTasks ?? [])) await task.run(context);

@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { runCommand } from '../infrastructure/run-command';
+import { createGrantModeratorCommand } from './grant-moderator';
 import { createImportCourtsCommand } from './import-courts';
 import { createMigrateCommand } from './migrate';
 
@@ -7,6 +8,7 @@ program
   .name('npm run admin --')
   .description('Operator commands. Each acts on the database at DATABASE_URL.')
   .addCommand(createMigrateCommand())
-  .addCommand(createImportCourtsCommand());
+  .addCommand(createImportCourtsCommand())
+  .addCommand(createGrantModeratorCommand());
 
 await runCommand(() => program.parseAsync());

@@ -1,5 +1,6 @@
 import type { Feature } from '../../infrastructure/feature';
 import { handleCommandRoute, handleRoute } from '../../infrastructure/http/route-handler';
+import { removeExpiredCredentialsTask } from './remove-expired-credentials';
 import { sendCode } from './send-code';
 import { signOut } from './sessions';
 import { signIn } from './sign-in';
@@ -14,4 +15,5 @@ export const authFeature: Feature = {
     handleRoute('signUp', ({ context, session, input }) => signUp(context, session, input)),
     handleCommandRoute('signOut', ({ context, session }) => signOut(context, session)),
   ],
+  scheduledTasks: [removeExpiredCredentialsTask],
 };

@@ -1,5 +1,8 @@
+import { SECOND_MS } from '@streetball/core/rules/durations';
 import * as v from 'valibot';
+import type { ListenAddress } from '../http/http-lifecycle';
 import type { SmtpSettings } from '../mail/smtp-mailer';
+import type { RollbarSettings } from '../monitoring/rollbar-error-reporter';
 import { OperatorError } from '../run-command';
 import { addDefaultUser } from './database-url';
 import { environmentSchema, type Environment } from './environment-schema';
@@ -7,11 +10,12 @@ import type { MobileAppConfig, ServerConfig } from './server-config';
 
 interface ProductionSettings {
   server: ServerConfig;
-  listen: { host: string; port: number };
+  listen: ListenAddress;
   mail: SmtpSettings;
-  rollbar: { accessToken: string; environment: string; endpoint: string } | null;
+  rollbar: RollbarSettings | null;
   expoAccessToken: string | undefined;
   logLevel: string;
+  shutdownTimeoutMs: number;
 }
 
 function parseEnvironment(environment: NodeJS.ProcessEnv): Environment {
@@ -59,5 +63,6 @@ export function parseProductionSettings(environment: NodeJS.ProcessEnv): Product
         : { accessToken, environment: variables.ROLLBAR_ENVIRONMENT, endpoint: variables.ROLLBAR_ENDPOINT },
     expoAccessToken: variables.EXPO_ACCESS_TOKEN,
     logLevel: variables.LOG_LEVEL,
+    shutdownTimeoutMs: variables.SHUTDOWN_TIMEOUT_SECONDS * SECOND_MS,
   };
 }

@@ -4,11 +4,15 @@ import { API_PREFIX } from '@streetball/core/contract/route-definition';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Feature } from '../feature';
+import { registerHealthRoutes } from '../monitoring/health-routes';
+import { registerMetrics } from '../monitoring/metrics';
 import type { TokenAuthenticator } from '../session';
 import { buildOpenApiDocument } from './openapi';
 import { registerRoute } from './register-route';
+import { registerSecurityHeaders } from './security-headers';
 
 const MAX_BODY_BYTES = 32_768;
+const REQUEST_RECEIVE_TIMEOUT_MS = 30_000;
 
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -30,13 +34,18 @@ export function createHttpServer(
   features: Feature[],
   authenticateToken: TokenAuthenticator,
 ): FastifyInstance {
-  const { logger } = context;
+  const { logger, config } = context;
   // Fastify's own logger stays off: it records URLs, which can contain coordinates and search text.
   const http = Fastify({
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: (error, _request, reply) => void sendError(reply, convertToApiError(error)),
   });
   http.decorateRequest('session', null);
+  registerSecurityHeaders(http);
+  registerHealthRoutes(http, context);
+  if (config.metricsToken !== null) registerMetrics(http, context, config.metricsToken);
 
   http.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions, session } = request;
@@ -57,7 +66,8 @@ export function createHttpServer(
     sendError(reply, new ApiError('not_found', `No ${request.method} route matches the path`)),
   );
 
-  http.get(`${API_PREFIX}/openapi.json`, () => buildOpenApiDocument(context.config.publicUrl));
+  let openApiDocument: object | undefined;
+  http.get(`${API_PREFIX}/openapi.json`, () => (openApiDocument ??= buildOpenApiDocument(config.publicUrl)));
   for (const { routes = [], registerPages } of features) {
     for (const handler of routes) registerRoute(http, context, authenticateToken, handler);
     if (registerPages) http.register(async (scope) => registerPages(scope, context));

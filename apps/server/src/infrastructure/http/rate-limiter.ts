@@ -20,6 +20,7 @@ export interface RateLimiter {
   /** Counts one event, and throws an ApiError when the count exceeds the limit. */
   consume: (limit: NamedRateLimit, ...subject: string[]) => Promise<void>;
   refund: (limit: NamedRateLimit, ...subject: string[]) => Promise<void>;
+  removeExpiredCounters: () => Promise<void>;
 }
 
 export function createRateLimiter(pool: pg.Pool, hashSecret: string): RateLimiter {
@@ -51,6 +52,10 @@ export function createRateLimiter(pool: pg.Pool, hashSecret: string): RateLimite
     },
     async refund(limit, ...subject) {
       await createStore(limit).reward(createKeyedHash(hashSecret, ...subject));
+    },
+    async removeExpiredCounters() {
+      // The library sets `expire` from the system time, not from the injected clock.
+      await pool.query('delete from rate_limits where expire < $1', [Date.now()]);
     },
   };
 }

@@ -4,6 +4,8 @@ import { ROUTES } from '@streetball/core/contract/routes';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Session, TokenAuthenticator } from '../session';
+import { getBearerToken } from './bearer-token';
+import { getClientNetwork } from './client-network';
 import { createInputParser } from './parse-input';
 import type { RouteHandler } from './route-handler';
 
@@ -33,7 +35,7 @@ export function registerRoute(
   const parseInput = createInputParser(route);
 
   async function authorizeRequest(request: FastifyRequest): Promise<void> {
-    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const token = getBearerToken(request);
     request.session = token === undefined ? null : await authenticateToken(context, token);
     assertAccess(access, request.session);
   }
@@ -43,10 +45,13 @@ export function registerRoute(
     url: API_PREFIX + route.path,
     // onRequest precedes body parsing, so the body of an unauthenticated request is never read.
     onRequest: access === 'public' ? [] : authorizeRequest,
-    async handler(request) {
+    async handler(request, reply) {
+      reply.header('cache-control', 'no-store');
       const input = parseInput(request);
       const { session, ip: ipAddress } = request;
-      if (rateLimit) await context.rateLimiter.consume({ name, ...rateLimit }, session?.viewer?.id ?? ipAddress);
+      if (rateLimit) {
+        await context.rateLimiter.consume({ name, ...rateLimit }, session?.viewer?.id ?? getClientNetwork(ipAddress));
+      }
       return handle({
         context,
         // handleRoute typed the handler with the output of the schema that has just parsed this input.

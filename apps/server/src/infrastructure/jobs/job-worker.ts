@@ -1,11 +1,20 @@
-import { Logger, parseCronItems, run, type Runner, type Task, type TaskList } from 'graphile-worker';
+import { redactError } from '@streetball/core/rules/error-redaction';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type Task,
+  type TaskList,
+} from 'graphile-worker';
 import type { ServerContext } from '../context';
 import type { Feature } from '../feature';
 import type { JobHandler } from './job';
 
 const JOB_CONCURRENCY = 4;
 
-export function buildTaskList(context: ServerContext, features: Feature[]): TaskList {
+function buildTaskList(context: ServerContext, features: Feature[]): TaskList {
   const handlers = features.flatMap(({ jobs = [], scheduledTasks = [] }): JobHandler[] => [
     ...jobs,
     ...scheduledTasks.map((task) => ({ name: task.name, handle: async () => void (await task.run(context)) })),
@@ -17,7 +26,8 @@ export function buildTaskList(context: ServerContext, features: Feature[]): Task
         await handle(context, payload);
       } catch (error) {
         context.logger.error({ error, job: name }, 'job failed');
-        throw error;
+        // The queue stores the message of the thrown error.
+        throw redactError(error);
       }
     },
   ]);
@@ -25,10 +35,22 @@ export function buildTaskList(context: ServerContext, features: Feature[]): Task
 }
 
 /** The worker's messages embed error text, which can contain personal data, so only their level is logged. */
-export function createWorkerLogger({ logger }: ServerContext): Logger {
+function createWorkerLogger({ logger }: ServerContext): Logger {
   return new Logger(() => (level, _message, metadata) => {
     if (String(level) === 'error') logger.warn({ error: metadata?.error }, 'job worker error');
   });
+}
+
+export function buildWorkerOptions(context: ServerContext, features: Feature[]): RunnerOptions {
+  return {
+    pgPool: context.pool,
+    noHandleSignals: true,
+    logger: createWorkerLogger(context),
+    taskList: buildTaskList(context, features),
+    // A stopping worker waits for the result of a job to be stored only when results are batched. A job whose
+    // result is lost stays locked for four hours and then runs again.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
 }
 
 export function startJobWorker(
@@ -38,11 +60,8 @@ export function startJobWorker(
 ): Promise<Runner> {
   const scheduledTasks = hasSchedule ? features.flatMap((feature) => feature.scheduledTasks ?? []) : [];
   return run({
-    pgPool: context.pool,
+    ...buildWorkerOptions(context, features),
     concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    logger: createWorkerLogger(context),
-    taskList: buildTaskList(context, features),
     // A failed scheduled task is not retried, because its next run processes the same rows.
     parsedCronItems: parseCronItems(
       scheduledTasks.map(({ name, schedule }) => ({ task: name, match: schedule, options: { maxAttempts: 1 } })),

@@ -1,17 +1,53 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { redactError } from '@streetball/core/rules/error-redaction';
+import { levels, pino, type DestinationStream, type Logger } from 'pino';
+import type { ErrorReport, ErrorReporter } from './error-reporter';
 
-/** Database and SMTP errors quote the values that caused them, so quoted text and email addresses are removed. */
-function redactText(text: string): string {
-  return text.replace(/"[^"]*"/g, '"[redacted]"').replace(/[^\s<>/]+@[^\s<>/]+/g, '[email]');
+interface LoggerOptions {
+  /** Defaults to standard output. */
+  destination?: DestinationStream;
+  /** Receives every entry of level `error` or `fatal`. */
+  errorReporter?: ErrorReporter;
+}
+
+interface ErrorFields {
+  error?: unknown;
+  userId?: string;
+  route?: string;
+  job?: string;
+}
+
+function formatStack(error: Error): string {
+  return error.cause instanceof Error ? `${error.stack}\nCaused by: ${formatStack(error.cause)}` : `${error.stack}`;
 }
 
 function serializeError(error: unknown): object | undefined {
-  if (!(error instanceof Error)) return undefined;
+  if (error === undefined || error === null) return undefined;
   const { code, constraint } = error as { code?: string; constraint?: string };
-  return { type: error.name, code, constraint, stack: redactText(error.stack ?? error.message) };
+  const redactedError = redactError(error);
+  return { type: redactedError.name, code, constraint, stack: formatStack(redactedError) };
+}
+
+function buildErrorReport([first, second]: unknown[]): ErrorReport {
+  const [fields, message] = typeof first === 'string' ? [{}, first] : [first, String(second)];
+  const { error = new Error(message), userId, route, job } = fields as ErrorFields;
+  return { error: redactError(error), operation: [message, route ?? job].filter(Boolean).join(': '), userId };
 }
 
 /** Writes JSON lines. Log ids, never user input, and pass an exception under the key `error`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: serializeError } }, destination);
+export function createLogger(level: string, { destination, errorReporter }: LoggerOptions = {}): Logger {
+  return pino(
+    {
+      level,
+      serializers: { error: serializeError },
+      hooks: {
+        logMethod(args, writeEntry, entryLevel) {
+          writeEntry.apply(this, args);
+          if (['error', 'fatal'].includes(levels.labels[entryLevel] ?? '')) {
+            errorReporter?.reportError(buildErrorReport(args));
+          }
+        },
+      },
+    },
+    destination,
+  );
 }
