@@ -1,0 +1,72 @@
+import type { RouteInput, RouteName, RouteOutput } from '@streetball/core/contract/routes';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useCallback } from 'react';
+import { useApiClient } from './client';
+import type { QueryTopic } from './query-client';
+import { useTopicSubscription } from './realtime/realtime-context';
+
+interface ApiQueryOptions {
+  /** The query refetches when the server publishes a change on one of these. */
+  topics?: QueryTopic[];
+  isEnabled?: boolean;
+  /** Shows the result of the previous input while the next one loads. */
+  keepsPreviousData?: boolean;
+}
+
+/** The query key is the route name and its input. A query on a covered screen refetches when the screen returns. */
+export function useApiQuery<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  { topics = [], isEnabled = true, keepsPreviousData = false }: ApiQueryOptions = {},
+): UseQueryResult<RouteOutput<Name>> {
+  const api = useApiClient();
+  const waitForSubscription = useTopicSubscription(isEnabled ? topics : []);
+  return useQuery<RouteOutput<Name>>({
+    queryKey: [name, input],
+    queryFn: () => waitForSubscription().then(() => api.call(name, input)),
+    meta: { topics },
+    enabled: isEnabled,
+    subscribed: useIsFocused(),
+    ...(keepsPreviousData ? { placeholderData: keepPreviousData } : {}),
+  });
+}
+
+interface PagedQueryOptions<Name extends RouteName> extends Pick<ApiQueryOptions, 'topics' | 'isEnabled'> {
+  /** Returns the cursor entries of the next page's input, or null after the last page. */
+  getNextCursor: (lastPage: RouteOutput<Name>) => Partial<RouteInput<Name>> | null;
+}
+
+export function usePagedApiQuery<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  { topics = [], isEnabled = true, getNextCursor }: PagedQueryOptions<Name>,
+): UseInfiniteQueryResult<InfiniteData<RouteOutput<Name>>> {
+  const api = useApiClient();
+  const waitForSubscription = useTopicSubscription(isEnabled ? topics : []);
+  return useInfiniteQuery<RouteOutput<Name>, Error, InfiniteData<RouteOutput<Name>>, unknown[], object>({
+    queryKey: [name, input, 'pages'],
+    queryFn: ({ pageParam }) => waitForSubscription().then(() => api.call(name, Object.assign({}, input, pageParam))),
+    initialPageParam: {},
+    getNextPageParam: getNextCursor,
+    meta: { topics },
+    enabled: isEnabled,
+    subscribed: useIsFocused(),
+  });
+}
+
+type SetApiQueryData = <Name extends RouteName>(name: Name, input: RouteInput<Name>, data: RouteOutput<Name>) => void;
+
+/** Stores the output of a write as the result of a read, so that its screen renders without waiting. */
+export function useSetApiQueryData(): SetApiQueryData {
+  const queryClient = useQueryClient();
+  return useCallback((name, input, data) => void queryClient.setQueryData<unknown>([name, input], data), [queryClient]);
+}

@@ -1,0 +1,1 @@
+export { RankedScreen as default } from '../../../features/ranked/ranked-screen';

@@ -1,0 +1,1 @@
+export { RunDetailScreen as default } from '../../../../features/runs/run-detail-screen';

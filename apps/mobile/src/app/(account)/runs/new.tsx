@@ -1,0 +1,1 @@
+export { CreateRunScreen as default } from '../../../features/runs/create-run-screen';

@@ -1,0 +1,3 @@
+export function useChatsBadgeCount(): number {
+  return 0;
+}

@@ -1,0 +1,24 @@
+import type { CourtSummary } from '@streetball/core/contract/courts';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../api/use-api-query';
+import { QueryScreen } from '../../ui/query-view';
+import { useProfile } from '../auth/account-provider';
+
+interface InitialCourtProps {
+  title: string;
+  children: (court: CourtSummary | null) => ReactNode;
+}
+
+/** Gives a form the court of the `courtId` parameter, which is normally cached, or else the home court. */
+export function InitialCourt({ title, children }: InitialCourtProps): ReactNode {
+  const { courtId = '' } = useLocalSearchParams<{ courtId?: string }>();
+  const { homeCourt } = useProfile();
+  const query = useApiQuery('getCourtPage', { courtId }, { isEnabled: courtId !== '', topics: [`court:${courtId}`] });
+  if (courtId === '') return children(homeCourt);
+  return (
+    <QueryScreen query={query} title={title} kind="form">
+      {({ court }) => children(court)}
+    </QueryScreen>
+  );
+}

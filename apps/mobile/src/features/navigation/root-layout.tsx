@@ -1,0 +1,52 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useDeviceStateSync } from '../../api/connectivity';
+import { createQueryClient } from '../../api/query-client';
+import { usePlatform } from '../../platform/platform';
+import { useAreFontsReady } from '../../ui/fonts';
+import { renderWithErrorBoundary } from '../../ui/screen-error-boundary';
+import { SheetsProvider } from '../../ui/sheets-provider';
+import { useTheme } from '../../ui/theme';
+import { ToastHost } from '../../ui/toast';
+import { SessionProvider } from '../auth/session-provider';
+import { LocationProvider } from '../location/location-provider';
+
+function RootStack(): ReactNode {
+  const { hideSplashScreen } = usePlatform();
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  useEffect(() => hideSplashScreen(), [hideSplashScreen]);
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
+      <StatusBar style="auto" />
+      <Stack screenLayout={renderWithErrorBoundary} screenOptions={{ headerShown: false, animation: 'fade' }} />
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  // For the calls of sign-in and setup. An account has a query client of its own.
+  const [queryClient] = useState(createQueryClient);
+  useDeviceStateSync();
+  if (!useAreFontsReady()) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <SessionProvider>
+            <SheetsProvider>
+              <LocationProvider>
+                <RootStack />
+              </LocationProvider>
+            </SheetsProvider>
+          </SessionProvider>
+        </QueryClientProvider>
+        <ToastHost />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export function useNotificationsBadgeCount(): number {
+  return 0;
+}

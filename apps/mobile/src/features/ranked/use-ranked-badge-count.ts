@@ -1,0 +1,3 @@
+export function useRankedBadgeCount(): number {
+  return 0;
+}

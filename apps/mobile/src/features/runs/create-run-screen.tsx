@@ -1,0 +1,128 @@
+import type { ApiError } from '@streetball/core/contract/api-error';
+import type { CourtSummary } from '@streetball/core/contract/courts';
+import { HOUR_MS } from '@streetball/core/rules/durations';
+import { MAX_PLAYER_CAP, MIN_PLAYER_CAP } from '@streetball/core/rules/runs';
+import { MAX_SKILL_LEVEL, MIN_SKILL_LEVEL } from '@streetball/core/rules/skill';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { getErrorText } from '../../api/error-texts/error-texts';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useRouteForm } from '../../api/use-route-form';
+import { usePlatform } from '../../platform/platform';
+import { Button } from '../../ui/button';
+import { DayPicker, TimeButton } from '../../ui/date-time-fields';
+import { Field } from '../../ui/field';
+import { ListCard } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Stepper } from '../../ui/stepper';
+import { SwitchRow } from '../../ui/switch-row';
+import { FormTextField } from '../../ui/text-field';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { CourtField } from '../courts/court-field';
+import { InitialCourt } from '../courts/initial-court';
+import { useCacheRun } from './run-queries';
+import { SkillRangeField } from './skill-range';
+
+const TITLE = 'Host a run';
+const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+function describePlayerCap(playerCap: number, isHostPlaying: boolean): string {
+  const sideSize = Math.min(5, Math.floor(playerCap / 2));
+  const game = `${sideSize} on ${sideSize}${playerCap > 2 * sideSize ? ' with subs' : ''}`;
+  return isHostPlaying ? `${game}, you included` : game;
+}
+
+function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }): ReactNode {
+  const platform = usePlatform();
+  const cacheRun = useCacheRun();
+  const [court, setCourt] = useState(initialCourt);
+  const form = useRouteForm('createRun', {
+    // The id is fixed for the life of the form, so a retry after a timeout creates no second run.
+    id: platform.createId(),
+    courtId: initialCourt?.id ?? '',
+    startsAt: roundToNearestMinutes(platform.getNow().getTime() + HOUR_MS, { nearestTo: 30 }).toISOString(),
+    skillMin: MIN_SKILL_LEVEL,
+    skillMax: MAX_SKILL_LEVEL,
+    playerCap: 10,
+    isHostPlaying: true,
+    note: '',
+  });
+  const values = form.watch();
+  const { errors, isDirty } = form.formState;
+  const markSaved = useDiscardGuard(isDirty);
+
+  const showStartError = (error: ApiError): void => form.setError('startsAt', { message: getErrorText(error) });
+  const createRun = useApiMutation('createRun', {
+    onSuccess(run) {
+      cacheRun(run);
+      markSaved();
+      platform.haptics.playFeedback('success');
+      router.replace(`/runs/${run.id}`);
+    },
+    onRefusal: { start_too_soon: showStartError, start_too_late: showStartError },
+  });
+  const submitForm = form.handleSubmit((input) => createRun.mutate(input));
+  const startProps = {
+    value: values.startsAt,
+    timeZone: court?.timeZone ?? platform.timeZone,
+    onChange: (startsAt: string) => form.setValue('startsAt', startsAt, CHANGE_OPTIONS),
+  };
+
+  return (
+    <Screen
+      kind="form"
+      title={TITLE}
+      gap={20}
+      footer={<Button label="Post run" isLoading={createRun.isPending} onPress={() => void submitForm()} />}
+    >
+      <CourtField
+        value={court}
+        error={errors.courtId?.message}
+        onChange={(selectedCourt) => {
+          setCourt(selectedCourt);
+          form.setValue('courtId', selectedCourt.id, CHANGE_OPTIONS);
+        }}
+      />
+      <Field label="When" error={errors.startsAt?.message}>
+        <DayPicker {...startProps} />
+        <TimeButton label="Start time" {...startProps} />
+      </Field>
+      <SkillRangeField
+        value={values}
+        onChange={({ skillMin, skillMax }) => {
+          form.setValue('skillMin', skillMin, CHANGE_OPTIONS);
+          form.setValue('skillMax', skillMax, CHANGE_OPTIONS);
+        }}
+      />
+      <Field label="Players">
+        <Stepper
+          unit="players"
+          value={values.playerCap}
+          min={MIN_PLAYER_CAP}
+          max={MAX_PLAYER_CAP}
+          caption={describePlayerCap(values.playerCap, values.isHostPlaying)}
+          onChange={(playerCap) => form.setValue('playerCap', playerCap, CHANGE_OPTIONS)}
+        />
+        <ListCard>
+          <SwitchRow
+            title="I’m playing"
+            value={values.isHostPlaying}
+            onChange={(value) => form.setValue('isHostPlaying', value, CHANGE_OPTIONS)}
+          />
+        </ListCard>
+      </Field>
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note (optional)"
+        placeholder="House rules, what to bring"
+        multiline
+      />
+    </Screen>
+  );
+}
+
+export function CreateRunScreen(): ReactNode {
+  return <InitialCourt title={TITLE}>{(court) => <CreateRunForm initialCourt={court} />}</InitialCourt>;
+}

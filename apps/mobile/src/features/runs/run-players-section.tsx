@@ -1,0 +1,103 @@
+import type { Run } from '@streetball/core/contract/runs';
+import type { PlayerSummary } from '@streetball/core/contract/users';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../ui/avatar';
+import { formatCount } from '../../ui/format';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+const AVATAR_SIZE = 52;
+const COLUMN_COUNT = 5;
+const CELL_STYLE = { width: `${100 / COLUMN_COUNT}%`, alignItems: 'center', gap: 4, paddingHorizontal: 2 } as const;
+
+export function describeRemainingCapacity({ playerCap, playerCount }: Pick<Run, 'playerCap' | 'playerCount'>): string {
+  return playerCount >= playerCap ? 'Full' : `${formatCount(playerCap - playerCount, 'spot')} left`;
+}
+
+function PlaceholderCell({ isOccupied }: { isOccupied: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const outline = { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textMuted } as const;
+  return (
+    <View style={CELL_STYLE}>
+      <Column
+        align="center"
+        justify="center"
+        style={[
+          { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: AVATAR_SIZE / 2 },
+          isOccupied ? { backgroundColor: colors.surfaceRaised } : outline,
+        ]}
+      >
+        <Icon icon={isOccupied ? UserIcon : PlusIcon} color="textMuted" weight={isOccupied ? 'fill' : 'regular'} />
+      </Column>
+      {isOccupied && (
+        <Text variant="caption" size={12}>
+          Player
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function RunPlayersSection({
+  run,
+  onPressPlayer,
+}: {
+  run: Run;
+  onPressPlayer: (player: PlayerSummary) => void;
+}): ReactNode {
+  const { colors } = useTheme();
+  const { players, playerCount, playerCap } = run;
+  const isActive = run.status === 'open' || run.status === 'full';
+  // Empty slots complete the last row only, so that a large cap does not push the note off the screen.
+  const cellCount = isActive
+    ? Math.min(playerCap, COLUMN_COUNT * Math.ceil((playerCount + 1) / COLUMN_COUNT))
+    : playerCount;
+  return (
+    <Section
+      title={`${playerCount} of ${playerCap} in`}
+      detail={isActive ? describeRemainingCapacity(run) : undefined}
+      gap={12}
+    >
+      <Row aria-hidden gap={3}>
+        {Array.from({ length: playerCap }, (_, index) => (
+          <View
+            key={index}
+            style={{
+              flex: 1,
+              height: 6,
+              borderRadius: 3,
+              backgroundColor: index < playerCount ? colors.accent : colors.surfaceRaised,
+            }}
+          />
+        ))}
+      </Row>
+      <Row wrap gap={0} align="flex-start" style={{ rowGap: 14, marginHorizontal: -4 }}>
+        {players.map((player) => (
+          <Touchable key={player.id} style={CELL_STYLE} onPress={() => onPressPlayer(player)}>
+            <Avatar id={player.id} name={player.displayName} size={AVATAR_SIZE} />
+            <Column align="center" style={{ maxWidth: '100%' }}>
+              <Text variant="caption" size={12} color="text" numberOfLines={1}>
+                {player.displayName}
+              </Text>
+              {player.id === run.host?.id && (
+                <Text variant="captionStrong" size={11} color="accentText">
+                  Host
+                </Text>
+              )}
+            </Column>
+          </Touchable>
+        ))}
+        {Array.from({ length: cellCount - players.length }, (_, index) => (
+          <PlaceholderCell key={index} isOccupied={players.length + index < playerCount} />
+        ))}
+      </Row>
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export function useTeamsBadgeCount(): number {
+  return 0;
+}

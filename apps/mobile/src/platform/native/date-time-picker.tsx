@@ -1,0 +1,55 @@
+import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
+import type { DateTimePickerProps } from '../capabilities';
+
+// The system pickers take a Date in the device's zone. Noon and mid-January avoid every daylight-saving gap.
+function parseValue({ mode, value }: DateTimePickerProps): Date {
+  return parseISO(mode === 'date' ? `${value}T12:00` : `2000-01-20T${value}`);
+}
+
+function formatValue(mode: DateTimePickerProps['mode'], date: Date): string {
+  return format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+}
+
+function IosPicker(props: DateTimePickerProps): ReactNode {
+  const { mode, title, maximumDate, onConfirm, onCancel } = props;
+  const [date, setDate] = useState(() => parseValue(props));
+  return (
+    <Sheet title={title} onClose={onCancel} isScrollable={false}>
+      <SystemPicker
+        mode={mode}
+        display="spinner"
+        value={date}
+        maximumDate={maximumDate}
+        minuteInterval={5}
+        onValueChange={(_, selectedDate) => setDate(selectedDate)}
+        style={{ alignSelf: 'center' }}
+      />
+      <Button label="Done" onPress={() => onConfirm(formatValue(mode, date))} />
+    </Sheet>
+  );
+}
+
+/** The imperative API opens the dialog once. The component form would reopen it on each render. */
+function AndroidPicker(props: DateTimePickerProps): ReactNode {
+  const { mode, maximumDate, onConfirm, onCancel } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: parseValue(props),
+      maximumDate,
+      startOnYearSelection: mode === 'date',
+      onValueChange: (_, selectedDate) => onConfirm(formatValue(mode, selectedDate)),
+      onDismiss: onCancel,
+    }),
+  );
+  useEffect(() => openDialog(), []);
+  return null;
+}
+
+export const NativeDateTimePicker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;

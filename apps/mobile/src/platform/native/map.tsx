@@ -1,0 +1,110 @@
+import Constants from 'expo-constants';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, useColorScheme } from 'react-native';
+import SystemMap, { Marker, type Region } from 'react-native-maps';
+import type { MapAdapter, MapMarkerProps, MapRegion, MapViewProps } from '../map';
+
+const TILE_LOAD_TIMEOUT_MS = 12_000;
+const MOVE_DURATION_MS = 350;
+const MARKER_REDRAW_DURATION_MS = 500;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+// Google Maps only. Apple Maps has showsPointsOfInterests.
+const QUIET_MAP_STYLE = [{ featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] }];
+
+/** The map fits the larger delta, so a small latitudeDelta lets the width decide the zoom. */
+function convertToSystemRegion({ lat, lng, lngDelta }: MapRegion): Region {
+  return { latitude: lat, longitude: lng, latitudeDelta: lngDelta / 4, longitudeDelta: lngDelta };
+}
+
+/**
+ * react-native-maps has no event for a tile failure. Google Maps reports loaded tiles, so Android uses a timeout.
+ * Apple Maps reports nothing, so iOS counts as unavailable when the map mounts offline.
+ */
+function useTileFailure({ isOnline, onUnavailable }: MapViewProps, hasLoadedTiles: boolean): void {
+  const reportTimeout = useEffectEvent(onUnavailable);
+  const reportIfOffline = useEffectEvent(() => !isOnline && onUnavailable());
+  useEffect(() => {
+    if (Platform.OS === 'ios') return void reportIfOffline();
+    if (hasLoadedTiles) return;
+    const timer = setTimeout(() => reportTimeout(), TILE_LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [hasLoadedTiles]);
+}
+
+function MapView(props: MapViewProps): ReactNode {
+  const { ref, initialRegion, userPosition, bottomInset, onRegionChange, children } = props;
+  const mapRef = useRef<SystemMap>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [hasLoadedTiles, setHasLoadedTiles] = useState(false);
+  const colorScheme = useColorScheme();
+  useTileFailure(props, hasLoadedTiles);
+  useImperativeHandle(ref, () => ({
+    moveToRegion: (region) => mapRef.current?.animateToRegion(convertToSystemRegion(region), MOVE_DURATION_MS),
+  }));
+
+  return (
+    <SystemMap
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={convertToSystemRegion(initialRegion)}
+      mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+      customMapStyle={QUIET_MAP_STYLE}
+      userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
+      // Android cannot apply padding before the map exists.
+      mapPadding={isReady ? { top: 0, right: 0, left: 0, bottom: bottomInset } : undefined}
+      showsUserLocation={userPosition !== null}
+      showsMyLocationButton={false}
+      showsPointsOfInterests={false}
+      showsCompass={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onMapReady={() => setIsReady(true)}
+      onMapLoaded={() => setHasLoadedTiles(true)}
+      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
+        onRegionChange({ lat: latitude, lng: longitude, lngDelta: longitudeDelta })
+      }
+    >
+      {children}
+    </SystemMap>
+  );
+}
+
+function MapMarker({ position, accessibilityLabel, zIndex, onPress, content }: MapMarkerProps): ReactNode {
+  const version = 'view' in content ? content.version : null;
+  const [drawnVersion, setDrawnVersion] = useState<string | null>(null);
+  // Google Maps rasterises the view on every frame while tracksViewChanges is set, so it is set only briefly.
+  useEffect(() => {
+    if (version === null) return;
+    const timer = setTimeout(() => setDrawnVersion(version), MARKER_REDRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [version]);
+
+  return (
+    <Marker
+      // A native marker cannot switch between a bitmap and a view.
+      key={'view' in content ? 'view' : 'image'}
+      coordinate={{ latitude: position.lat, longitude: position.lng }}
+      anchor={CENTER_ANCHOR}
+      zIndex={zIndex}
+      accessibilityRole="button"
+      accessibilityLabel={accessibilityLabel}
+      image={'image' in content ? content.image : undefined}
+      tracksViewChanges={version !== null && version !== drawnVersion}
+      onPress={onPress}
+    >
+      {'view' in content ? content.view : null}
+    </Marker>
+  );
+}
+
+export const nativeMap: MapAdapter = {
+  isSupported: Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true,
+  MapView,
+  MapMarker,
+  getDirectionsUrl: ({ lat, lng }) =>
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?daddr=${lat},${lng}`
+      : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`,
+};

@@ -1,0 +1,5 @@
+import type { PermissionStatus } from './capabilities';
+
+export interface PushAdapter {
+  getPermission: () => Promise<PermissionStatus>;
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+
+/** A Sunday, 1 PM in New York. */
+export const TEST_NOW = new Date('2027-01-10T18:00:00Z');
+export const TEST_POSITION = { lat: 39.9776, lng: -75.165 };
+
+export function buildPlayer(displayName: string) {
+  return { id: randomUUID(), displayName };
+}
+
+export function buildProfile(overrides = {}) {
+  return {
+    ...buildPlayer('JayRock'),
+    email: 'jayrock@example.com',
+    birthDate: '2000-01-01',
+    skillLevel: 3,
+    homeCourt: null,
+    isUnderSixteen: false,
+    isPresenceHidden: false,
+    isModerator: false,
+    ...overrides,
+  };
+}
+
+/** 1.1 km north of TEST_POSITION. */
+export function buildCourtSummary(overrides = {}) {
+  return {
+    id: randomUUID(),
+    name: 'The Cage',
+    lat: 39.9875,
+    lng: -75.165,
+    hoopCount: 2,
+    isIndoor: false,
+    timeZone: 'America/New_York',
+    ...overrides,
+  };
+}
