@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     globalSetup: './test/global-setup.ts',
+    // The Expo SDK then fails on an invalid URL instead of reaching the real service.
+    env: { EXPO_BASE_URL: 'unset' },
     // Tests share no module state, so each worker imports the server once and keeps one database.
     isolate: false,
     // Bounds the number of connections below PostgreSQL's default limit of 100.

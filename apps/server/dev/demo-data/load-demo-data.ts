@@ -4,7 +4,7 @@ import { AdjustableClock } from '../adjustable-clock';
 import type { DemoContext } from './demo-context';
 import { loadDemoCourts } from './demo-courts';
 import { createDemoPlayers, findDemoPlayers, setDemoHomeCourts } from './demo-players';
-import { createDemoChats } from './demo-chats';
+import { createDemoChats, createDemoMatchChat } from './demo-chats';
 import { createDemoCheckIns } from './demo-check-ins';
 import { createDemoMatchHistory } from './demo-match-history';
 import { createDemoMatches } from './demo-matches';

@@ -51,6 +51,7 @@ export const accountsAndCourtsSql = `
   );
   create index users_position_index on users using gist (point(last_lng, last_lat));
   create index users_home_court_index on users (home_court_id);
+  create index users_deleted_index on users (deleted_at) where deleted_at is not null;
 
   alter table courts add foreign key (added_by) references users;
 

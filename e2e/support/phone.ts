@@ -1,0 +1,50 @@
+import type { Browser } from '@playwright/test';
+import type { TestPlayer } from '@streetball/server/test/factories/players';
+import type { TestServer } from '@streetball/server/test/test-server';
+
+export interface PhoneOptions {
+  path?: string;
+  /** Overrides of the preview's simulated device state. */
+  device?: object;
+  colorScheme?: 'dark' | 'light';
+  width?: number;
+  deviceScaleFactor?: number;
+}
+
+const SAFE_AREA_INSETS = { top: 54, bottom: 30 };
+
+/** Opens the app in a browser context of its own, signed in as `player` unless that is null. */
+export async function openPhone(
+  browser: Browser,
+  server: TestServer,
+  player: TestPlayer | null,
+  options: PhoneOptions = {},
+) {
+  const { path = '/', device, colorScheme = 'dark', width = 390, deviceScaleFactor = 1 } = options;
+  const preview = { apiUrl: server.url, now: server.clock.getNow(), pushPermission: 'granted', ...device };
+  const session = player
+    ? { status: 'signedIn', token: player.token, profile: player.profile }
+    : { status: 'signedOut' };
+  const localStorage = Object.entries({ preview, session }).map(([name, value]) => ({
+    name,
+    value: JSON.stringify(value),
+  }));
+
+  const context = await browser.newContext({
+    baseURL: process.env.PREVIEW_URL,
+    viewport: { width, height: width < 360 ? 640 : 844 },
+    deviceScaleFactor,
+    colorScheme,
+    reducedMotion: 'reduce',
+    timezoneId: 'America/New_York',
+    locale: 'en-US',
+    storageState: { cookies: [], origins: [{ origin: process.env.PREVIEW_URL, localStorage }] },
+  });
+  const page = await context.newPage();
+  page.on('pageerror', (error) => console.error(error));
+  page.on('console', (message) => /^\w*Error\b/.test(message.text()) && console.error(message.text()));
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  await page.goto(path);
+  return page;
+}
