@@ -112,7 +112,12 @@ export const moderationRoutes = {
     ...ACTION_ROUTE,
     path: '/moderation/players/:playerId/birth-date',
     summary: 'Correct a birth date; a player who is then under 16 leaves ranked play and loses the stored location',
-    input: v.object({ ...playerActionSchema.entries, birthDate: calendarDateSchema }),
+    input: v.object({
+      ...playerActionSchema.entries,
+      birthDate: calendarDateSchema,
+      /** Required for a date that puts the player under 13, which deletes the account. */
+      isDeletionConfirmed: v.optional(v.boolean()),
+    }),
   },
   resetDisplayName: {
     ...ACTION_ROUTE,

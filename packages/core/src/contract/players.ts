@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import { MINUTE_MS } from '../rules/durations';
+import { courtSummarySchema } from './courts';
 import { createLineSchema, idSchema } from './fields';
+import { matchSummarySchema } from './matches';
+import { ratingOverviewSchema } from './ratings';
 import type { RouteTable } from './route-definition';
+import { tournamentTitleSchema } from './tournaments';
 import { playerSummarySchema } from './users';
 
 export const MAX_PLAYER_RESULT_COUNT = 30;
@@ -16,7 +20,40 @@ const publicPlayerSchema = v.object({
 
 export type PublicPlayer = v.InferOutput<typeof publicPlayerSchema>;
 
+const activePlayerPageSchema = v.object({
+  status: v.literal('active'),
+  ...publicPlayerSchema.entries,
+  isSelf: v.boolean(),
+  /** True when the viewer has blocked the player. A block in the other direction is never disclosed. */
+  isBlocked: v.boolean(),
+  rating: ratingOverviewSchema,
+  /** The runs that the player was on the joined list of when they ended. */
+  runCount: v.number(),
+  disputeVoidCount: v.number(),
+  crowns: v.array(courtSummarySchema),
+  titles: v.array(tournamentTitleSchema),
+  recentMatches: v.array(matchSummarySchema),
+  hasMoreMatches: v.boolean(),
+});
+
+export type ActivePlayerPage = v.InferOutput<typeof activePlayerPageSchema>;
+
+const playerPageSchema = v.variant('status', [
+  activePlayerPageSchema,
+  v.object({ status: v.literal('suspended'), ...playerSummarySchema.entries }),
+  v.object({ status: v.literal('deleted'), id: idSchema }),
+]);
+
+export type PlayerPage = v.InferOutput<typeof playerPageSchema>;
+
 export const playerRoutes = {
+  getPlayer: {
+    method: 'GET',
+    path: '/players/:playerId',
+    summary: 'Read the public profile of a player, with their rating, crowns, titles and recent matches',
+    input: v.object({ playerId: idSchema }),
+    output: playerPageSchema,
+  },
   searchPlayers: {
     method: 'GET',
     path: '/players',

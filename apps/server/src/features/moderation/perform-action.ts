@@ -3,17 +3,15 @@ import type { ModerationActionInput } from '@streetball/core/contract/moderation
 import type { ReportSummary } from '@streetball/core/contract/moderation-views';
 import type { ReportTarget } from '@streetball/core/contract/reports';
 import type { ModerationActionType } from '@streetball/core/rules/moderation';
-import { sql } from 'kysely';
 import type { ServerContext } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/database';
+import { lockKey } from '../../infrastructure/database/lock-key';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
 import { publishModerationChange } from '../reports/publish-moderation-change';
 import { getReportSummary } from './get-case';
 import { resolveAnsweredReports } from './report-outcomes';
 import { getSubjectId, getTarget, hasConflictOfInterest, type Target } from './targets';
-
-const MODERATION_LOCK_CLASS = 11;
 
 export interface ModerationAction extends ReportTarget {
   type: ModerationActionType;
@@ -45,7 +43,7 @@ export function performAction(
     const { database, now } = transaction;
     const { type, targetType, targetId } = action;
     // Actions are rare, so one lock serialises them all. This also excludes two merges in opposite directions.
-    await sql`select pg_advisory_xact_lock(${MODERATION_LOCK_CLASS}, 0)`.execute(database);
+    await lockKey(transaction, 'moderation');
     if (await isRetry(database, viewer, id, action)) return;
 
     const target = await getTarget(database, action);

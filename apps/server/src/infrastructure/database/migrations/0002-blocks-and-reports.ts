@@ -31,7 +31,7 @@ export const blocksAndReportsSql = `
     evidence_expires_at timestamptz,
     check ((status = 'open') = (resolved_at is null))
   );
-  create unique index reports_open_unique on reports (reporter_id, target_id, reason) where status = 'open';
+  create unique index reports_open_unique on reports (reporter_id, target_id, reason, md5(details)) where status = 'open';
   create unique index reports_system_unique on reports (target_id, reason)
     where reason in ('unresolved_dispute', 'repeated_opponents');
   create index reports_open_index on reports ((reason <> 'minor_safety'), created_at, id) where status = 'open';

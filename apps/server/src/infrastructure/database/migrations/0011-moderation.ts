@@ -26,4 +26,5 @@ export const moderationSql = `
   create index moderation_actions_subject_index on moderation_actions (subject_id, sequence_number);
   create index moderation_actions_report_index on moderation_actions (report_id);
   create index moderation_actions_moderator_index on moderation_actions (moderator_id);
+  create index moderation_actions_birth_date_index on moderation_actions (subject_id) where type = 'correct_birth_date';
 `;

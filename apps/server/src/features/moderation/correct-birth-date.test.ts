@@ -1,0 +1,164 @@
+import { describe, expect } from 'vitest';
+import { createTestCourt, TEST_POSITION } from '../../../test/factories/courts';
+import {
+  createModeratedDispute,
+  createModeratedResult,
+  createTestModerator,
+  performTestAction,
+} from '../../../test/factories/moderation';
+import {
+  createAcceptedTeamOffer,
+  createPostedOffer,
+  createTeamOffer,
+  createTestOffer,
+} from '../../../test/factories/offers';
+import { createTestPlayer, signInTestPlayer, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
+import { createOpenTournament } from '../../../test/factories/tournaments';
+import { it } from '../../../test/fixtures';
+
+async function correctBirthDate(server, player, birthDate = UNDER_SIXTEEN_BIRTH_DATE, overrides = {}) {
+  const moderator = await createTestModerator(server);
+  await performTestAction(moderator, 'correctBirthDate', { playerId: player.id, birthDate, ...overrides });
+  return moderator;
+}
+
+async function listLeaderboardNames(viewer) {
+  return (await viewer.call('getLeaderboard', { format: '1v1' })).entries.map(({ name }) => name);
+}
+
+describe('correctBirthDate', () => {
+  it.for([
+    ['2011-01-10', false],
+    ['2011-01-11', true],
+  ])('to %s sets isUnderSixteen to %s', async ([birthDate, isUnderSixteen], { server }) => {
+    const player = await createTestPlayer(server);
+
+    await correctBirthDate(server, player, birthDate);
+
+    expect(await player.call('getProfile')).toMatchObject({ birthDate, isUnderSixteen });
+  });
+
+  it('opens ranked play to a player who is older than entered', async ({ server }) => {
+    const player = await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
+    const court = await createTestCourt(player);
+
+    await correctBirthDate(server, player, '2001-06-01');
+
+    expect(await createTestOffer(player, court.id)).toMatchObject({ status: 'open' });
+  });
+
+  it('keeps the date out of the audit log', async ({ server }) => {
+    const moderator = await correctBirthDate(server, await createTestPlayer(server));
+
+    const { entries } = await moderator.call('listAuditEntries');
+
+    expect(entries[0]).toMatchObject({ type: 'correct_birth_date', summary: '', note: '' });
+  });
+
+  it('refuses a date in the future', async ({ server }) => {
+    const player = await createTestPlayer(server);
+
+    await expect(correctBirthDate(server, player, '2031-06-01', { isDeletionConfirmed: true })).rejects.toMatchObject({
+      code: 'invalid_input',
+    });
+  });
+});
+
+describe('a correction to under 16', () => {
+  it('erases the stored location', async ({ server }) => {
+    const player = await createTestPlayer(server);
+    await player.call('updateLocation', TEST_POSITION);
+
+    await correctBirthDate(server, player);
+
+    expect(await server.database.selectFrom('users').select('id').where('lastLat', 'is not', null).execute()).toEqual(
+      [],
+    );
+  });
+
+  it("withdraws the player's offer", async ({ server }) => {
+    const { poster, offerId } = await createPostedOffer(server);
+
+    await correctBirthDate(server, poster);
+
+    expect(await poster.call('getOffer', { offerId })).toMatchObject({ status: 'withdrawn' });
+  });
+
+  it("withdraws the offer of the player's team", async ({ server }) => {
+    const { team, offerId } = await createTeamOffer(server, 4);
+
+    await correctBirthDate(server, team.members[3]);
+
+    expect(await team.captain.call('getOffer', { offerId })).toMatchObject({ status: 'withdrawn' });
+  });
+
+  it("voids the unstarted match of the player's team", async ({ server }) => {
+    const { team, matchId } = await createAcceptedTeamOffer(server, 4);
+
+    await correctBirthDate(server, team.members[3]);
+
+    expect(await team.captain.call('getMatch', { matchId })).toMatchObject({ status: 'void' });
+  });
+
+  it("voids the player's started match", async ({ server }) => {
+    const { playerA, playerB, matchId } = await createModeratedDispute(server);
+
+    await correctBirthDate(server, playerA);
+
+    expect(await playerB.call('getMatch', { matchId })).toMatchObject({ status: 'void' });
+  });
+
+  it("withdraws the player's tournament entry", async ({ server }) => {
+    const { organiser, players, tournamentId } = await createOpenTournament(server, 1);
+
+    await correctBirthDate(server, players[0]);
+
+    expect(await organiser.call('getTournament', { tournamentId })).toMatchObject({ entrantCount: 0 });
+  });
+
+  it('takes the player off the court leaderboard', async ({ server }) => {
+    const { playerA, playerB, court } = await createModeratedResult(server);
+
+    await correctBirthDate(server, playerA);
+
+    expect(await playerB.call('getCourtLeaderboard', { courtId: court.id })).toMatchObject({ crownHolder: null });
+  });
+
+  it.for([
+    ['2027-06-01T03:59:59Z', ['DreDay']],
+    ['2027-06-01T04:00:00Z', ['JayRock', 'DreDay']],
+  ])('lists the player globally only from the birthday: %s', async ([time, expectedNames], { server }) => {
+    const { playerA, playerB } = await createModeratedResult(server);
+    await correctBirthDate(server, playerA);
+    server.clock.setTime(time);
+
+    await server.runScheduledTasks();
+
+    expect(await listLeaderboardNames(await signInTestPlayer(server, playerB.id))).toEqual(expectedNames);
+  });
+});
+
+describe('a correction to under 13', () => {
+  it('is refused without confirmation', async ({ server }) => {
+    const player = await createTestPlayer(server);
+
+    await expect(correctBirthDate(server, player, '2014-01-11')).rejects.toMatchObject({ code: 'below_minimum_age' });
+  });
+
+  it('ends the session at once', async ({ server }) => {
+    const player = await createTestPlayer(server);
+
+    await correctBirthDate(server, player, '2014-01-11', { isDeletionConfirmed: true });
+
+    await expect(player.call('getProfile')).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  it('deletes the account', async ({ server }) => {
+    const player = await createTestPlayer(server);
+    const moderator = await correctBirthDate(server, player, '2014-01-11', { isDeletionConfirmed: true });
+
+    await server.runJobs();
+
+    expect(await moderator.call('getPlayer', { playerId: player.id })).toEqual({ status: 'deleted', id: player.id });
+  });
+});
