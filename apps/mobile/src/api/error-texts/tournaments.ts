@@ -1,1 +1,16 @@
-export const tournamentErrorTexts = {};
+export const tournamentErrorTexts = {
+  tournament_start_too_soon: 'Pick a time at least 15 minutes from now',
+  tournament_start_too_late: 'Pick a time within the next 60 days',
+  size_below_entrant_count: 'More have entered than this size holds',
+  tournament_cancelled: 'This tournament was cancelled',
+  tournament_finished: 'This tournament has finished',
+  tournament_full: 'This tournament is full',
+  registration_closed: 'Registration has closed',
+  removed_from_tournament: 'The organiser removed this entry',
+  player_already_entered: 'A teammate is already entered with another team',
+  too_few_entrants: 'A bracket needs at least two entrants',
+  seeding_locked: 'Games have been played, so record a no-show instead',
+  game_not_ready: 'This game is still waiting for an opponent',
+  game_tied: 'No ties. Play it out',
+  result_locked: 'The next game already has a result, so this one is final',
+};
