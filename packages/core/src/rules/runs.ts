@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-import { addWeeks } from 'date-fns/addWeeks';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import type { SkillRange } from './skill';
 
@@ -72,9 +70,4 @@ export function getStartTimeRefusalReason(startsAt: Date, now: Date): 'start_too
 export function calculateReminderTime(startsAt: Date, now: Date): Date | null {
   const remindsAt = new Date(startsAt.getTime() - HOUR_MS);
   return remindsAt > now ? remindsAt : null;
-}
-
-/** Counts from the first occurrence, so a local time that a daylight-saving change skips shifts one week only. */
-export function calculateOccurrenceStart(firstStartsAt: Date, weekIndex: number, timeZone: string): Date {
-  return new Date(addWeeks(new TZDate(firstStartsAt, timeZone), weekIndex).getTime());
 }

@@ -1,1 +1,3 @@
-export const checkInErrorTexts = {};
+export const checkInErrorTexts = {
+  too_far_from_court: 'You’re too far from this court to check in',
+};

@@ -1,10 +1,6 @@
 import { ApiError } from '@streetball/core/contract/api-error';
-import {
-  calculateOccurrenceStart,
-  MAX_RUN_LEAD_TIME_MS,
-  MAX_SERIES_COUNT,
-  RUN_DURATION_MS,
-} from '@streetball/core/rules/runs';
+import { MAX_RUN_LEAD_TIME_MS, MAX_SERIES_COUNT, RUN_DURATION_MS } from '@streetball/core/rules/runs';
+import { calculateOccurrenceStart } from '@streetball/core/rules/weekly-runs';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { calculateOccurrenceStart } from './runs';
+import { calculateOccurrenceStart } from './weekly-runs';
 
 describe('calculateOccurrenceStart', () => {
   it.for([
