@@ -1,1 +1,16 @@
-export const offerErrorTexts = {};
+export const offerErrorTexts = {
+  offer_closed: 'This offer is no longer open',
+  offer_limit_reached: 'You have 5 open offers. Withdraw one first.',
+  offer_request_limit_reached: 'This offer has all the requests it can take',
+  slot_passed: 'One of these times has already passed',
+  slot_too_late: 'Pick times within the next 30 days',
+  own_offer: 'You can’t play yourself',
+  duplicate_request: 'You’ve already requested this offer',
+  duplicate_challenge: 'You’ve already challenged them',
+  request_closed: 'That request is no longer open',
+  start_outside_slots: 'Pick one of the offer’s times',
+  start_passed: 'That time has passed. Pick a later one.',
+  opponent_unavailable: 'This opponent isn’t available',
+  lineup_incomplete: 'Your lineup is a player short',
+  opponent_lineup_incomplete: 'Their lineup is a player short',
+};
