@@ -59,6 +59,6 @@ describe('renameTeam', () => {
 
     await performTestAction(await createTestModerator(server), 'renameTeam', { teamId, name: 'Uptown Trio' });
 
-    expect(await captain.call('getTeam', { teamId })).toMatchObject({ name: 'Uptown Trio' });
+    expect(await captain.call('getTeamPage', { teamId })).toMatchObject({ name: 'Uptown Trio' });
   });
 });
