@@ -1,1 +1,3 @@
-export const blockErrorTexts = {};
+export const blockErrorTexts = {
+  block_limit_reached: 'You’ve blocked as many players as you can. Unblock someone first',
+};
