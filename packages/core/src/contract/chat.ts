@@ -107,5 +107,4 @@ export const chatRoutes = {
 export const chatErrorStatuses = {
   /** One code for a block, the age rule and an inactive account, so that a refusal reveals none of them. */
   direct_message_refused: 403,
-  not_channel_member: 403,
 } as const;

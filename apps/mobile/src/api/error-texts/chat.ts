@@ -1,1 +1,3 @@
-export const chatErrorTexts = {};
+export const chatErrorTexts = {
+  direct_message_refused: 'You can’t message this player',
+};

@@ -14,7 +14,7 @@ import { addSystemMessage, setChannelMembers } from './channels';
 import { removeMessage } from './remove-message';
 import { removeUserFromChat } from './remove-user';
 
-const NOT_MEMBER = { code: 'not_channel_member' };
+const NOT_MEMBER = { code: 'forbidden' };
 
 function replaceMembers(server, channelId, members) {
   const memberIds = members.map((member) => member.id);

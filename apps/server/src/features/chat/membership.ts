@@ -17,7 +17,7 @@ export async function findMemberIds(database: Database, channelId: string): Prom
 
 /** A channel that does not exist gives the same error, so that channel ids cannot be probed. */
 export function createNotMemberError(channelId: string, userId: string): ApiError {
-  return new ApiError('not_channel_member', `Player ${userId} is not a member of channel ${channelId}`);
+  return new ApiError('forbidden', `Player ${userId} is not a member of channel ${channelId}`);
 }
 
 /** Returns the channel as one of its members sees it. Throws for any other user. */
