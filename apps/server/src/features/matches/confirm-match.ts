@@ -1,6 +1,14 @@
 import { calculateWinPoints } from '@streetball/core/rules/court-points';
 import type { ConfirmationMethod } from '@streetball/core/rules/matches';
-import { formatScore, getMargin, getOppositeSide, getWinningSide, type Score } from '@streetball/core/rules/score';
+import {
+  formatScore,
+  getMargin,
+  getOppositeSide,
+  getWinningSide,
+  type Score,
+  type Side,
+} from '@streetball/core/rules/score';
+import { sql } from 'kysely';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { addSystemMessage } from '../chat/channels';
 import { addCourtResults } from '../ratings/court-results';
@@ -22,6 +30,21 @@ export function convertToRatedMatch(match: MatchRecord, score: Score): RatedMatc
   };
 }
 
+/**
+ * Returns the lineup without deleted players, who get no court result. The lock waits for a deletion in progress, and
+ * comes before the rating locks because a deletion takes them in that order.
+ */
+async function lockLineup({ database }: TransactionContext, match: MatchRecord, side: Side): Promise<string[]> {
+  const players = await database
+    .selectFrom('users')
+    .select('id')
+    .where(sql<boolean>`id = any(${getLineupIds(match, side)}::uuid[])`)
+    .where('deletedAt', 'is', null)
+    .forKeyShare()
+    .execute();
+  return players.map((player) => player.id);
+}
+
 /** Applies ratings and court points. `match` must be locked and open, which makes this happen once per match. */
 export async function confirmMatch(
   transaction: TransactionContext,
@@ -30,14 +53,16 @@ export async function confirmMatch(
   actingUserId?: string,
 ): Promise<void> {
   const winningSide = getWinningSide(score);
+  const winnerIds = await lockLineup(transaction, match, winningSide);
+  const loserIds = await lockLineup(transaction, match, getOppositeSide(winningSide));
   const ratedMatch = convertToRatedMatch(match, score);
   const { winnerRating, loserRating, delta } = await applyRatingResult(transaction, ratedMatch, getMargin(score));
   const crownWinnerId = await addCourtResults(transaction, {
     matchId: match.id,
     court: match.court,
     playedAt: match.scheduledAt,
-    winnerIds: getLineupIds(match, winningSide),
-    loserIds: getLineupIds(match, getOppositeSide(winningSide)),
+    winnerIds,
+    loserIds,
     winPoints: calculateWinPoints(winnerRating, loserRating),
   });
   await updateMatch(transaction, match, {

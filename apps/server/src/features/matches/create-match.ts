@@ -8,7 +8,7 @@ import { getMatchRecord } from './match-records';
 import { getScheduledTimers } from './match-timers';
 import { getLineupIds, getParticipantIds } from './participants';
 
-interface NewSide {
+export interface NewSide {
   competitorId: string;
   playerIds: string[];
 }

@@ -1,7 +1,6 @@
-import { TZDate } from '@date-fns/tz';
+import { formatCourtTime } from '@streetball/core/rules/court-time';
 import { formatScore, getOppositeSide, SIDES, type Side } from '@streetball/core/rules/score';
 import type { Claim } from '@streetball/core/rules/score-confirmation';
-import { format } from 'date-fns/format';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { createNotifications } from '../notifications/create-notifications';
 import type { MatchRecord } from './match-records';
@@ -18,9 +17,8 @@ export function getOpponentName(match: MatchRecord, side: Side): string {
   return match.sides[getOppositeSide(side)].competitor.name;
 }
 
-/** In the court's time zone, such as "Sat, Jan 16 at 3:00 PM". */
 export function formatMatchTime(match: MatchRecord, time: Date): string {
-  return format(new TZDate(time, match.court.timeZone), "EEE, MMM d 'at' h:mm a");
+  return formatCourtTime(time, match.court.timeZone);
 }
 
 /** Completes the sentence "The opponent says …" for a reader on `side`. */

@@ -1,5 +1,5 @@
-import { isMatchUnstarted } from '@streetball/core/rules/matches';
 import type { Format } from '@streetball/core/rules/rating';
+import { sql } from 'kysely';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { buildCompetitorSql } from './match-conditions';
 import { lockOpenMatches } from './match-lock';
@@ -11,7 +11,8 @@ export async function voidUnstartedMatches(
   format: Format,
   competitorId: string,
 ): Promise<void> {
-  for (const match of await lockOpenMatches(transaction, buildCompetitorSql(format, competitorId))) {
-    if (isMatchUnstarted(match, transaction.now)) await voidMatch(transaction, match, 'side_unavailable');
+  const isUnstarted = sql<boolean>`${buildCompetitorSql(format, competitorId)} and scheduled_at > ${transaction.now}`;
+  for (const match of await lockOpenMatches(transaction, isUnstarted)) {
+    await voidMatch(transaction, match, 'side_unavailable');
   }
 }

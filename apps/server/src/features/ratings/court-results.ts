@@ -11,32 +11,22 @@ interface MatchCourtResults {
   winPoints: number;
 }
 
-/** A deleted player gets no result. Returns the id of the player who took the crown, if one did. */
+/** Returns the id of the player who took the crown, if one did. */
 export async function addCourtResults(
   transaction: TransactionContext,
   { matchId, court, playedAt, winnerIds, loserIds, winPoints }: MatchCourtResults,
 ): Promise<string | null> {
-  const { database } = transaction;
-  const playerIds = [...winnerIds, ...loserIds];
-  if (playerIds.length === 0) return null;
-  // The lock waits for a deletion in progress, which would otherwise miss the new rows.
-  const players = await database
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', playerIds)
-    .where('deletedAt', 'is', null)
-    .forKeyShare()
-    .execute();
-  if (players.length === 0) return null;
-
-  const rows = players.map(({ id }) => ({
+  const rows = [...winnerIds, ...loserIds].map((userId) => ({
     matchId,
-    userId: id,
+    userId,
     courtId: court.id,
-    points: winnerIds.includes(id) ? winPoints : 0,
+    points: winnerIds.includes(userId) ? winPoints : 0,
     playedAt,
   }));
-  return trackCrownChange(transaction, court, () => database.insertInto('courtResults').values(rows).execute());
+  if (rows.length === 0) return null;
+  return trackCrownChange(transaction, court, () =>
+    transaction.database.insertInto('courtResults').values(rows).execute(),
+  );
 }
 
 export async function removeCourtResults(
