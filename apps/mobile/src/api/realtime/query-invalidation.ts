@@ -27,8 +27,9 @@ export function connectQueryInvalidation(connection: RealtimeConnection, queryCl
   }
 
   connection.addListener((event) => {
-    if (event.type !== 'changed') return;
-    changedTopics.add(event.topic);
+    if (event.type !== 'changed' && event.type !== 'message') return;
+    // A message also changes the order, the preview and the unread count in the chat list.
+    changedTopics.add(event.type === 'message' ? 'account:chats' : event.topic);
     scheduleRefetch();
   });
 

@@ -2,6 +2,7 @@ import { isTopic } from '@streetball/core/contract/topics';
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { usePlatform } from '../../platform/platform';
+import { useRequiredContext } from '../../required-context';
 import type { QueryTopic } from '../query-client';
 import { connectQueryInvalidation } from './query-invalidation';
 import { createRealtimeConnection, type RealtimeConnection } from './realtime-connection';
@@ -34,6 +35,10 @@ export function RealtimeProvider({ token, onUnauthenticated, children }: Realtim
   }, [realtime]);
 
   return <RealtimeContext value={realtime}>{children}</RealtimeContext>;
+}
+
+export function useRealtimeConnection(): RealtimeConnection {
+  return useRequiredContext(RealtimeContext, 'RealtimeProvider').connection;
 }
 
 /**

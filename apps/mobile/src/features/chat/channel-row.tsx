@@ -1,0 +1,76 @@
+import type { ChannelSummary } from '@streetball/core/contract/chat';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { usePlatform } from '../../platform/platform';
+import { Avatar } from '../../ui/avatar';
+import { CountBadge } from '../../ui/count-badge';
+import { Column, Row } from '../../ui/layout';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+import { formatDay, formatTime, getDayOffset } from '../../ui/time';
+import { Touchable } from '../../ui/touchable';
+import { useProfile } from '../auth/account-provider';
+import { useOutboxEntries } from './chat-provider';
+import { CHANNEL_KIND_LABELS, formatLastMessage } from './message-texts';
+
+const KIND_TAGS = { team: 'Team', match: 'Match' };
+
+export function ChannelRow({ channel, now }: { channel: ChannelSummary; now: Date }): ReactNode {
+  const { timeZone } = usePlatform();
+  const viewerId = useProfile().id;
+  const { id, kind, counterpart, unreadCount, lastActivityAt } = channel;
+  const lastEntry = useOutboxEntries()
+    .filter((entry) => entry.channelId === id)
+    .at(-1);
+
+  const isUnread = unreadCount > 0;
+  const isToday = getDayOffset(lastActivityAt, timeZone, now) === 0;
+  const timeText = isToday ? formatTime(lastActivityAt, timeZone) : formatDay(lastActivityAt, timeZone, now);
+  const previewText = lastEntry
+    ? `${lastEntry.refusalCode ? 'Not sent' : 'Pending'}: ${lastEntry.text}`
+    : formatLastMessage(channel, viewerId);
+  const previewColor = isUnread ? 'text' : 'textMuted';
+  const labelParts = [
+    counterpart.name,
+    CHANNEL_KIND_LABELS[kind],
+    isUnread && `${unreadCount} unread`,
+    previewText,
+    timeText,
+  ];
+
+  return (
+    <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={() => router.push(`/chats/${id}`)}>
+      <Row gap={12} style={{ paddingVertical: 12 }}>
+        <Avatar id={counterpart.id} name={counterpart.name} kind={counterpart.kind} size={50} />
+        <Column flex={1} gap={2}>
+          <Row>
+            <Row flex={1}>
+              <Text variant="bodyStrong" size={16} numberOfLines={1}>
+                {counterpart.name}
+              </Text>
+              {kind !== 'dm' && (
+                <Row>
+                  <Tag label={KIND_TAGS[kind]} />
+                </Row>
+              )}
+            </Row>
+            <Text variant="caption" size={12} color={isUnread ? 'accentText' : 'textMuted'}>
+              {timeText}
+            </Text>
+          </Row>
+          <Row>
+            <Text
+              size={14}
+              color={lastEntry?.refusalCode ? 'danger' : previewColor}
+              numberOfLines={1}
+              style={{ flex: 1 }}
+            >
+              {previewText.replace(/\s+/g, ' ')}
+            </Text>
+            <CountBadge count={unreadCount} />
+          </Row>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Thread } from '@streetball/core/contract/chat';
+import type { PlayerSummary } from '@streetball/core/contract/users';
+import type { ReactNode } from 'react';
+import { usePlatform } from '../../platform/platform';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SCREEN_MARGIN } from '../../ui/theme';
+import { formatDay } from '../../ui/time';
+import { formatSystemMessage } from './message-texts';
+import { OutboxMessage } from './outbox-message';
+import { TextMessage } from './text-message';
+import type { ThreadRow } from './thread-rows';
+
+interface ThreadRowViewProps {
+  thread: Thread;
+  row: ThreadRow;
+  onShowActions: (messageId: string, sender: PlayerSummary) => void;
+}
+
+function RowContentView({ thread, row, onShowActions }: ThreadRowViewProps): ReactNode {
+  const position = { isFirstOfGroup: row.isFirstOfGroup, isLastOfGroup: row.isLastOfGroup };
+  if (row.kind === 'outbox') return <OutboxMessage entry={row.entry} {...position} />;
+  const { message } = row;
+  if (message.kind === 'text' && message.sender) {
+    return (
+      <TextMessage
+        thread={thread}
+        message={message}
+        sender={message.sender}
+        onShowActions={onShowActions}
+        {...position}
+      />
+    );
+  }
+  return (
+    <Text variant="caption" align="center" style={{ paddingHorizontal: 24, paddingVertical: 2 }}>
+      {formatSystemMessage(message)}
+    </Text>
+  );
+}
+
+/** The day separator is part of the row. As a row of its own, it would move the scroll anchor when history loads. */
+export function ThreadRowView(props: ThreadRowViewProps): ReactNode {
+  const { timeZone, getNow } = usePlatform();
+  const { createdAt, isFirstOfDay, isLastOfGroup } = props.row;
+  return (
+    <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: isLastOfGroup ? 10 : 3 }}>
+      {isFirstOfDay && (
+        <Text variant="captionStrong" color="textMuted" align="center" style={{ paddingTop: 8, paddingBottom: 12 }}>
+          {formatDay(createdAt, timeZone, getNow())}
+        </Text>
+      )}
+      <RowContentView {...props} />
+    </Column>
+  );
+}
