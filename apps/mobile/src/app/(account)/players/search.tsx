@@ -1,0 +1,1 @@
+export { PlayerSearchScreen as default } from '../../../features/players/player-search-screen';

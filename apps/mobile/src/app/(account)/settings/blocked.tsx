@@ -1,0 +1,1 @@
+export { BlockedPlayersScreen as default } from '../../../features/blocks/blocked-players-screen';
