@@ -157,12 +157,11 @@ export const runRoutes = {
   getRunInvitationOptions: {
     method: 'GET',
     path: '/runs/:runId/invitations',
-    summary: 'List up to 30 players from recent runs to invite, and who is invited or in already',
+    summary: 'List up to 30 players from recent runs to invite, and who is invited already',
     input: runIdSchema,
     output: v.object({
       suggestedPlayers: v.array(playerSummarySchema),
       invitedPlayerIds: v.array(idSchema),
-      joinedPlayerIds: v.array(idSchema),
     }),
   },
   inviteRunPlayer: {

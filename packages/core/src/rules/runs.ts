@@ -45,9 +45,17 @@ export function getRunStatus(run: RunState, now: Date): RunStatus {
   return run.playerCount >= run.playerCap ? 'full' : 'open';
 }
 
+/** True for a live or upcoming run. */
+export function isRunActive(status: RunStatus): boolean {
+  return status === 'open' || status === 'full';
+}
+
 export function isRunLive(run: RunState, now: Date): boolean {
-  const status = getRunStatus(run, now);
-  return run.startsAt <= now && (status === 'open' || status === 'full');
+  return run.startsAt <= now && isRunActive(getRunStatus(run, now));
+}
+
+export function isSkillInRange(skillLevel: number, { skillMin, skillMax }: SkillRange): boolean {
+  return skillLevel >= skillMin && skillLevel <= skillMax;
 }
 
 export function getJoinRefusalReason(run: RunState, candidate: JoinCandidate, now: Date): JoinRefusalReason | null {
@@ -55,8 +63,7 @@ export function getJoinRefusalReason(run: RunState, candidate: JoinCandidate, no
   if (status === 'cancelled') return 'run_cancelled';
   if (status === 'done') return 'run_done';
   if (candidate.isExcluded) return 'removed_from_run';
-  const isSkillInRange = candidate.skillLevel >= run.skillMin && candidate.skillLevel <= run.skillMax;
-  if (!isSkillInRange && !candidate.isHost) return 'skill_out_of_range';
+  if (!isSkillInRange(candidate.skillLevel, run) && !candidate.isHost) return 'skill_out_of_range';
   return status === 'full' ? 'run_full' : null;
 }
 

@@ -21,21 +21,16 @@ import { FormTextField } from '../../ui/text-field';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { CourtField } from '../courts/court-field';
 import { InitialCourt } from '../courts/initial-court';
-import { useCacheRun } from './run-queries';
+import { CHANGE_OPTIONS, NOTE_FIELD_PROPS } from './run-form';
+import { useHandleRunEntry } from './run-queries';
+import { describePlayerCap, describeWeeklySchedule } from './run-text';
 import { SkillRangeField } from './skill-range';
 
 const TITLE = 'Host a run';
-const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
-
-function describePlayerCap(playerCap: number, isHostPlaying: boolean): string {
-  const sideSize = Math.min(5, Math.floor(playerCap / 2));
-  const game = `${sideSize} on ${sideSize}${playerCap > 2 * sideSize ? ' with subs' : ''}`;
-  return isHostPlaying ? `${game}, you included` : game;
-}
 
 function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }): ReactNode {
   const platform = usePlatform();
-  const cacheRun = useCacheRun();
+  const handleRunEntry = useHandleRunEntry();
   const [court, setCourt] = useState(initialCourt);
   const form = useRouteForm('createRun', {
     // The id is fixed for the life of the form, so a retry after a timeout creates no second run.
@@ -46,6 +41,7 @@ function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }):
     skillMax: MAX_SKILL_LEVEL,
     playerCap: 10,
     isHostPlaying: true,
+    isWeekly: false,
     note: '',
   });
   const values = form.watch();
@@ -55,9 +51,8 @@ function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }):
   const showStartError = (error: ApiError): void => form.setError('startsAt', { message: getErrorText(error) });
   const createRun = useApiMutation('createRun', {
     onSuccess(run) {
-      cacheRun(run);
+      handleRunEntry(run);
       markSaved();
-      platform.haptics.playFeedback('success');
       router.replace(`/runs/${run.id}`);
     },
     onRefusal: { start_too_soon: showStartError, start_too_late: showStartError },
@@ -87,6 +82,14 @@ function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }):
       <Field label="When" error={errors.startsAt?.message}>
         <DayPicker {...startProps} />
         <TimeButton label="Start time" {...startProps} />
+        <ListCard>
+          <SwitchRow
+            title="Repeat weekly"
+            subtitle={values.isWeekly ? describeWeeklySchedule(values.startsAt, startProps.timeZone) : undefined}
+            value={values.isWeekly ?? false}
+            onChange={(value) => form.setValue('isWeekly', value, CHANGE_OPTIONS)}
+          />
+        </ListCard>
       </Field>
       <SkillRangeField
         value={values}
@@ -112,13 +115,7 @@ function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }):
           />
         </ListCard>
       </Field>
-      <FormTextField
-        control={form.control}
-        name="note"
-        label="Note (optional)"
-        placeholder="House rules, what to bring"
-        multiline
-      />
+      <FormTextField control={form.control} {...NOTE_FIELD_PROPS} />
     </Screen>
   );
 }

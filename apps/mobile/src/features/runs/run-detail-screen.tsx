@@ -1,8 +1,11 @@
 import type { Run } from '@streetball/core/contract/runs';
+import { isRunActive, isSkillInRange } from '@streetball/core/rules/runs';
 import { formatSkillRange } from '@streetball/core/rules/skill';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CellSignalHighIcon } from 'phosphor-react-native/src/icons/CellSignalHigh';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
@@ -18,9 +21,13 @@ import { formatDayAndTime, formatDuration } from '../../ui/time';
 import { useNow } from '../../ui/use-now';
 import { useProfile } from '../auth/account-provider';
 import { CourtRow } from '../courts/court-row';
+import { ManageRunButton } from './manage-run-button';
 import { RunFooter } from './run-footer';
+import { RunNotices } from './run-notices';
 import { RunPlayersSection } from './run-players-section';
-import { useRun } from './run-queries';
+import { useRouteRun } from './run-queries';
+import { RunSidesSection } from './run-sides-section';
+import { buildRunLink } from './run-text';
 import { describeSkillRange } from './skill-range';
 
 const TITLE = 'Pickup run';
@@ -37,22 +44,25 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
   const now = useNow();
   const { skillLevel } = useProfile();
   const startText = formatDayAndTime(run.startsAt, run.court.timeZone, now);
-  const isSkillRefused = run.joinRefusalReason === 'skill_out_of_range';
+  const { host } = run;
+  const isSkillRefused = !run.isHost && !run.isJoined && !isSkillInRange(skillLevel, run);
   return (
     <Screen
       title={TITLE}
       onRefresh={onRefresh}
-      actions={<ShareButton path={`/runs/${run.id}`} message={`Run at ${run.court.name}: ${startText}`} />}
+      actions={<><ShareButton {...buildRunLink(run)} /><ManageRunButton run={run} /></>}
       footer={<RunFooter run={run} />}
     >
       <Column gap={10}>
-        <Row>
+        <Row wrap>
           <RunStatusTag run={run} now={now} />
-          {run.isJoined && <Tag tone="success" icon={CheckCircleIcon} label="You’re in" />}
+          {run.isJoined && isRunActive(run.status) && <Tag tone="success" icon={CheckCircleIcon} label="You’re in" />}
+{run.isWeekly && <Tag icon={CalendarBlankIcon} label="Weekly" />}
         </Row>
         <Text variant="title" size={42}>
           {startText}
         </Text>
+        <RunNotices run={run} />
         <ListCard>
           <CourtRow court={run.court} />
           <ListRow
@@ -68,22 +78,25 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
               />
             }
           />
+          {host && !run.players.some((player) => player.id === host.id) && (
+            <ListRow icon={UserIcon} title={`Hosted by ${host.displayName}`} subtitle="Organizing, not playing" onPress={() => router.push(`/players/${host.id}`)} />
+          )}
         </ListCard>
       </Column>
-      <RunPlayersSection run={run} onPressPlayer={(player) => router.push(`/players/${player.id}`)} />
+      <RunPlayersSection run={run} />
       {run.note !== '' && (
         <Card gap={4}>
           <Text variant="label">From the host</Text>
           <Text>{run.note}</Text>
         </Card>
       )}
+      <RunSidesSection run={run} />
     </Screen>
   );
 }
 
 export function RunDetailScreen(): ReactNode {
-  const { runId } = useLocalSearchParams<{ runId: string }>();
-  const query = useRun(runId);
+  const query = useRouteRun();
   return (
     <QueryScreen query={query} title={TITLE}>
       {(run) => <RunDetail run={run} onRefresh={query.refetch} />}

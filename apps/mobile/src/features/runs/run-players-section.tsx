@@ -1,25 +1,23 @@
 import type { Run } from '@streetball/core/contract/runs';
-import type { PlayerSummary } from '@streetball/core/contract/users';
+import { isRunActive } from '@streetball/core/rules/runs';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/avatar';
-import { formatCount } from '../../ui/format';
+import { joinDetails } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { describeRemainingCapacity } from './run-text';
+import { useSelectRunPlayer } from './use-select-run-player';
 
 const AVATAR_SIZE = 52;
 const COLUMN_COUNT = 5;
 const CELL_STYLE = { width: `${100 / COLUMN_COUNT}%`, alignItems: 'center', gap: 4, paddingHorizontal: 2 } as const;
-
-export function describeRemainingCapacity({ playerCap, playerCount }: Pick<Run, 'playerCap' | 'playerCount'>): string {
-  return playerCount >= playerCap ? 'Full' : `${formatCount(playerCap - playerCount, 'spot')} left`;
-}
 
 function PlaceholderCell({ isOccupied }: { isOccupied: boolean }): ReactNode {
   const { colors } = useTheme();
@@ -45,16 +43,11 @@ function PlaceholderCell({ isOccupied }: { isOccupied: boolean }): ReactNode {
   );
 }
 
-export function RunPlayersSection({
-  run,
-  onPressPlayer,
-}: {
-  run: Run;
-  onPressPlayer: (player: PlayerSummary) => void;
-}): ReactNode {
+export function RunPlayersSection({ run }: { run: Run }): ReactNode {
+  const selectPlayer = useSelectRunPlayer(run);
   const { colors } = useTheme();
   const { players, playerCount, playerCap } = run;
-  const isActive = run.status === 'open' || run.status === 'full';
+  const isActive = isRunActive(run.status);
   // Empty slots complete the last row only, so that a large cap does not push the note off the screen.
   const cellCount = isActive
     ? Math.min(playerCap, COLUMN_COUNT * Math.ceil((playerCount + 1) / COLUMN_COUNT))
@@ -62,7 +55,7 @@ export function RunPlayersSection({
   return (
     <Section
       title={`${playerCount} of ${playerCap} in`}
-      detail={isActive ? describeRemainingCapacity(run) : undefined}
+      detail={isActive ? joinDetails(describeRemainingCapacity(run), run.waitlistLength > 0 && `${run.waitlistLength} waiting`) : undefined}
       gap={12}
     >
       <Row aria-hidden gap={3}>
@@ -80,7 +73,7 @@ export function RunPlayersSection({
       </Row>
       <Row wrap gap={0} align="flex-start" style={{ rowGap: 14, marginHorizontal: -4 }}>
         {players.map((player) => (
-          <Touchable key={player.id} style={CELL_STYLE} onPress={() => onPressPlayer(player)}>
+          <Touchable key={player.id} style={CELL_STYLE} onPress={() => selectPlayer(player)}>
             <Avatar id={player.id} name={player.displayName} size={AVATAR_SIZE} />
             <Column align="center" style={{ maxWidth: '100%' }}>
               <Text variant="caption" size={12} color="text" numberOfLines={1}>

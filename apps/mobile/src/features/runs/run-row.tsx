@@ -10,8 +10,13 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { IconTile, TimeTile } from '../../ui/tile';
 import { useFormatDistance } from '../location/use-format-distance';
-import { describeRemainingCapacity } from './run-players-section';
 import { useJoinRun } from './run-queries';
+import { describeRemainingCapacity } from './run-text';
+
+function getViewerTag(run: RunSummary): ReactNode {
+  if (run.isHost || run.isJoined) return <Tag tone="success" label={run.isHost ? 'Hosting' : 'You’re in'} />;
+  return run.waitlistPosition === null ? undefined : <Tag tone="accent" label={`Waitlist #${run.waitlistPosition}`} />;
+}
 
 /** On the court's own page, `isCourtShown` is false and the row is titled by its kind. */
 export const RunRow = memo(function RunRow({
@@ -24,6 +29,7 @@ export const RunRow = memo(function RunRow({
   const formatDistance = useFormatDistance();
   const joinRun = useJoinRun();
   const canJoin = !run.isJoined && !run.isHost && run.joinRefusalReason === null;
+  const kindName = run.isWeekly ? 'Weekly run' : 'Pickup run';
   const details = joinDetails(
     !run.isLive && formatSkillRange(run),
     describeRemainingCapacity(run),
@@ -38,7 +44,7 @@ export const RunRow = memo(function RunRow({
           <TimeTile instant={run.startsAt} timeZone={run.court.timeZone} />
         )
       }
-      title={isCourtShown ? run.court.name : 'Pickup run'}
+      title={isCourtShown ? run.court.name : kindName}
       subtitle={
         <>
           {run.isLive && (
@@ -46,12 +52,15 @@ export const RunRow = memo(function RunRow({
               Live now ·{' '}
             </Text>
           )}
+          {run.isInvited && (
+            <Text variant="captionStrong" color="accentText">
+              Invited ·{' '}
+            </Text>
+          )}
           {details}
         </>
       }
-      trailing={
-        run.isJoined || run.isHost ? <Tag tone="success" label={run.isHost ? 'Hosting' : 'You’re in'} /> : undefined
-      }
+      trailing={getViewerTag(run)}
       action={
         canJoin && (
           <Button

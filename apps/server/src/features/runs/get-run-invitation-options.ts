@@ -5,7 +5,6 @@ import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { buildBlockedBySql } from '../blocks/block-queries';
 import { assertRunParticipant } from './run-lock';
-import { findRunPlayerIds } from './run-players';
 import { getRunSummary } from './run-summaries';
 
 const RECENT_RUN_COUNT = 20;
@@ -72,6 +71,5 @@ export async function getRunInvitationOptions(
   return {
     suggestedPlayers: await findSuggestedPlayers(context, viewer, run),
     invitedPlayerIds: invitations.map((invitation) => invitation.userId),
-    joinedPlayerIds: await findRunPlayerIds(database, runId),
   };
 }

@@ -1,0 +1,1 @@
+export { PostAnnouncementScreen as default } from '../../../../../features/runs/post-announcement-screen';

@@ -1,0 +1,1 @@
+export { EditRunScreen as default } from '../../../../features/runs/edit-run-screen';

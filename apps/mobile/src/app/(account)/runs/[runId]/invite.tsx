@@ -1,0 +1,1 @@
+export { InvitePlayersScreen as default } from '../../../../features/runs/invite-players-screen';

@@ -1,0 +1,63 @@
+import type { Run } from '@streetball/core/contract/runs';
+import { ANNOUNCEMENT_MAX_LENGTH } from '@streetball/core/rules/runs';
+import { countCodePoints } from '@streetball/core/rules/text';
+import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
+import type { ReactNode } from 'react';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useRouteForm } from '../../api/use-route-form';
+import { usePlatform } from '../../platform/platform';
+import { Button } from '../../ui/button';
+import { formatCount } from '../../ui/format';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { navigateBack } from '../../ui/screen-header';
+import { FormTextField } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { ActiveRunScreen } from './active-run-screen';
+import { useCacheRun } from './run-queries';
+
+const HEADER_PROPS = { title: 'Announcement', kind: 'form' } as const;
+
+function AnnouncementForm({ run }: { run: Run }): ReactNode {
+  const cacheRun = useCacheRun();
+  const form = useRouteForm('postRunAnnouncement', { runId: run.id, id: usePlatform().createId(), text: '' });
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const postAnnouncement = useApiMutation('postRunAnnouncement', {
+    onSuccess(updatedRun) {
+      cacheRun(updatedRun);
+      markSaved();
+      showToast('Announcement sent');
+      navigateBack();
+    },
+  });
+  const submitForm = form.handleSubmit((input) => postAnnouncement.mutate(input));
+  const recipientCount = run.playerCount - Number(run.isJoined);
+
+  return (
+    <Screen {...HEADER_PROPS} gap={20} footer={<Button label="Send to everyone" isLoading={postAnnouncement.isPending} onPress={() => void submitForm()} />}>
+      <Notice
+        icon={MegaphoneIcon}
+        title={recipientCount === 0 ? 'Nobody else has joined yet' : `Notifies ${formatCount(recipientCount, 'player')}`}
+        message="It stays on the run’s page for everyone who joins."
+      />
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="Message"
+        placeholder="We’re on the far court today"
+        hint={`${countCodePoints(form.watch('text'))} of ${ANNOUNCEMENT_MAX_LENGTH}`}
+        multiline
+        autoFocus
+      />
+    </Screen>
+  );
+}
+
+export function PostAnnouncementScreen(): ReactNode {
+  return (
+    <ActiveRunScreen access="host" {...HEADER_PROPS}>
+      {(run) => <AnnouncementForm run={run} />}
+    </ActiveRunScreen>
+  );
+}

@@ -1,0 +1,8 @@
+export const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+export const NOTE_FIELD_PROPS = {
+  name: 'note',
+  label: 'Note (optional)',
+  placeholder: 'House rules, what to bring',
+  multiline: true,
+} as const;
