@@ -1,20 +1,68 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { createHostedRun } from '@streetball/server/test/factories/runs';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
-async function openRunAtTheCage({ openApp, signInAs, getCourtId }: ScenarioContext, playerName) {
-  const player = await signInAs(playerName);
-  const { runs } = await player.call('getCourtPage', { courtId: await getCourtId('The Cage') });
-  return openApp(player, { path: `/runs/${runs[0].id}` });
+/** Opens the last run that `hostName` hosts on its own, or the first of a weekly series. */
+async function openRun({ openApp, signInAs }: ScenarioContext, hostName, playerName, subpath = '') {
+  const { runs } = await (await signInAs(hostName)).call('listMyRuns');
+  return openApp(await signInAs(playerName), { path: `/runs/${runs.find((run) => run.isHost).id}${subpath}` });
 }
 
+async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) await page.getByRole('button', { name }).last().click();
+  return page;
+}
+
+const DETAIL_ROUTE = 'runs/[runId]';
+
 export const scenarios: Scenario[] = [
-  { name: 'open', route: 'runs/[runId]', open: (context) => openRunAtTheCage(context, 'JayRock') },
-  { name: 'skill-refused', route: 'runs/[runId]', open: (context) => openRunAtTheCage(context, 'Rook') },
+  { name: 'open', route: DETAIL_ROUTE, open: (context) => openRun(context, 'DreDay', 'JayRock') },
+  { name: 'skill-refused', route: DETAIL_ROUTE, open: (context) => openRun(context, 'DreDay', 'Rook') },
+  { name: 'full', route: DETAIL_ROUTE, open: (context) => openRun(context, 'Buckets', 'JayRock') },
+  { name: 'waitlisted', route: DETAIL_ROUTE, open: (context) => openRun(context, 'Buckets', 'Lefty') },
+  { name: 'invited', route: DETAIL_ROUTE, open: (context) => openRun(context, 'Coach Lou', 'JayRock') },
+  { name: 'announcement', route: DETAIL_ROUTE, open: (context) => openRun(context, 'Old Man Winter', 'JayRock') },
+  { name: 'weekly-host', route: DETAIL_ROUTE, open: (context) => openRun(context, 'JayRock', 'JayRock') },
+  {
+    name: 'teams',
+    route: DETAIL_ROUTE,
+    async open(context) {
+      const page = await openRun(context, 'JayRock', 'JayRock');
+      await page.getByText('Split by skill level and rating.').scrollIntoViewIfNeeded();
+      return page;
+    },
+  },
+  {
+    name: 'host-menu',
+    route: DETAIL_ROUTE,
+    open: async (context) => pressButtons(await openRun(context, 'JayRock', 'JayRock'), 'Manage run'),
+  },
+  {
+    name: 'remove-player',
+    route: DETAIL_ROUTE,
+    open: async (context) => pressButtons(await openRun(context, 'JayRock', 'JayRock'), 'Lefty', 'Remove from run'),
+  },
+  { name: 'edit', route: 'runs/[runId]/edit', open: (context) => openRun(context, 'JayRock', 'JayRock', '/edit') },
+  { name: 'edit-refused', route: 'runs/[runId]/edit', open: (context) => openRun(context, 'JayRock', 'Zee', '/edit') },
+  {
+    name: 'invite',
+    route: 'runs/[runId]/invite',
+    async open(context) {
+      const page = await pressButtons(await openRun(context, 'DreDay', 'DreDay', '/invite'), 'Invite Priya');
+      await expect(page.getByText('Invited', { exact: true })).toBeVisible();
+      return page;
+    },
+  },
+  {
+    name: 'new-announcement',
+    route: 'runs/[runId]/announcements/new',
+    open: (context) => openRun(context, 'JayRock', 'JayRock', '/announcements/new'),
+  },
   {
     name: 'offline',
-    route: 'runs/[runId]',
+    route: DETAIL_ROUTE,
     async open(context) {
-      const page = await openRunAtTheCage(context, 'JayRock');
+      const page = await openRun(context, 'DreDay', 'JayRock');
       await expect(page.getByRole('button', { name: 'Join run', exact: true })).toBeVisible();
       await page.context().setOffline(true);
       await page.getByRole('button', { name: 'Join run', exact: true }).click();
@@ -25,6 +73,21 @@ export const scenarios: Scenario[] = [
   {
     name: 'create',
     route: 'runs/new',
-    open: async ({ openApp, signInAs }) => openApp(await signInAs('JayRock'), { path: '/runs/new' }),
+    async open({ openApp, signInAs }) {
+      const page = await openApp(await signInAs('JayRock'), { path: '/runs/new' });
+      await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+      return page;
+    },
+  },
+  {
+    name: 'cancelled',
+    route: DETAIL_ROUTE,
+    async open({ server, openApp, signInAs }) {
+      const { host, runId } = await createHostedRun(server, { startsAt: '2027-01-12T00:00:00Z', isHostPlaying: false });
+      const player = await signInAs('JayRock');
+      await player.call('joinRun', { runId });
+      await host.call('cancelRun', { runId });
+      return openApp(player, { path: `/runs/${runId}` });
+    },
   },
 ];

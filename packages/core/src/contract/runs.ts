@@ -211,7 +211,7 @@ export const runErrorStatuses = {
   run_cancelled: 409,
   run_done: 409,
   run_full: 409,
-  removed_from_run: 403,
+  join_not_allowed: 403,
   skill_out_of_range: 403,
   waitlist_full: 409,
   too_many_weekly_runs: 409,

@@ -19,7 +19,7 @@ export type RunStatus = (typeof RUN_STATUSES)[number];
 export const JOIN_REFUSAL_REASONS = [
   'run_cancelled',
   'run_done',
-  'removed_from_run',
+  'join_not_allowed',
   'skill_out_of_range',
   'run_full',
 ] as const;
@@ -62,7 +62,7 @@ export function getJoinRefusalReason(run: RunState, candidate: JoinCandidate, no
   const status = getRunStatus(run, now);
   if (status === 'cancelled') return 'run_cancelled';
   if (status === 'done') return 'run_done';
-  if (candidate.isExcluded) return 'removed_from_run';
+  if (candidate.isExcluded) return 'join_not_allowed';
   if (!isSkillInRange(candidate.skillLevel, run) && !candidate.isHost) return 'skill_out_of_range';
   return status === 'full' ? 'run_full' : null;
 }

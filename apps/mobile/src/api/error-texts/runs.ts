@@ -7,7 +7,7 @@ export const runErrorTexts = {
   run_cancelled: 'This run was cancelled',
   run_done: 'This run is over',
   run_full: 'This run is full',
-  removed_from_run: 'You can’t join this run',
+  join_not_allowed: 'You can’t join this run',
   skill_out_of_range: 'Your skill level is outside this run’s limit',
   waitlist_full: 'The waitlist is full too',
   too_many_weekly_runs: `You already host ${MAX_SERIES_COUNT} weekly runs. End one to start another.`,

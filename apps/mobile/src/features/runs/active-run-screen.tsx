@@ -19,10 +19,16 @@ interface ActiveRunScreenProps extends Pick<ScreenHeaderProps, 'title' | 'kind'>
 
 function getRefusal(run: Run, access: Access): { title: string; message: string } | null {
   if (!isRunActive(run.status)) {
-    return { title: ERROR_TEXTS[run.status === 'done' ? 'run_done' : 'run_cancelled'], message: 'It can’t be changed anymore.' };
+    return {
+      title: ERROR_TEXTS[run.status === 'done' ? 'run_done' : 'run_cancelled'],
+      message: 'It can’t be changed anymore.',
+    };
   }
   if (run.isHost || (run.isJoined && access === 'participant')) return null;
-  return { title: ERROR_TEXTS.forbidden, message: access === 'host' ? 'Only the host can do this.' : 'Join the run first.' };
+  return {
+    title: ERROR_TEXTS.forbidden,
+    message: access === 'host' ? 'Only the host can do this.' : 'Join the run first.',
+  };
 }
 
 /** Loads the route's run for a screen that changes it, and explains when the viewer cannot. */

@@ -26,17 +26,25 @@ const HEADER_PROPS = { title: 'Edit run', kind: 'form' } as const;
 
 function describeCapLimit({ playerCount, waitlistLength }: Run): string | undefined {
   if (waitlistLength > 0) return `${formatCount(waitlistLength, 'player')} waiting. Extra spots go to them first.`;
-  return playerCount > MIN_PLAYER_CAP ? `${playerCount} are already in. To go lower, remove a player first.` : undefined;
+  return playerCount > MIN_PLAYER_CAP
+    ? `${playerCount} are already in. To go lower, remove a player first.`
+    : undefined;
 }
 
 function EditRunForm({ run }: { run: Run }): ReactNode {
   const cacheRun = useCacheRun();
-  const form = useRouteForm('updateRun', { runId: run.id, startsAt: run.startsAt, playerCap: run.playerCap, note: run.note });
+  const form = useRouteForm('updateRun', {
+    runId: run.id,
+    startsAt: run.startsAt,
+    playerCap: run.playerCap,
+    note: run.note,
+  });
   const { startsAt, playerCap } = form.watch();
   const { errors, isDirty } = form.formState;
   const markSaved = useDiscardGuard(isDirty);
 
-  const createErrorHandler = (name: 'startsAt' | 'playerCap') => (error: ApiError) => form.setError(name, { message: getErrorText(error) });
+  const createErrorHandler = (name: 'startsAt' | 'playerCap') => (error: ApiError) =>
+    form.setError(name, { message: getErrorText(error) });
   const updateRun = useApiMutation('updateRun', {
     onSuccess(updatedRun) {
       cacheRun(updatedRun);
@@ -58,7 +66,11 @@ function EditRunForm({ run }: { run: Run }): ReactNode {
   };
 
   return (
-    <Screen {...HEADER_PROPS} gap={20} footer={<Button label="Save changes" isLoading={updateRun.isPending} onPress={() => void submitForm()} />}>
+    <Screen
+      {...HEADER_PROPS}
+      gap={20}
+      footer={<Button label="Save changes" isLoading={updateRun.isPending} onPress={() => void submitForm()} />}
+    >
       <Notice
         icon={InfoIcon}
         title={run.court.name}

@@ -23,7 +23,15 @@ import { buildRunLink, describeRemainingCapacity } from './run-text';
 
 const TITLE = 'Invite players';
 
-function SuggestedPlayerRow({ runId, player, isInvited }: { runId: string; player: PlayerSummary; isInvited: boolean }): ReactNode {
+function SuggestedPlayerRow({
+  runId,
+  player,
+  isInvited,
+}: {
+  runId: string;
+  player: PlayerSummary;
+  isInvited: boolean;
+}): ReactNode {
   const invitePlayer = useApiMutation('inviteRunPlayer');
   return (
     <ListRow
@@ -55,32 +63,56 @@ function InvitePlayers({ run }: { run: Run }): ReactNode {
 
   function inviteSearchResult({ id, displayName }: PlayerSummary): void {
     setIsSearching(false);
-    if (id === run.host?.id || run.players.some((player) => player.id === id)) return showToast(`${displayName} is already in`);
+    if (id === run.host?.id || run.players.some((player) => player.id === id))
+      return showToast(`${displayName} is already in`);
     invitePlayer.mutate({ runId, playerId: id }, { onSuccess: () => showToast(`${displayName} is invited`) });
   }
 
   return (
     <Screen title={TITLE} onRefresh={options.refetch}>
       <ListCard>
-        <ListRow icon={ExportIcon} iconColor="accentText" title="Share the link" subtitle="Paste it in your group chat" onPress={() => shareLink(buildRunLink(run))} />
-        <ListRow icon={MagnifyingGlassIcon} iconColor="accentText" title="Find a player" subtitle="Search by name" onPress={() => setIsSearching(true)} />
+        <ListRow
+          icon={ExportIcon}
+          iconColor="accentText"
+          title="Share the link"
+          subtitle="Paste it in your group chat"
+          onPress={() => shareLink(buildRunLink(run))}
+        />
+        <ListRow
+          icon={MagnifyingGlassIcon}
+          iconColor="accentText"
+          title="Find a player"
+          subtitle="Search by name"
+          onPress={() => setIsSearching(true)}
+        />
       </ListCard>
       <Section title="You’ve played with" detail={describeRemainingCapacity(run)}>
         <QueryView query={options}>
           {({ suggestedPlayers, invitedPlayerIds }) =>
             suggestedPlayers.length === 0 ? (
-              <EmptyState icon={UsersThreeIcon} title="Nobody to suggest yet" message="Players from your other runs show up here. Until then, share the link." />
+              <EmptyState
+                icon={UsersThreeIcon}
+                title="Nobody to suggest yet"
+                message="Players from your other runs show up here. Until then, share the link."
+              />
             ) : (
               <List>
                 {suggestedPlayers.map((player) => (
-                  <SuggestedPlayerRow key={player.id} runId={runId} player={player} isInvited={invitedPlayerIds.includes(player.id)} />
+                  <SuggestedPlayerRow
+                    key={player.id}
+                    runId={runId}
+                    player={player}
+                    isInvited={invitedPlayerIds.includes(player.id)}
+                  />
                 ))}
               </List>
             )
           }
         </QueryView>
       </Section>
-      {isSearching && <PlayerPickerSheet title="Find a player" onSelect={inviteSearchResult} onClose={() => setIsSearching(false)} />}
+      {isSearching && (
+        <PlayerPickerSheet title="Find a player" onSelect={inviteSearchResult} onClose={() => setIsSearching(false)} />
+      )}
     </Screen>
   );
 }

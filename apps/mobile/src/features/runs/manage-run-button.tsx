@@ -42,11 +42,33 @@ export function ManageRunButton({ run }: { run: Run }): ReactNode {
     });
   const showMenu = (): void =>
     showActions('Manage run', [
-      isActive && { label: 'Edit run', description: 'Time, players and note', icon: PencilSimpleIcon, onPress: () => router.push(`/runs/${run.id}/edit`) },
-      isActive && { label: 'Send an announcement', description: 'Reaches everyone who joined', icon: MegaphoneIcon, onPress: () => router.push(`/runs/${run.id}/announcements/new`) },
+      isActive && {
+        label: 'Edit run',
+        description: 'Time, players and note',
+        icon: PencilSimpleIcon,
+        onPress: () => router.push(`/runs/${run.id}/edit`),
+      },
+      isActive && {
+        label: 'Send an announcement',
+        description: 'Reaches everyone who joined',
+        icon: MegaphoneIcon,
+        onPress: () => router.push(`/runs/${run.id}/announcements/new`),
+      },
       isActive && { label: cancelLabel, icon: XCircleIcon, isDestructive: true, onPress: confirmCancellation },
-      run.isWeekly && { label: 'End weekly run', icon: CalendarBlankIcon, isDestructive: true, onPress: confirmSeriesCancellation },
+      run.isWeekly && {
+        label: 'End weekly run',
+        icon: CalendarBlankIcon,
+        isDestructive: true,
+        onPress: confirmSeriesCancellation,
+      },
     ]);
 
-  return <IconButton label="Manage run" icon={DotsThreeIcon} isLoading={cancelRun.isPending || cancelSeries.isPending} onPress={showMenu} />;
+  return (
+    <IconButton
+      label="Manage run"
+      icon={DotsThreeIcon}
+      isLoading={cancelRun.isPending || cancelSeries.isPending}
+      onPress={showMenu}
+    />
+  );
 }

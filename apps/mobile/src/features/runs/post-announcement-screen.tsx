@@ -35,10 +35,18 @@ function AnnouncementForm({ run }: { run: Run }): ReactNode {
   const recipientCount = run.playerCount - Number(run.isJoined);
 
   return (
-    <Screen {...HEADER_PROPS} gap={20} footer={<Button label="Send to everyone" isLoading={postAnnouncement.isPending} onPress={() => void submitForm()} />}>
+    <Screen
+      {...HEADER_PROPS}
+      gap={20}
+      footer={
+        <Button label="Send to everyone" isLoading={postAnnouncement.isPending} onPress={() => void submitForm()} />
+      }
+    >
       <Notice
         icon={MegaphoneIcon}
-        title={recipientCount === 0 ? 'Nobody else has joined yet' : `Notifies ${formatCount(recipientCount, 'player')}`}
+        title={
+          recipientCount === 0 ? 'Nobody else has joined yet' : `Notifies ${formatCount(recipientCount, 'player')}`
+        }
         message="It stays on the run’s page for everyone who joins."
       />
       <FormTextField

@@ -50,14 +50,19 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
     <Screen
       title={TITLE}
       onRefresh={onRefresh}
-      actions={<><ShareButton {...buildRunLink(run)} /><ManageRunButton run={run} /></>}
+      actions={
+        <>
+          <ShareButton {...buildRunLink(run)} />
+          <ManageRunButton run={run} />
+        </>
+      }
       footer={<RunFooter run={run} />}
     >
       <Column gap={10}>
         <Row wrap>
           <RunStatusTag run={run} now={now} />
           {run.isJoined && isRunActive(run.status) && <Tag tone="success" icon={CheckCircleIcon} label="You’re in" />}
-{run.isWeekly && <Tag icon={CalendarBlankIcon} label="Weekly" />}
+          {run.isWeekly && <Tag icon={CalendarBlankIcon} label="Weekly" />}
         </Row>
         <Text variant="title" size={42}>
           {startText}
@@ -79,7 +84,12 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
             }
           />
           {host && !run.players.some((player) => player.id === host.id) && (
-            <ListRow icon={UserIcon} title={`Hosted by ${host.displayName}`} subtitle="Organizing, not playing" onPress={() => router.push(`/players/${host.id}`)} />
+            <ListRow
+              icon={UserIcon}
+              title={`Hosted by ${host.displayName}`}
+              subtitle="Organizing, not playing"
+              onPress={() => router.push(`/players/${host.id}`)}
+            />
           )}
         </ListCard>
       </Column>

@@ -24,7 +24,15 @@ function LeaveButton({ run }: { run: Run }): ReactNode {
       isDestructive: true,
       onConfirm: submitLeave,
     });
-  return <Button label="Leave run" variant="secondary" flex={1} isLoading={leaveRun.isPending} onPress={run.waitlistLength > 0 ? confirmLeave : submitLeave} />;
+  return (
+    <Button
+      label="Leave run"
+      variant="secondary"
+      flex={1}
+      isLoading={leaveRun.isPending}
+      onPress={run.waitlistLength > 0 ? confirmLeave : submitLeave}
+    />
+  );
 }
 
 function WaitlistButton({ run }: { run: Run }): ReactNode {
@@ -73,7 +81,9 @@ export function RunFooter({ run }: { run: Run }): ReactNode {
           />
         )}
         {hasWaitlistButton && <WaitlistButton run={run} />}
-        {hasInviteButton && <Button label="Invite players" flex={1} onPress={() => router.push(`/runs/${run.id}/invite`)} />}
+        {hasInviteButton && (
+          <Button label="Invite players" flex={1} onPress={() => router.push(`/runs/${run.id}/invite`)} />
+        )}
       </Row>
     </>
   );

@@ -25,7 +25,15 @@ function InvitationNotice({ runId }: { runId: string }): ReactNode {
         iconColor="accentText"
         title="You’re invited"
         subtitle="Join to hold your spot."
-        action={<Button label="Decline" variant="link" size="small" isLoading={declineInvitation.isPending} onPress={() => declineInvitation.mutate({ runId })} />}
+        action={
+          <Button
+            label="Decline"
+            variant="link"
+            size="small"
+            isLoading={declineInvitation.isPending}
+            onPress={() => declineInvitation.mutate({ runId })}
+          />
+        }
       />
     </Card>
   );
@@ -47,7 +55,9 @@ function Announcements({ run }: { run: Run }): ReactNode {
           </Column>
         </Row>
       ))}
-      {hiddenCount > 0 && <Button label={`Show ${hiddenCount} earlier`} variant="link" size="small" onPress={() => setIsExpanded(true)} />}
+      {hiddenCount > 0 && (
+        <Button label={`Show ${hiddenCount} earlier`} variant="link" size="small" onPress={() => setIsExpanded(true)} />
+      )}
     </Card>
   );
 }
@@ -62,7 +72,11 @@ export function RunNotices({ run }: { run: Run }): ReactNode {
         <Notice
           icon={ClockIcon}
           tone="accent"
-          title={run.waitlistPosition === 1 ? 'You’re next on the waitlist' : `You’re #${run.waitlistPosition} on the waitlist`}
+          title={
+            run.waitlistPosition === 1
+              ? 'You’re next on the waitlist'
+              : `You’re #${run.waitlistPosition} on the waitlist`
+          }
           message="When a spot opens for you, we’ll put you in and let you know."
         />
       )}

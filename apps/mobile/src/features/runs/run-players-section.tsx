@@ -55,7 +55,11 @@ export function RunPlayersSection({ run }: { run: Run }): ReactNode {
   return (
     <Section
       title={`${playerCount} of ${playerCap} in`}
-      detail={isActive ? joinDetails(describeRemainingCapacity(run), run.waitlistLength > 0 && `${run.waitlistLength} waiting`) : undefined}
+      detail={
+        isActive
+          ? joinDetails(describeRemainingCapacity(run), run.waitlistLength > 0 && `${run.waitlistLength} waiting`)
+          : undefined
+      }
       gap={12}
     >
       <Row aria-hidden gap={3}>

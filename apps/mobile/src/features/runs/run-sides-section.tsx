@@ -58,7 +58,9 @@ export function RunSidesSection({ run }: { run: Run }): ReactNode {
   if (run.sides.length === 0) return canBalance && <Button label="Make even teams" {...buttonProps} />;
 
   const assignedIds = new Set(run.sides.flatMap((side) => side.players.map((player) => player.id)));
-  const unassignedNames = run.players.filter((player) => !assignedIds.has(player.id)).map((player) => player.displayName);
+  const unassignedNames = run.players
+    .filter((player) => !assignedIds.has(player.id))
+    .map((player) => player.displayName);
   return (
     <Section title="Teams" action={canBalance && <Button label="Reshuffle" size="small" {...buttonProps} />}>
       <Row wrap align="stretch">
@@ -67,7 +69,9 @@ export function RunSidesSection({ run }: { run: Run }): ReactNode {
         ))}
       </Row>
       <Text variant="caption">
-        {unassignedNames.length > 0 ? `Not on a team yet: ${unassignedNames.join(', ')}` : 'Split by skill level and rating.'}
+        {unassignedNames.length > 0
+          ? `Not on a team yet: ${unassignedNames.join(', ')}`
+          : 'Split by skill level and rating.'}
       </Text>
     </Section>
   );

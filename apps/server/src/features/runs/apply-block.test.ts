@@ -73,7 +73,7 @@ describe('blocks in runs', () => {
     const guest = await createTestPlayer(server);
     await createBlock(direction, host, guest);
 
-    await expect(guest.call('joinRun', { runId })).rejects.toMatchObject({ code: 'removed_from_run' });
+    await expect(guest.call('joinRun', { runId })).rejects.toMatchObject({ code: 'join_not_allowed' });
   });
 
   it.for(BLOCK_DIRECTIONS)('refuse a waitlist entry when the %s', async (direction, { server }) => {
@@ -81,7 +81,7 @@ describe('blocks in runs', () => {
     const guest = await createTestPlayer(server);
     await createBlock(direction, host, guest);
 
-    await expect(guest.call('joinRunWaitlist', { runId })).rejects.toMatchObject({ code: 'removed_from_run' });
+    await expect(guest.call('joinRunWaitlist', { runId })).rejects.toMatchObject({ code: 'join_not_allowed' });
   });
 
   it.for(BLOCK_DIRECTIONS)('delete a waitlist entry when the %s', async (direction, { server }) => {

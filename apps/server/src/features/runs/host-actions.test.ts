@@ -153,6 +153,6 @@ describe('removeRunPlayer', () => {
     const { host, runId, player } = await createFullRun(server);
     await host.call('removeRunPlayer', { runId, playerId: player.id });
 
-    await expect(player.call(routeName, { runId })).rejects.toMatchObject({ code: 'removed_from_run' });
+    await expect(player.call(routeName, { runId })).rejects.toMatchObject({ code: 'join_not_allowed' });
   });
 });

@@ -24,7 +24,7 @@ export function inviteRunPlayer(
 
     // One code covers all three causes, so that a refusal reveals neither a block nor an age.
     const isRefused =
-      inviteeRun.joinRefusalReason === 'removed_from_run' ||
+      inviteeRun.joinRefusalReason === 'join_not_allowed' ||
       (viewer.isAdult && invitee.isUnderSixteen) ||
       (await isBlockedBetween(transaction.database, viewer.id, playerId));
     if (isRefused)

@@ -1,0 +1,112 @@
+import { ApiError } from '@streetball/core/contract/api-error';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildCourtSummary, buildPlayer, buildProfile } from '../../../test/fixtures';
+import { renderApp } from '../../../test/render-app';
+import { buildRun } from '../../../test/run-fixtures';
+
+function createRefusal(code) {
+  return () => Promise.reject(new ApiError(code, 'refused'));
+}
+
+function renderCreateRun(createRun) {
+  return renderApp('/runs/new', { profile: buildProfile({ homeCourt: buildCourtSummary() }), routes: { createRun } });
+}
+
+async function renderRunPath(subpath, routes = {}, overrides = {}) {
+  const run = buildRun({ isHost: true, isJoined: true, ...overrides });
+  return { run, ...(await renderApp(`/runs/${run.id}/${subpath}`, { routes: { getRun: () => run, ...routes } })) };
+}
+
+describe('CreateRunScreen', () => {
+  it('posts a weekly run', async () => {
+    const { api } = await renderCreateRun(() => buildRun());
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Repeat weekly' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Post run' }));
+
+    await waitFor(() => expect(api.getInputs('createRun')).toMatchObject([{ isWeekly: true, isHostPlaying: true }]));
+  });
+
+  it('shows a refused start time beside its field', async () => {
+    await renderCreateRun(createRefusal('start_too_soon'));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Post run' }));
+
+    expect(await screen.findByText('Pick a time at least 15 minutes from now')).toBeOnTheScreen();
+  });
+});
+
+describe('EditRunScreen', () => {
+  it('sends the new cap with the unchanged start', async () => {
+    const { api } = await renderRunPath('edit', { updateRun: () => buildRun() });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'More players' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+
+    await waitFor(() =>
+      expect(api.getInputs('updateRun')).toMatchObject([{ playerCap: 11, startsAt: '2027-01-10T20:00:00.000Z' }]),
+    );
+  });
+
+  it('stops the cap at the player count', async () => {
+    await renderRunPath('edit', {}, { playerCap: 4, playerCount: 4 });
+
+    expect(await screen.findByRole('button', { name: 'Fewer players' })).toBeDisabled();
+  });
+
+  it('refuses a player who is not the host', async () => {
+    await renderRunPath('edit', {}, { isHost: false });
+
+    expect(await screen.findByText('Only the host can do this.')).toBeOnTheScreen();
+  });
+});
+
+describe('PostAnnouncementScreen', () => {
+  it('asks for a message before sending', async () => {
+    await renderRunPath('announcements/new');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Send to everyone' }));
+
+    expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  });
+
+  it('keeps the message after a refusal', async () => {
+    await renderRunPath('announcements/new', { postRunAnnouncement: createRefusal('too_many_announcements') });
+    fireEvent.changeText(await screen.findByLabelText('Message'), 'Far court');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Send to everyone' }));
+
+    await screen.findByText('A run can have up to 20 announcements');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Far court');
+  });
+});
+
+describe('InvitePlayersScreen', () => {
+  it('marks a suggested player as invited', async () => {
+    const options = { suggestedPlayers: [buildPlayer('Priya')], invitedPlayerIds: [] };
+    await renderRunPath('invite', {
+      getRunInvitationOptions: () => options,
+      inviteRunPlayer({ playerId }) {
+        options.invitedPlayerIds.push(playerId);
+        return buildRun();
+      },
+    });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Invite Priya' }));
+
+    expect(await screen.findByText('Invited')).toBeOnTheScreen();
+  });
+
+  it('shares the link with an absolute date', async () => {
+    const { platform, run } = await renderRunPath('invite', {
+      getRunInvitationOptions: () => ({ suggestedPlayers: [], invitedPlayerIds: [] }),
+    });
+
+    fireEvent.press(await screen.findByText('Share the link'));
+
+    expect(platform.sharing.shareLink).toHaveBeenCalledWith({
+      message: 'Run at The Cage: Sun, Jan 10, 3:00 PM',
+      url: `https://streetball.example/runs/${run.id}`,
+    });
+  });
+});
