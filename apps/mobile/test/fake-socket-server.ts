@@ -5,6 +5,8 @@ export class FakeSocketServer {
   readonly receivedFrames = [];
   readonly sockets = new Set<EventTarget>();
   readonly WebSocket = createSocketClass(this);
+  /** Without it, a message is never acknowledged. */
+  onSendMessage?: (frame) => void;
 
   sendFrame(frame) {
     for (const socket of this.sockets)
@@ -24,6 +26,7 @@ export class FakeSocketServer {
     this.receivedFrames.push(frame);
     if (frame.type === 'authenticate') this.sendFrame({ type: 'authenticated' });
     if (frame.type === 'subscribe') this.sendFrame({ type: 'subscribed', topics: frame.topics, refusedTopics: [] });
+    if (frame.type === 'sendMessage') this.onSendMessage?.(frame);
   }
 }
 

@@ -1,4 +1,5 @@
 import type { MatchSummary } from '@streetball/core/contract/matches';
+import { formatScore } from '@streetball/core/rules/score';
 import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
@@ -11,15 +12,16 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { IconTile, TimeTile } from '../../ui/tile';
+import { getPerspective } from '../matches/match-perspective';
+import { getVoidLabel } from '../matches/match-status-tag';
 
-/** The viewer's side comes first. */
-function describeMatch({ status, sides, score, viewerSide }: MatchSummary): string {
-  const [own, opposing] = viewerSide === 'b' ? (['b', 'a'] as const) : (['a', 'b'] as const);
-  if (score) return `Final · ${score[own]}–${score[opposing]}`;
-  if (status === 'void') return 'Void';
-  if (status === 'disputed') return 'Score disputed';
-  if (status === 'awaiting_confirm') return 'Score to confirm';
-  return `${sides[own].competitor.rating} vs ${sides[opposing].competitor.rating}`;
+function describeMatch(match: MatchSummary): string {
+  const { side, own, opponent } = getPerspective(match);
+  if (match.score) return `Final · ${formatScore(match.score, side)}`;
+  if (match.status === 'void') return getVoidLabel(match);
+  if (match.status === 'disputed') return 'Disputed';
+  if (match.status === 'awaiting_confirm') return 'Awaiting confirmation';
+  return `${own.competitor.rating} vs ${opponent.competitor.rating}`;
 }
 
 /** Has the same height before the match has loaded, so that the messages do not move. */
