@@ -1,6 +1,7 @@
 import type { Tournament } from '@streetball/core/contract/tournaments';
 import { getReadyGames } from '@streetball/core/rules/bracket';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@streetball/core/rules/durations';
+import type { TournamentSize } from '@streetball/core/rules/tournaments';
 import { randomUUID } from 'node:crypto';
 import { cancelTournament } from '../../src/features/tournaments/cancel-tournament';
 import { createTournament } from '../../src/features/tournaments/create-tournament';
@@ -17,7 +18,7 @@ interface DemoTournament {
   name: string;
   organiserName: DemoPlayerName;
   courtName: DemoCourtName;
-  size: 4 | 8 | 16;
+  size: TournamentSize;
   startsAt: Date;
   entrantNames: DemoPlayerName[];
 }

@@ -20,7 +20,7 @@ const commonEntries = {
   format: formatSchema,
   court: courtSummarySchema,
   startsAt: timestampSchema,
-  size: v.number(),
+  size: v.picklist(TOURNAMENT_SIZES),
   entrantCount: v.number(),
   status: v.picklist(TOURNAMENT_STATUSES),
 };

@@ -3,12 +3,13 @@ import { getOppositeSide, getWinningSide, SIDES, type Score, type Side } from '.
 export const ABSENT_SIDES = [...SIDES, 'both'] as const;
 export const GAME_STATUSES = ['waiting', 'ready', 'walkover', 'completed'] as const;
 
+export type AbsentSide = (typeof ABSENT_SIDES)[number];
+
 /** A `bye` will never hold an entrant. An `undecided` slot waits for the result of an earlier game. */
 export type BracketSlot =
   { kind: 'entrant'; entrantId: string; seed: number } | { kind: 'bye' } | { kind: 'undecided' };
 
-export type GameResult =
-  { kind: 'score'; score: Score } | { kind: 'forfeit'; absentSide: (typeof ABSENT_SIDES)[number] };
+export type GameResult = { kind: 'score'; score: Score } | { kind: 'forfeit'; absentSide: AbsentSide };
 
 export interface GamePosition {
   roundIndex: number;

@@ -2,6 +2,8 @@ import { DAY_MS, MINUTE_MS } from './durations';
 import { ROSTER_REFUSAL_REASONS } from './teams';
 
 export const TOURNAMENT_SIZES = [4, 8, 16] as const;
+export type TournamentSize = (typeof TOURNAMENT_SIZES)[number];
+
 export const TOURNAMENT_NAME_MIN_LENGTH = 3;
 export const TOURNAMENT_NAME_MAX_LENGTH = 40;
 export const MIN_TOURNAMENT_LEAD_TIME_MS = 15 * MINUTE_MS;

@@ -2,6 +2,7 @@ import { ApiError } from '@streetball/core/contract/api-error';
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import type { PlayerSummary } from '@streetball/core/contract/users';
 import { buildBracket, type Bracket } from '@streetball/core/rules/bracket';
+import type { TournamentSize } from '@streetball/core/rules/tournaments';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema';
@@ -17,10 +18,11 @@ export interface Entry {
   playerIds: string[];
 }
 
-type StateColumn = 'id' | 'name' | 'format' | 'size' | 'startsAt' | 'status' | 'championId';
+type StateColumn = 'id' | 'name' | 'format' | 'startsAt' | 'status' | 'championId';
 
 /** Everything that is stored about one tournament. */
 export interface TournamentState extends Pick<Selectable<DB['tournaments']>, StateColumn> {
+  size: TournamentSize;
   court: CourtSummary;
   organiser: PlayerSummary;
   /** In seed order after the start, in registration order before it. */
@@ -61,6 +63,7 @@ export async function findTournamentState(database: Database, id: string): Promi
     .select(COURT_SUMMARY_COLUMNS)
     .select(['tournaments.name', 'format', 'size', 'startsAt', 'status', 'championId', 'organiserId', 'displayName'])
     .where('tournaments.id', '=', id)
+    .$narrowType<{ size: TournamentSize }>()
     .executeTakeFirst();
   if (!row) return undefined;
 

@@ -1,5 +1,5 @@
 import type { TournamentSummary } from '@streetball/core/contract/tournaments';
-import { TOURNAMENT_LISTING_DURATION_MS } from '@streetball/core/rules/tournaments';
+import { TOURNAMENT_LISTING_DURATION_MS, type TournamentSize } from '@streetball/core/rules/tournaments';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
 import type { DB } from '../../infrastructure/database/schema';
@@ -38,6 +38,7 @@ async function findUnfinishedTournaments(
     .orderBy('startsAt')
     .orderBy('tournaments.id')
     .limit(MAX_TOURNAMENT_COUNT)
+    .$narrowType<{ size: TournamentSize }>()
     .execute();
   return rows.map((row) => {
     const { id, name, format, size, status, entrantCount, isEntered } = row;

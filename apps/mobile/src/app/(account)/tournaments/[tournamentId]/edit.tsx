@@ -1,0 +1,1 @@
+export { EditTournamentScreen as default } from '../../../../features/tournaments/edit-tournament-screen';

@@ -1,0 +1,1 @@
+export { CreateTournamentScreen as default } from '../../../features/tournaments/create-tournament-screen';

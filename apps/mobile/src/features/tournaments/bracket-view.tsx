@@ -1,0 +1,95 @@
+import type { Tournament } from '@streetball/core/contract/tournaments';
+import { getReadyGames, type BracketGame } from '@streetball/core/rules/bracket';
+import { getRoundName } from '@streetball/core/rules/bracket-labels';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { Chip, ScrollRow } from '../../ui/chip';
+import { Column, Row } from '../../ui/layout';
+import { CONNECTOR_WIDTH, ElbowConnector, StraightConnector } from './bracket-connectors';
+import { findOwnGame, findOwnSide } from './bracket-text';
+import { GameCard } from './game-card';
+
+/** Above this text size, two rounds side by side would leave no room for names. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+interface BracketViewProps {
+  tournament: Tournament;
+  /** Called for a game with two entrants. Omit it for a viewer who cannot record results. */
+  onPressGame?: (game: BracketGame) => void;
+}
+
+/** The game to highlight: the viewer's own when it is ready, otherwise the first ready one. */
+function findNextGame(tournament: Tournament): BracketGame | undefined {
+  if (tournament.status !== 'live') return undefined;
+  const ownGame = findOwnGame(tournament);
+  return ownGame?.status === 'ready' && !tournament.isOrganiser ? ownGame : getReadyGames(tournament.bracket)[0];
+}
+
+/** Shows the selected round beside the next one. Until a round is selected, it follows the next game. */
+export function BracketView({ tournament, onPressGame }: BracketViewProps): ReactNode {
+  const { bracket } = tournament;
+  const { fontScale } = useWindowDimensions();
+  const [selectedRoundIndex, setSelectedRoundIndex] = useState<number | null>(null);
+  const nextGame = findNextGame(tournament);
+  const finalIndex = bracket.length - 1;
+  // Reseeding can remove a round.
+  const roundIndex = Math.min(selectedRoundIndex ?? nextGame?.roundIndex ?? Math.max(0, finalIndex - 1), finalIndex);
+  const games = bracket[roundIndex] ?? [];
+  const followingGames = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? undefined : bracket[roundIndex + 1];
+
+  const isOwnWin = (game: BracketGame): boolean => game.winnerSide === findOwnSide(tournament, game);
+
+  function renderGame(game: BracketGame): ReactNode {
+    const hasTwoEntrants = game.status === 'ready' || game.status === 'completed';
+    const onPress = onPressGame && hasTwoEntrants ? () => onPressGame(game) : undefined;
+    return (
+      <Column flex={1} style={{ paddingVertical: 7 }}>
+        <GameCard tournament={tournament} game={game} isNext={game === nextGame} onPress={onPress} />
+      </Column>
+    );
+  }
+
+  function renderPair(followingGame: BracketGame): ReactNode {
+    const { gameIndex } = followingGame;
+    return (
+      <Row key={gameIndex} gap={0} style={{ marginRight: -CONNECTOR_WIDTH }}>
+        <Column flex={1}>
+          {games.slice(2 * gameIndex, 2 * gameIndex + 2).map((game) => (
+            <Row key={game.gameIndex} gap={0}>
+              {renderGame(game)}
+              <ElbowConnector gameIndex={game.gameIndex} isOwnPath={isOwnWin(game)} />
+            </Row>
+          ))}
+        </Column>
+        <StraightConnector isOwnPath={findOwnSide(tournament, followingGame) !== undefined} />
+        <Row flex={1} gap={0} style={{ alignSelf: 'stretch' }}>
+          {renderGame(followingGame)}
+          {followingGame.roundIndex < finalIndex ? (
+            <ElbowConnector gameIndex={gameIndex} isOwnPath={isOwnWin(followingGame)} />
+          ) : (
+            <Column style={{ width: CONNECTOR_WIDTH }} />
+          )}
+        </Row>
+      </Row>
+    );
+  }
+
+  return (
+    <Column gap={4}>
+      <ScrollRow>
+        {bracket.map((_round, index) => (
+          <Chip
+            key={index}
+            label={getRoundName(index, bracket.length)}
+            isSelected={index === roundIndex}
+            onPress={() => setSelectedRoundIndex(index)}
+          />
+        ))}
+      </ScrollRow>
+      <Animated.View key={roundIndex} entering={FadeIn.duration(160)}>
+        {followingGames?.map(renderPair) ?? games.map((game) => <Row key={game.gameIndex}>{renderGame(game)}</Row>)}
+      </Animated.View>
+    </Column>
+  );
+}

@@ -1,0 +1,107 @@
+import type { CourtSummary } from '@streetball/core/contract/courts';
+import { DAY_MS } from '@streetball/core/rules/durations';
+import type { Format } from '@streetball/core/rules/rating';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useRouteForm } from '../../api/use-route-form';
+import { usePlatform } from '../../platform/platform';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Field } from '../../ui/field';
+import { Screen } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { FormTextField } from '../../ui/text-field';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { useProfile } from '../auth/account-provider';
+import { CourtField } from '../courts/court-field';
+import { InitialCourt } from '../courts/initial-court';
+import { AGE_REFUSAL_TEXT } from './registration-controls';
+import { createFieldRefusalHandlers, NAME_FIELD_PROPS, SizeField, StartField } from './tournament-fields';
+import { useCacheTournament } from './tournament-queries';
+
+const TITLE = 'New tournament';
+const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+const FORMAT_OPTIONS: { value: Format; label: string }[] = [
+  { value: '1v1', label: '1v1 solo' },
+  { value: '3v3', label: '3v3 teams' },
+];
+
+function CreateTournamentForm({ initialCourt }: { initialCourt: CourtSummary | null }): ReactNode {
+  const platform = usePlatform();
+  const cacheTournament = useCacheTournament();
+  const [court, setCourt] = useState(initialCourt);
+  const form = useRouteForm('createTournament', {
+    id: platform.createId(),
+    courtId: initialCourt?.id ?? '',
+    name: '',
+    format: '1v1',
+    size: 8,
+    startsAt: roundToNearestMinutes(platform.getNow().getTime() + DAY_MS, { nearestTo: 30 }).toISOString(),
+  });
+  const { format, size, startsAt } = form.watch();
+  const { errors, isDirty } = form.formState;
+  const markSaved = useDiscardGuard(isDirty);
+  const createTournament = useApiMutation('createTournament', {
+    onSuccess(tournament) {
+      cacheTournament(tournament);
+      markSaved();
+      platform.haptics.playFeedback('success');
+      router.replace(`/tournaments/${tournament.id}`);
+    },
+    onRefusal: createFieldRefusalHandlers(form.setError),
+  });
+  const submitForm = form.handleSubmit((input) => createTournament.mutate(input));
+
+  return (
+    <Screen
+      kind="form"
+      title={TITLE}
+      gap={20}
+      footer={
+        <Button label="Open registration" isLoading={createTournament.isPending} onPress={() => void submitForm()} />
+      }
+    >
+      <FormTextField control={form.control} {...NAME_FIELD_PROPS} />
+      <CourtField
+        value={court}
+        error={errors.courtId?.message}
+        onChange={(selectedCourt) => {
+          setCourt(selectedCourt);
+          form.setValue('courtId', selectedCourt.id, CHANGE_OPTIONS);
+        }}
+      />
+      <Field label="Format">
+        <SegmentedControl
+          options={FORMAT_OPTIONS}
+          value={format}
+          onChange={(value) => form.setValue('format', value, CHANGE_OPTIONS)}
+        />
+      </Field>
+      <StartField
+        value={startsAt}
+        timeZone={court?.timeZone ?? platform.timeZone}
+        error={errors.startsAt?.message}
+        onChange={(value) => form.setValue('startsAt', value, CHANGE_OPTIONS)}
+      />
+      <SizeField value={size} format={format} onChange={(value) => form.setValue('size', value, CHANGE_OPTIONS)} />
+    </Screen>
+  );
+}
+
+export function CreateTournamentScreen(): ReactNode {
+  if (useProfile().isUnderSixteen) {
+    return (
+      <Screen kind="form" title={TITLE}>
+        <EmptyState
+          title={AGE_REFUSAL_TEXT}
+          message="You can follow any bracket live, and pickup runs are open to you."
+        >
+          <Button label="Find a run" onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return <InitialCourt title={TITLE}>{(court) => <CreateTournamentForm initialCourt={court} />}</InitialCourt>;
+}

@@ -1,0 +1,119 @@
+import type { Entrant, Tournament } from '@streetball/core/contract/tournaments';
+import { hasAnyResult, MIN_ENTRANT_COUNT } from '@streetball/core/rules/bracket';
+import { router } from 'expo-router';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactNode } from 'react';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { Avatar } from '../../ui/avatar';
+import { Button, IconButton } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { formatCount } from '../../ui/format';
+import { Row } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { useShareLink } from '../../ui/share-button';
+import { useSheets } from '../../ui/sheets-provider';
+import { Text } from '../../ui/text';
+import { getEntrantKind } from './bracket-text';
+import { getTournamentLink } from './tournament-link';
+import { useCacheTournament } from './tournament-queries';
+
+export function canReseed({ status, entrantCount, bracket }: Tournament): boolean {
+  return status === 'live' && entrantCount > MIN_ENTRANT_COUNT && !hasAnyResult(bracket);
+}
+
+function RemoveEntrantButton({ tournament, entrant }: { tournament: Tournament; entrant: Entrant }): ReactNode {
+  const { showConfirmation } = useSheets();
+  const removeEntrant = useApiMutation('removeEntrant', { onSuccess: useCacheTournament() });
+  const isLive = tournament.status === 'live';
+  const confirmRemoval = (): void =>
+    showConfirmation({
+      title: `Remove ${entrant.name}?`,
+      message: `${isLive ? 'The bracket is reseeded without them. ' : ''}They’re told, and can’t enter again.`,
+      confirmLabel: isLive ? 'Remove and reseed' : 'Remove',
+      isDestructive: true,
+      onConfirm: () => removeEntrant.mutate({ tournamentId: tournament.id, entrantId: entrant.id }),
+    });
+  return (
+    <IconButton
+      label={`Remove ${entrant.name}`}
+      icon={XIcon}
+      isLoading={removeEntrant.isPending}
+      onPress={confirmRemoval}
+    />
+  );
+}
+
+function EntrantRow({
+  tournament,
+  entrant,
+  seed,
+}: {
+  tournament: Tournament;
+  entrant: Entrant;
+  seed: number;
+}): ReactNode {
+  const kind = getEntrantKind(tournament);
+  const isOwn = entrant.id === tournament.ownEntrantId;
+  // An organiser who wants out during registration withdraws instead, which lets them enter again.
+  const isRemovable = tournament.status === 'registering' ? !(isOwn && tournament.canWithdraw) : canReseed(tournament);
+  return (
+    <ListRow
+      leading={
+        <Row gap={8}>
+          <Text variant="number" size={19} color="textMuted" style={{ minWidth: 20 }}>
+            {seed}
+          </Text>
+          <Avatar id={entrant.id} name={entrant.name} kind={kind} size={40} />
+        </Row>
+      }
+      title={isOwn ? `${entrant.name} · you` : entrant.name}
+      titleColor={isOwn ? 'accentText' : 'text'}
+      trailing={<Text variant="number">{entrant.rating}</Text>}
+      action={
+        tournament.isOrganiser && isRemovable && <RemoveEntrantButton tournament={tournament} entrant={entrant} />
+      }
+      onPress={() => router.push(kind === 'team' ? `/teams/${entrant.id}` : `/players/${entrant.id}`)}
+    />
+  );
+}
+
+export function EntrantsSection({ tournament }: { tournament: Tournament }): ReactNode {
+  const shareLink = useShareLink();
+  const { entrants, size, status } = tournament;
+  const isRegistering = status === 'registering';
+  const remainingCapacity = size - entrants.length;
+  const shareTournament = (): void => shareLink(getTournamentLink(tournament));
+
+  if (entrants.length === 0) {
+    return (
+      isRegistering && (
+        <EmptyState
+          title="Wide open"
+          message={`Nobody has entered yet. There’s room for ${size} ${getEntrantKind(tournament)}s.`}
+        >
+          <Button label="Invite players" variant="secondary" onPress={shareTournament} />
+        </EmptyState>
+      )
+    );
+  }
+  return (
+    <Section title="Entrants" detail={isRegistering ? 'Seeded by rating at the start' : undefined} gap={0}>
+      <List>
+        {entrants.map((entrant, index) => (
+          <EntrantRow key={entrant.id} tournament={tournament} entrant={entrant} seed={index + 1} />
+        ))}
+        {isRegistering && remainingCapacity > 0 && (
+          <ListRow
+            icon={PlusIcon}
+            iconColor="accentText"
+            title={`${formatCount(remainingCapacity, 'spot')} left`}
+            subtitle="Invite players with the link"
+            onPress={shareTournament}
+          />
+        )}
+      </List>
+    </Section>
+  );
+}
