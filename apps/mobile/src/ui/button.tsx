@@ -47,10 +47,11 @@ export function Button({ label, icon, variant = 'primary', size = 'large', flex,
       onPress={onPress}
       style={{
         flex,
+        flexShrink: flex === undefined && isSmall ? 1 : undefined,
         minHeight: isSmall ? TOUCH_TARGET_SIZE : 52,
         paddingHorizontal: isSmall ? 14 : 16,
         paddingVertical: 8,
-        borderRadius: RADII.control,
+        borderRadius: variant === 'overlay' ? RADII.pill : RADII.control,
         backgroundColor: colors[background],
         justifyContent: 'center',
       }}

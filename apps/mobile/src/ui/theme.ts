@@ -19,6 +19,7 @@ const darkColors = {
   dangerSurface: '#3A1719',
   /** The fill of a live map pin. */
   live: '#45D68A',
+  liveHalo: 'rgba(69, 214, 138, 0.28)',
   /** Text on an avatar, a court header or the brand colour. */
   onColor: '#FFFFFF',
   brand: '#E4560C',

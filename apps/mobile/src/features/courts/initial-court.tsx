@@ -1,9 +1,9 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useApiQuery } from '../../api/use-api-query';
 import { QueryScreen } from '../../ui/query-view';
 import { useProfile } from '../auth/account-provider';
+import { useCourtPage } from './court-queries';
 
 interface InitialCourtProps {
   title: string;
@@ -14,7 +14,7 @@ interface InitialCourtProps {
 export function InitialCourt({ title, children }: InitialCourtProps): ReactNode {
   const { courtId = '' } = useLocalSearchParams<{ courtId?: string }>();
   const { homeCourt } = useProfile();
-  const query = useApiQuery('getCourtPage', { courtId }, { isEnabled: courtId !== '', topics: [`court:${courtId}`] });
+  const query = useCourtPage(courtId);
   if (courtId === '') return children(homeCourt);
   return (
     <QueryScreen query={query} title={title} kind="form">

@@ -1,6 +1,25 @@
-import type { ReactNode } from 'react';
+import type { Coordinates } from '@streetball/core/rules/geography';
+import { useState, type ReactNode } from 'react';
 import { Screen } from '../../ui/screen';
+import { DetailSkeleton } from '../../ui/skeleton';
+import { useProfile } from '../auth/account-provider';
+import { useLocation } from '../location/location-provider';
+import { AreaView } from './area-view';
+import { LocationPrompt } from './location-prompt';
 
+/** Centres on the device's position, else on the home court, else on a court that the player searches for. */
 export function MapScreen(): ReactNode {
-  return <Screen kind="tab" title="Map" />;
+  const { permission, position } = useLocation();
+  const { homeCourt } = useProfile();
+  const [searchedCourt, setSearchedCourt] = useState<Coordinates | null>(null);
+  const center = position ?? homeCourt ?? searchedCourt;
+
+  if (permission === null) {
+    return (
+      <Screen kind="tab" title="Find a run">
+        <DetailSkeleton />
+      </Screen>
+    );
+  }
+  return center ? <AreaView initialCenter={center} /> : <LocationPrompt onSelectCourt={setSearchedCourt} />;
 }

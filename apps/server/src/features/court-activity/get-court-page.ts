@@ -1,11 +1,19 @@
 import type { CourtPage } from '@streetball/core/contract/court-activity';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
+import { findBusyHours } from '../check-ins/busy-hours';
+import { getCourtPresence } from '../check-ins/court-presence';
 import { getCourt } from '../courts/court-queries';
-import { findActiveRuns } from '../runs/run-summaries';
+import { getCourtLeaderboard } from '../ratings/court-leaderboard';
+import { findCourtActivity } from './find-court-activity';
 
 export async function getCourtPage(context: QueryContext, viewer: Viewer, courtId: string): Promise<CourtPage> {
   const court = await getCourt(context.database, courtId);
-  const runs = await findActiveRuns(context, viewer, (where) => where('runs.courtId', '=', court.id));
-  return { court, runs };
+  const [activity, presence, leaderboard, busyHours] = await Promise.all([
+    findCourtActivity(context, viewer, [court.id]),
+    getCourtPresence(context, viewer, court.id),
+    getCourtLeaderboard(context, viewer, court.id),
+    findBusyHours(context, court),
+  ]);
+  return { court, presence, leaderboard, busyHours, ...activity };
 }

@@ -1,0 +1,1 @@
+export { EditCourtScreen as default } from '../../../../features/courts/edit-court-screen';

@@ -1,0 +1,1 @@
+export { CourtScreen as default } from '../../../../features/court-activity/court-screen';

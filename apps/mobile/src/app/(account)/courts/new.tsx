@@ -1,0 +1,1 @@
+export { AddCourtScreen as default } from '../../../features/courts/add-court-screen';

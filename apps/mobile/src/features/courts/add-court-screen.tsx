@@ -1,0 +1,75 @@
+import type { ApiError } from '@streetball/core/contract/api-error';
+import type { Coordinates } from '@streetball/core/rules/geography';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { getErrorText } from '../../api/error-texts/error-texts';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useRouteForm } from '../../api/use-route-form';
+import { usePlatform } from '../../platform/platform';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { FormTextField } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { useNearbyCenter } from '../location/use-nearby-center';
+import { AlreadyListedNotice } from './already-listed-notice';
+import { HoopCountField, IndoorField } from './court-detail-fields';
+import { PinDropField } from './pin-drop-field';
+
+function useInitialCenter(): Coordinates | null {
+  const { lat, lng } = useLocalSearchParams<{ lat?: string; lng?: string }>();
+  const nearbyCenter = useNearbyCenter();
+  const center = { lat: Number(lat), lng: Number(lng) };
+  return Math.abs(center.lat) <= 90 && Math.abs(center.lng) <= 180 ? center : nearbyCenter;
+}
+
+export function AddCourtScreen(): ReactNode {
+  const { createId, haptics, map } = usePlatform();
+  const initialCenter = useInitialCenter();
+  const [duplicateError, setDuplicateError] = useState<ApiError | null>(null);
+  const form = useRouteForm('addCourt', { id: createId(), name: '', hoopCount: 2, isIndoor: false, ...(map.isSupported && initialCenter) });
+  const { name, hoopCount, isIndoor } = form.watch();
+  const markSaved = useDiscardGuard(name !== '');
+
+  const addCourt = useApiMutation('addCourt', {
+    onSuccess(court) {
+      markSaved();
+      haptics.playFeedback('success');
+      showToast('Court added');
+      router.replace(`/courts/${court.id}`);
+    },
+    onRefusal: {
+      court_already_listed: setDuplicateError,
+      name_not_allowed: (error) => form.setError('name', { message: getErrorText(error) }),
+    },
+  });
+  const submitForm = form.handleSubmit((input) => {
+    setDuplicateError(null);
+    addCourt.mutate(input);
+  });
+
+  function changePosition(position: Coordinates | null): void {
+    // NaN fails validation, which reports the missing pin on submit.
+    form.setValue('lat', position?.lat ?? NaN, { shouldValidate: form.formState.isSubmitted });
+    form.setValue('lng', position?.lng ?? NaN);
+  }
+
+  return (
+    <Screen
+      kind="form"
+      title="Add court"
+      gap={20}
+      footer={
+        <>
+          {duplicateError && <AlreadyListedNotice error={duplicateError} />}
+          <Button label="Save court" isLoading={addCourt.isPending} onPress={() => void submitForm()} />
+        </>
+      }
+    >
+      <PinDropField initialCenter={initialCenter} error={form.formState.errors.lat && 'Zoom in and drop the pin on the court'} onChange={changePosition} />
+      <FormTextField control={form.control} name="name" label="Name" placeholder="What players call it" autoCapitalize="words" returnKeyType="done" />
+      <HoopCountField value={hoopCount} onChange={(value) => form.setValue('hoopCount', value)} />
+      <IndoorField value={isIndoor} onChange={(value) => form.setValue('isIndoor', value)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import type { ApiError } from '@streetball/core/contract/api-error';
+import { COURT_SURFACES, type Court } from '@streetball/core/contract/courts';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { getErrorText } from '../../api/error-texts/error-texts';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useRouteForm } from '../../api/use-route-form';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { Field } from '../../ui/field';
+import { Row } from '../../ui/layout';
+import { QueryScreen } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { navigateBack } from '../../ui/screen-header';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Text } from '../../ui/text';
+import { FormTextField } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { AlreadyListedNotice } from './already-listed-notice';
+import { HoopCountField, IndoorField } from './court-detail-fields';
+import { useCourtPage } from './court-queries';
+import { SURFACE_LABELS } from './surface-labels';
+
+const TITLE = 'Court details';
+const DIRTY = { shouldDirty: true };
+const LIGHT_OPTIONS = [
+  { value: true, label: 'Lit at night' },
+  { value: false, label: 'No lights' },
+];
+
+function EditCourtForm({ court }: { court: Court }): ReactNode {
+  const [duplicateError, setDuplicateError] = useState<ApiError | null>(null);
+  const form = useRouteForm('updateCourt', {
+    courtId: court.id,
+    name: undefined,
+    hoopCount: court.hoopCount ?? undefined,
+    isIndoor: court.isIndoor ?? undefined,
+    hasLights: court.hasLights ?? undefined,
+    surface: court.surface ?? undefined,
+    accessNotes: court.accessNotes,
+  });
+  const values = form.watch();
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+
+  const updateCourt = useApiMutation('updateCourt', {
+    onSuccess() {
+      markSaved();
+      showToast('Thanks, details saved');
+      navigateBack();
+    },
+    onRefusal: {
+      court_already_listed: setDuplicateError,
+      name_not_allowed: (error) => form.setError('name', { message: getErrorText(error) }),
+      court_already_named(error) {
+        form.setValue('name', undefined);
+        showToast(getErrorText(error));
+      },
+    },
+  });
+  const submitForm = form.handleSubmit((input) => updateCourt.mutate(input));
+
+  return (
+    <Screen
+      kind="form"
+      title={TITLE}
+      gap={20}
+      footer={
+        <>
+          {duplicateError && <AlreadyListedNotice error={duplicateError} />}
+          <Button label="Save details" isLoading={updateCourt.isPending} onPress={() => void submitForm()} />
+        </>
+      }
+    >
+      {court.isNamed ? (
+        <Text variant="title">{court.name}</Text>
+      ) : (
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Name"
+          placeholder="What players call it"
+          hint="A court is named once. After that, only a moderator can rename it."
+          autoCapitalize="words"
+          onChangeText={(text) => form.setValue('name', text === '' ? undefined : text, DIRTY)}
+        />
+      )}
+      <HoopCountField value={values.hoopCount} onChange={(value) => form.setValue('hoopCount', value, DIRTY)} />
+      <IndoorField value={values.isIndoor} onChange={(value) => form.setValue('isIndoor', value, DIRTY)} />
+      <Field label="Lights">
+        <SegmentedControl options={LIGHT_OPTIONS} value={values.hasLights} onChange={(value) => form.setValue('hasLights', value, DIRTY)} />
+      </Field>
+      <Field label="Surface">
+        <Row wrap role="radiogroup" aria-label="Surface" style={{ rowGap: 0 }}>
+          {COURT_SURFACES.map((surface) => (
+            <Chip key={surface} label={SURFACE_LABELS[surface]} isSelected={surface === values.surface} onPress={() => form.setValue('surface', surface, DIRTY)} />
+          ))}
+        </Row>
+      </Field>
+      <FormTextField control={form.control} name="accessNotes" label="Access notes" placeholder="Opening hours, which gate, any fee" multiline />
+    </Screen>
+  );
+}
+
+export function EditCourtScreen(): ReactNode {
+  const { courtId } = useLocalSearchParams<{ courtId: string }>();
+  return (
+    <QueryScreen query={useCourtPage(courtId)} title={TITLE} kind="form">
+      {({ court }) => <EditCourtForm court={court} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,121 @@
+import type { Coordinates } from '@streetball/core/rules/geography';
+import { router } from 'expo-router';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useIsOnline } from '../../api/connectivity';
+import type { MapHandle, MapRegion } from '../../platform/map';
+import { usePlatform } from '../../platform/platform';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { useTheme } from '../../ui/theme';
+import { CourtSearchSheet } from '../courts/court-search-sheet';
+import { useLocation } from '../location/location-provider';
+import { applyFilters, DEFAULT_FILTERS } from './activity-filters';
+import { ClusteredPins } from './clustered-pins';
+import { HostRunButton, MapActions } from './map-actions';
+import { MapToolbar } from './map-toolbar';
+import { buildActivityItems, buildCourtItems } from './nearby-items';
+import { NearbyList } from './nearby-list';
+import { NearbySheet } from './nearby-sheet';
+import { NearbyStatus } from './nearby-status';
+import { useMapArea } from './use-map-area';
+
+const NEIGHBORHOOD_LNG_DELTA = 0.034;
+const SHEET_HEIGHT_RATIO = 0.31;
+
+/** The courts around a centre, as a map with a sheet or as a list. */
+export function AreaView({ initialCenter }: { initialCenter: Coordinates }): ReactNode {
+  const { MapView, isSupported } = usePlatform().map;
+  const { colors } = useTheme();
+  const { position } = useLocation();
+  const isOnline = useIsOnline();
+  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const mapRef = useRef<MapHandle>(null);
+  const [region, setRegion] = useState({ lat: initialCenter.lat, lng: initialCenter.lng, lngDelta: NEIGHBORHOOD_LNG_DELTA });
+  const [mapRegion, setMapRegion] = useState(region);
+  const [view, setView] = useState<'map' | 'list' | 'mapUnavailable'>(isSupported ? 'map' : 'mapUnavailable');
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  const query = useMapArea(region);
+  const area = useMemo(() => query.data && applyFilters(query.data, filters), [query.data, filters]);
+  const activityItems = useMemo(() => (area ? buildActivityItems(area) : []), [area]);
+  const items = useMemo(() => [...activityItems, ...(area ? buildCourtItems(area) : [])], [activityItems, area]);
+
+  const moveToRegion = useCallback((target: MapRegion) => {
+    setRegion(target);
+    mapRef.current?.moveToRegion(target);
+  }, []);
+  const moveToCenter = ({ lat, lng }: Coordinates): void => moveToRegion({ lat, lng, lngDelta: NEIGHBORHOOD_LNG_DELTA });
+  const openAddCourt = (): void => router.push({ pathname: '/courts/new', params: { lat: region.lat, lng: region.lng } });
+
+  function toggleList(): void {
+    setMapRegion(region);
+    setView(view === 'map' ? 'list' : 'map');
+  }
+
+  const header = (
+    <Column gap={8}>
+      {view === 'mapUnavailable' && <Notice icon={MapPinIcon} title="The map isn’t available" message="Here are the same courts as a list." />}
+      <Section title="Playing near you" action={<Button label="Add court" variant="secondary" size="small" icon={PlusIcon} onPress={openAddCourt} />}>
+        <NearbyStatus
+          query={query}
+          area={area}
+          hasActivity={activityItems.length > 0}
+          isFiltered={Object.values(filters).includes(false)}
+          onAddCourt={openAddCourt}
+        />
+        {view !== 'map' && activityItems.length > 0 && <HostRunButton />}
+      </Section>
+    </Column>
+  );
+
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.background }}>
+      {view === 'map' && (
+        <MapView
+          ref={mapRef}
+          initialRegion={mapRegion}
+          userPosition={position}
+          bottomInset={sheetHeight}
+          isOnline={isOnline}
+          onRegionChange={setRegion}
+          onUnavailable={() => setView('mapUnavailable')}
+        >
+          {area && <ClusteredPins area={area} region={region} onMove={moveToRegion} />}
+        </MapView>
+      )}
+      <MapToolbar
+        filters={filters}
+        isListShown={view !== 'map'}
+        onChangeFilters={setFilters}
+        onSearch={() => setIsSearchOpen(true)}
+        onToggleList={isSupported ? toggleList : undefined}
+      />
+      {view === 'map' ? (
+        <>
+          {/* The offset leaves the map provider's logo and legal link visible. */}
+          <MapActions bottom={sheetHeight + 32} onLocate={moveToCenter} />
+          <NearbySheet restingHeight={sheetHeight} header={header} items={items} />
+        </>
+      ) : (
+        <NearbyList header={header} items={items} onRefresh={query.refetch} />
+      )}
+      {isSearchOpen && (
+        <CourtSearchSheet
+          title="Search courts"
+          onClose={() => setIsSearchOpen(false)}
+          onSelect={(court) => {
+            setIsSearchOpen(false);
+            moveToCenter(court);
+            router.push(`/courts/${court.id}`);
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { chromium } from '@playwright/test';
+import { getChromiumLaunchOptions } from './chromium';
+import { APP_DIRECTORY } from './expo-cli';
+
+function drawBall(color: string, seamColor: string): string {
+  return `<circle r="100" fill="${color}"/>
+    <path d="M-100 0H100M0-100V100M-70-72C-22-34-22 34-70 72M70-72C22-34 22 34 70 72" fill="none" stroke="${seamColor}" stroke-width="13"/>`;
+}
+
+/** A key and a three-point arc that end in a crown. It fits a circle of radius 330. */
+function drawLogo(color: string): string {
+  return `<g fill="none" stroke="${color}" stroke-width="30" stroke-linejoin="round">
+    <path d="M-235-190V30a235 235 0 0 0 470 0V-190L118-78 0-235-118-78Z"/>
+    <path d="M-82-118V70H82V-118"/><circle cy="70" r="82"/></g>`;
+}
+
+function drawPin(fill: string, border: string, ink: string): string {
+  return `<circle r="15.5" cy="1" fill="#000" opacity="0.18"/><circle r="14" fill="${fill}" stroke="${border}" stroke-width="1.5"/>
+    <g transform="scale(0.075)">${drawBall(ink, fill)}</g>`;
+}
+
+const PINS = { dark: drawPin('#191B1F', '#30343B', '#F5F4F0'), light: drawPin('#FFFFFF', '#DDDAD2', '#131417') };
+
+/** `viewBoxSize` is the side of the square, centred on the origin, that is scaled to `pixelSize`. */
+const IMAGES = [
+  { name: 'icon', pixelSize: 1024, viewBoxSize: 800, content: `<circle r="800" fill="#FF6B1F"/>${drawLogo('#140A03')}` },
+  { name: 'icon-foreground', pixelSize: 1024, viewBoxSize: 1150, content: drawLogo('#140A03') },
+  { name: 'notification-icon', pixelSize: 96, viewBoxSize: 600, content: drawLogo('#FFFFFF') },
+  ...Object.entries(PINS).flatMap(([scheme, content]) =>
+    [1, 2, 3].map((scale) => ({
+      name: `court-pin-${scheme}${scale === 1 ? '' : `@${scale}x`}`,
+      pixelSize: 44 * scale,
+      viewBoxSize: 44,
+      content,
+    })),
+  ),
+];
+
+const browser = await chromium.launch(getChromiumLaunchOptions());
+const page = await browser.newPage({ viewport: { width: 1100, height: 1100 } });
+for (const { name, pixelSize, viewBoxSize, content } of IMAGES) {
+  const viewBox = [-viewBoxSize / 2, -viewBoxSize / 2, viewBoxSize, viewBoxSize].join(' ');
+  await page.setContent(`<svg width="${pixelSize}" height="${pixelSize}" viewBox="${viewBox}">${content}</svg>`);
+  await page.locator('svg').screenshot({ path: `${APP_DIRECTORY}/assets/${name}.png`, omitBackground: true });
+}
+await browser.close();
