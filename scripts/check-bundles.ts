@@ -20,7 +20,9 @@ function checkBundle(outputDirectory: string, platform: string): string[] {
   const { sources } = JSON.parse(readFileSync(findFile(directory, '.map'), 'utf8')) as { sources: string[] };
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode, ${sources.length} modules`);
 
-  const violations = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)).map((source) => `contains ${source}`);
+  const violations = sources
+    .filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source))
+    .map((source) => `contains ${source}`);
   if (!sources.some((source) => source.endsWith('/native-platform.ts'))) violations.push('lacks the native adapters');
   if (byteCount > MAX_BUNDLE_BYTES) violations.push(`has ${byteCount} bytes, above the limit of ${MAX_BUNDLE_BYTES}`);
   return violations.map((violation) => `The ${platform} bundle ${violation}`);

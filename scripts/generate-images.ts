@@ -23,7 +23,12 @@ const PINS = { dark: drawPin('#191B1F', '#30343B', '#F5F4F0'), light: drawPin('#
 
 /** `viewBoxSize` is the side of the square, centred on the origin, that is scaled to `pixelSize`. */
 const IMAGES = [
-  { name: 'icon', pixelSize: 1024, viewBoxSize: 800, content: `<circle r="800" fill="#FF6B1F"/>${drawLogo('#140A03')}` },
+  {
+    name: 'icon',
+    pixelSize: 1024,
+    viewBoxSize: 800,
+    content: `<circle r="800" fill="#FF6B1F"/>${drawLogo('#140A03')}`,
+  },
   { name: 'icon-foreground', pixelSize: 1024, viewBoxSize: 1150, content: drawLogo('#140A03') },
   { name: 'notification-icon', pixelSize: 96, viewBoxSize: 600, content: drawLogo('#FFFFFF') },
   ...Object.entries(PINS).flatMap(([scheme, content]) =>

@@ -43,7 +43,12 @@ await runCommand(async () => {
         cwd: APP_DIRECTORY,
         env: expoEnvironment,
       },
-      { name: 'preview', command: `expo start --localhost --port ${PREVIEW_PORT}`, cwd: PREVIEW_DIRECTORY, env: expoEnvironment },
+      {
+        name: 'preview',
+        command: `expo start --localhost --port ${PREVIEW_PORT}`,
+        cwd: PREVIEW_DIRECTORY,
+        env: expoEnvironment,
+      },
     ],
     { killOthersOn: ['failure'] },
   );

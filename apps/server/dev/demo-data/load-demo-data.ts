@@ -28,6 +28,7 @@ const ACTIVITY_LOADERS = [
   createDemoRuns,
   createDemoCheckIns,
   createDemoMatches,
+  createDemoMatchChat,
   createDemoOffers,
   createDemoTournaments,
 ];

@@ -8,11 +8,16 @@ import { joinDetails } from '../../ui/format';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { useProfile } from '../auth/account-provider';
 import { SURFACE_LABELS } from '../courts/surface-labels';
 
 export function CourtAboutSection({ court }: { court: Court }): ReactNode {
   const { id, surface, hasLights, accessNotes, attribution } = court;
-  const facilities = joinDetails(surface && SURFACE_LABELS[surface], hasLights !== null && (hasLights ? 'Lit at night' : 'No lights'));
+  const facilities = joinDetails(
+    surface && SURFACE_LABELS[surface],
+    hasLights !== null && (hasLights ? 'Lit at night' : 'No lights'),
+  );
+  const { isModerator } = useProfile();
   const hasDetails = facilities !== '' || accessNotes !== '';
   return (
     <Section title="About this court">
@@ -24,7 +29,18 @@ export function CourtAboutSection({ court }: { court: Court }): ReactNode {
           subtitle={hasDetails ? undefined : 'Lights, surface and how to get in'}
           onPress={() => router.push(`/courts/${id}/edit`)}
         />
-        <ListRow icon={FlagIcon} title="Report a problem" onPress={() => router.push(`/report?targetType=court&targetId=${id}`)} />
+        <ListRow
+          icon={FlagIcon}
+          title="Report a problem"
+          onPress={() => router.push(`/report?targetType=court&targetId=${id}`)}
+        />
+        {isModerator && (
+          <ListRow
+            icon={FlagIcon}
+            title="Moderate"
+            onPress={() => router.push(`/moderation/case?targetType=court&targetId=${id}`)}
+          />
+        )}
       </ListCard>
       {attribution !== null && (
         <Text variant="caption" align="center">

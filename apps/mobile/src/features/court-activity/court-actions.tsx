@@ -8,14 +8,19 @@ import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import type { ReactNode } from 'react';
 import { usePlatform } from '../../platform/platform';
 import { Button, IconButton } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { useSheets } from '../../ui/sheets-provider';
 import { showErrorToast } from '../../ui/toast';
 import { CheckInButton } from '../check-ins/check-in-button';
 
 const HOSTING_OPTIONS = [
   { label: 'Pickup run', description: 'Open to players nearby', icon: BasketballIcon, path: '/runs/new' },
-  { label: 'Ranked offer', description: '1v1 or 3v3, for rating and court points', icon: SwordIcon, path: '/offers/new' },
+  {
+    label: 'Ranked offer',
+    description: '1v1 or 3v3, for rating and court points',
+    icon: SwordIcon,
+    path: '/offers/new',
+  },
   { label: 'Tournament', description: 'A knockout for 4, 8 or 16', icon: TrophyIcon, path: '/tournaments/new' },
 ];
 
@@ -32,9 +37,19 @@ export function CourtActions({ court, presence }: Pick<CourtPage, 'court' | 'pre
         <CheckInButton court={court} presence={presence} />
       </Column>
       <Column flex={1}>
-        <Button label="Host" variant="secondary" icon={PlusIcon} onPress={() => showActions('Host here', hostingActions)} />
+        <Button
+          label="Host"
+          variant="secondary"
+          icon={PlusIcon}
+          onPress={() => showActions('Host here', hostingActions)}
+        />
       </Column>
-      <IconButton label="Directions" icon={NavigationArrowIcon} isFilled onPress={() => void openUrl(map.getDirectionsUrl(court)).catch(showErrorToast)} />
+      <IconButton
+        label="Directions"
+        icon={NavigationArrowIcon}
+        isFilled
+        onPress={() => void openUrl(map.getDirectionsUrl(court)).catch(showErrorToast)}
+      />
     </Row>
   );
 }

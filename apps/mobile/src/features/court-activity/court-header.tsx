@@ -39,7 +39,14 @@ function HomeCourtButton({ court, isHomeCourt }: { court: Court; isHomeCourt: bo
   }
 
   if (isHomeCourt) return <IconButton {...buttonProps} label="Your home court" isFilled onPress={confirmRemoval} />;
-  return <Button {...buttonProps} label="Set as home court" size="small" onPress={() => updateProfile.mutate({ homeCourtId: court.id })} />;
+  return (
+    <Button
+      {...buttonProps}
+      label="Set as home court"
+      size="small"
+      onPress={() => updateProfile.mutate({ homeCourtId: court.id })}
+    />
+  );
 }
 
 export function CourtHeader({ court }: { court: Court }): ReactNode {
@@ -47,7 +54,16 @@ export function CourtHeader({ court }: { court: Court }): ReactNode {
   const isHomeCourt = useProfile().homeCourt?.id === court.id;
   const detailsText = useCourtDetailsText(court);
   return (
-    <Column gap={32} style={{ padding: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 24, backgroundColor: getCourtColor(court.id), overflow: 'hidden' }}>
+    <Column
+      gap={32}
+      style={{
+        padding: SCREEN_MARGIN,
+        paddingTop: 8,
+        paddingBottom: 24,
+        backgroundColor: getCourtColor(court.id),
+        overflow: 'hidden',
+      }}
+    >
       <CourtBackdrop color={colors.onColor} opacity={0.22} size={270} />
       <Row justify="space-between">
         <IconButton label="Back" variant="overlay" icon={CaretLeftIcon} onPress={navigateBack} />

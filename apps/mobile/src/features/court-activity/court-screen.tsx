@@ -19,7 +19,6 @@ import { useRefreshControl } from '../../ui/use-refresh-control';
 import { BusyHoursChart } from '../check-ins/busy-hours-chart';
 import { WhoIsPlaying } from '../check-ins/who-is-playing';
 import { useCourtPage } from '../courts/court-queries';
-import { OfferCard } from '../offers/offer-card';
 import { CourtLeaderboard } from '../ratings/court-leaderboard';
 import { CrownCard } from '../ratings/crown-card';
 import { CourtAboutSection } from './court-about-section';
@@ -47,12 +46,17 @@ function CourtTabs({ page }: { page: CourtPage }): ReactNode {
               <ScheduledRow key={item.id} item={item} isCourtShown={false} />
             ))}
           </List>
-          {offers.map((offer) => (
-            <OfferCard key={offer.id} offer={offer} />
-          ))}
           {upcomingCount === 0 && (
-            <EmptyState icon={BasketballIcon} title="Nothing on yet" message="Post a run and players nearby will hear about it.">
-              <Button label="Host a run" variant="secondary" onPress={() => router.push(`/runs/new?courtId=${court.id}`)} />
+            <EmptyState
+              icon={BasketballIcon}
+              title="Nothing on yet"
+              message="Post a run and players nearby will hear about it."
+            >
+              <Button
+                label="Host a run"
+                variant="secondary"
+                onPress={() => router.push(`/runs/new?courtId=${court.id}`)}
+              />
             </EmptyState>
           )}
         </>
@@ -75,10 +79,16 @@ function CourtPageView({ page, onRefresh }: { page: CourtPage; onRefresh: () => 
         <Column gap={16} style={{ padding: SCREEN_MARGIN, paddingBottom: insets.bottom + 24 }}>
           <CourtActions court={court} presence={presence} />
           {!court.isNamed && (
-            <Notice tone="accent" icon={PencilSimpleIcon} title="Name this court" message="What do players call it?" onPress={() => router.push(`/courts/${court.id}/edit`)} />
+            <Notice
+              tone="accent"
+              icon={PencilSimpleIcon}
+              title="Name this court"
+              message="What do players call it?"
+              onPress={() => router.push(`/courts/${court.id}/edit`)}
+            />
           )}
           <WhoIsPlaying presence={presence} />
-          {leaderboard.crownHolder && <CrownCard holder={leaderboard.crownHolder} />}
+          <CrownCard crownHolder={leaderboard.crownHolder} />
           <CourtTabs page={page} />
           {busyHours && <BusyHoursChart court={court} busyHours={busyHours} />}
           <CourtAboutSection court={court} />

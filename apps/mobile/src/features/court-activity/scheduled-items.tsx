@@ -14,16 +14,31 @@ export type ScheduledItem = { id: string; startsAt: string } & (
 );
 
 /** Soonest first. */
-export function buildScheduledItems({ runs = [], matches = [], tournaments = [] }: Partial<CourtActivity>): ScheduledItem[] {
+export function buildScheduledItems({
+  runs = [],
+  matches = [],
+  tournaments = [],
+}: Partial<CourtActivity>): ScheduledItem[] {
   const items: ScheduledItem[] = [
     ...runs.map((run) => ({ kind: 'run' as const, id: run.id, startsAt: run.startsAt, run })),
     ...matches.map((match) => ({ kind: 'match' as const, id: match.id, startsAt: match.scheduledAt, match })),
-    ...tournaments.map((tournament) => ({ kind: 'tournament' as const, id: tournament.id, startsAt: tournament.startsAt, tournament })),
+    ...tournaments.map((tournament) => ({
+      kind: 'tournament' as const,
+      id: tournament.id,
+      startsAt: tournament.startsAt,
+      tournament,
+    })),
   ];
   return items.sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt));
 }
 
-export function ScheduledRow({ item, isCourtShown = true }: { item: ScheduledItem; isCourtShown?: boolean }): ReactNode {
+export function ScheduledRow({
+  item,
+  isCourtShown = true,
+}: {
+  item: ScheduledItem;
+  isCourtShown?: boolean;
+}): ReactNode {
   switch (item.kind) {
     case 'run':
       return <RunRow run={item.run} isCourtShown={isCourtShown} />;

@@ -27,7 +27,13 @@ export function AddCourtScreen(): ReactNode {
   const { createId, haptics, map } = usePlatform();
   const initialCenter = useInitialCenter();
   const [duplicateError, setDuplicateError] = useState<ApiError | null>(null);
-  const form = useRouteForm('addCourt', { id: createId(), name: '', hoopCount: 2, isIndoor: false, ...(map.isSupported && initialCenter) });
+  const form = useRouteForm('addCourt', {
+    id: createId(),
+    name: '',
+    hoopCount: 2,
+    isIndoor: false,
+    ...(map.isSupported && initialCenter),
+  });
   const { name, hoopCount, isIndoor } = form.watch();
   const markSaved = useDiscardGuard(name !== '');
 
@@ -66,8 +72,19 @@ export function AddCourtScreen(): ReactNode {
         </>
       }
     >
-      <PinDropField initialCenter={initialCenter} error={form.formState.errors.lat && 'Zoom in and drop the pin on the court'} onChange={changePosition} />
-      <FormTextField control={form.control} name="name" label="Name" placeholder="What players call it" autoCapitalize="words" returnKeyType="done" />
+      <PinDropField
+        initialCenter={initialCenter}
+        error={form.formState.errors.lat && 'Zoom in and drop the pin on the court'}
+        onChange={changePosition}
+      />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="What players call it"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
       <HoopCountField value={hoopCount} onChange={(value) => form.setValue('hoopCount', value)} />
       <IndoorField value={isIndoor} onChange={(value) => form.setValue('isIndoor', value)} />
     </Screen>

@@ -9,7 +9,13 @@ const SETTING_OPTIONS = [
   { value: true, label: 'Indoor' },
 ];
 
-export function HoopCountField({ value, onChange }: { value: number | undefined; onChange: (value: number) => void }): ReactNode {
+export function HoopCountField({
+  value,
+  onChange,
+}: {
+  value: number | undefined;
+  onChange: (value: number) => void;
+}): ReactNode {
   return (
     <Field label="Hoops">
       <Stepper unit="hoops" value={value ?? null} min={MIN_HOOP_COUNT} max={MAX_HOOP_COUNT} onChange={onChange} />
@@ -17,7 +23,13 @@ export function HoopCountField({ value, onChange }: { value: number | undefined;
   );
 }
 
-export function IndoorField({ value, onChange }: { value: boolean | undefined; onChange: (value: boolean) => void }): ReactNode {
+export function IndoorField({
+  value,
+  onChange,
+}: {
+  value: boolean | undefined;
+  onChange: (value: boolean) => void;
+}): ReactNode {
   return (
     <Field label="Setting">
       <SegmentedControl options={SETTING_OPTIONS} value={value} onChange={onChange} />

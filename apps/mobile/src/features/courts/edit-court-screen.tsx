@@ -88,16 +88,31 @@ function EditCourtForm({ court }: { court: Court }): ReactNode {
       <HoopCountField value={values.hoopCount} onChange={(value) => form.setValue('hoopCount', value, DIRTY)} />
       <IndoorField value={values.isIndoor} onChange={(value) => form.setValue('isIndoor', value, DIRTY)} />
       <Field label="Lights">
-        <SegmentedControl options={LIGHT_OPTIONS} value={values.hasLights} onChange={(value) => form.setValue('hasLights', value, DIRTY)} />
+        <SegmentedControl
+          options={LIGHT_OPTIONS}
+          value={values.hasLights}
+          onChange={(value) => form.setValue('hasLights', value, DIRTY)}
+        />
       </Field>
       <Field label="Surface">
         <Row wrap role="radiogroup" aria-label="Surface" style={{ rowGap: 0 }}>
           {COURT_SURFACES.map((surface) => (
-            <Chip key={surface} label={SURFACE_LABELS[surface]} isSelected={surface === values.surface} onPress={() => form.setValue('surface', surface, DIRTY)} />
+            <Chip
+              key={surface}
+              label={SURFACE_LABELS[surface]}
+              isSelected={surface === values.surface}
+              onPress={() => form.setValue('surface', surface, DIRTY)}
+            />
           ))}
         </Row>
       </Field>
-      <FormTextField control={form.control} name="accessNotes" label="Access notes" placeholder="Opening hours, which gate, any fee" multiline />
+      <FormTextField
+        control={form.control}
+        name="accessNotes"
+        label="Access notes"
+        placeholder="Opening hours, which gate, any fee"
+        multiline
+      />
     </Screen>
   );
 }

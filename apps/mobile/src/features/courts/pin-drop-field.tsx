@@ -67,22 +67,43 @@ export function PinDropField({ initialCenter, error, onChange }: PinDropFieldPro
   }
   return (
     <Field label="Location" hint="Move the map until the pin is on the court." error={error}>
-      <View style={{ height: 230, borderRadius: RADII.card, borderWidth: 1, borderColor: colors.border, overflow: 'hidden' }}>
+      <View
+        style={{
+          height: 230,
+          borderRadius: RADII.card,
+          borderWidth: 1,
+          borderColor: colors.border,
+          overflow: 'hidden',
+        }}
+      >
         <MapView
           ref={mapRef}
           initialRegion={initialRegion}
           userPosition={position}
           bottomInset={0}
           isOnline={isOnline}
-          onRegionChange={({ lat, lng, lngDelta }: MapRegion) => onChange(lngDelta <= MAX_PRECISE_LNG_DELTA ? { lat, lng } : null)}
+          onRegionChange={({ lat, lng, lngDelta }: MapRegion) =>
+            onChange(lngDelta <= MAX_PRECISE_LNG_DELTA ? { lat, lng } : null)
+          }
           onUnavailable={hideMap}
         />
         {/* The padding puts the tip of the pin, not its centre, on the centre of the map. */}
-        <Column align="center" justify="center" pointerEvents="none" style={[StyleSheet.absoluteFill, { paddingBottom: PIN_SIZE * 0.85 }]}>
+        <Column
+          align="center"
+          justify="center"
+          pointerEvents="none"
+          style={[StyleSheet.absoluteFill, { paddingBottom: PIN_SIZE * 0.85 }]}
+        >
           <Icon icon={MapPinIcon} color="accent" size={PIN_SIZE} weight="fill" />
         </Column>
         <View style={{ position: 'absolute', right: 10, top: 10 }}>
-          <IconButton label="Use my location" variant="floating" icon={NavigationArrowIcon} isFilled onPress={moveToDevice} />
+          <IconButton
+            label="Use my location"
+            variant="floating"
+            icon={NavigationArrowIcon}
+            isFilled
+            onPress={moveToDevice}
+          />
         </View>
       </View>
     </Field>

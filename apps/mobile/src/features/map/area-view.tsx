@@ -35,7 +35,11 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
   const isOnline = useIsOnline();
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
   const mapRef = useRef<MapHandle>(null);
-  const [region, setRegion] = useState({ lat: initialCenter.lat, lng: initialCenter.lng, lngDelta: NEIGHBORHOOD_LNG_DELTA });
+  const [region, setRegion] = useState({
+    lat: initialCenter.lat,
+    lng: initialCenter.lng,
+    lngDelta: NEIGHBORHOOD_LNG_DELTA,
+  });
   const [mapRegion, setMapRegion] = useState(region);
   const [view, setView] = useState<'map' | 'list' | 'mapUnavailable'>(isSupported ? 'map' : 'mapUnavailable');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
@@ -50,8 +54,10 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
     setRegion(target);
     mapRef.current?.moveToRegion(target);
   }, []);
-  const moveToCenter = ({ lat, lng }: Coordinates): void => moveToRegion({ lat, lng, lngDelta: NEIGHBORHOOD_LNG_DELTA });
-  const openAddCourt = (): void => router.push({ pathname: '/courts/new', params: { lat: region.lat, lng: region.lng } });
+  const moveToCenter = ({ lat, lng }: Coordinates): void =>
+    moveToRegion({ lat, lng, lngDelta: NEIGHBORHOOD_LNG_DELTA });
+  const openAddCourt = (): void =>
+    router.push({ pathname: '/courts/new', params: { lat: region.lat, lng: region.lng } });
 
   function toggleList(): void {
     setMapRegion(region);
@@ -60,8 +66,13 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
 
   const header = (
     <Column gap={8}>
-      {view === 'mapUnavailable' && <Notice icon={MapPinIcon} title="The map isn’t available" message="Here are the same courts as a list." />}
-      <Section title="Playing near you" action={<Button label="Add court" variant="secondary" size="small" icon={PlusIcon} onPress={openAddCourt} />}>
+      {view === 'mapUnavailable' && (
+        <Notice icon={MapPinIcon} title="The map isn’t available" message="Here are the same courts as a list." />
+      )}
+      <Section
+        title="Playing near you"
+        action={<Button label="Add court" variant="secondary" size="small" icon={PlusIcon} onPress={openAddCourt} />}
+      >
         <NearbyStatus
           query={query}
           area={area}

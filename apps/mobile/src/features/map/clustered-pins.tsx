@@ -24,7 +24,11 @@ function buildCourtIndex(courts: CourtSummary[], badges: Map<string, CourtBadge>
     reduce: (cluster, member) => void (cluster.hasActivity ||= member.hasActivity),
   });
   return index.load(
-    courts.map((court) => ({ type: 'Feature', properties: { court }, geometry: { type: 'Point', coordinates: [court.lng, court.lat] } })),
+    courts.map((court) => ({
+      type: 'Feature',
+      properties: { court },
+      geometry: { type: 'Point', coordinates: [court.lng, court.lat] },
+    })),
   );
 }
 
@@ -44,7 +48,10 @@ export function ClusteredPins({ area, region, onMove }: ClusteredPinsProps): Rea
     return {
       badges: courtBadges,
       pinnedCourts: area.courts.filter(isPinned),
-      index: buildCourtIndex(area.courts.filter((court) => !isPinned(court)), courtBadges),
+      index: buildCourtIndex(
+        area.courts.filter((court) => !isPinned(court)),
+        courtBadges,
+      ),
     };
   }, [area, nowMs, areBadgesShown]);
   const expandCluster = useCallback(
@@ -58,7 +65,10 @@ export function ClusteredPins({ area, region, onMove }: ClusteredPinsProps): Rea
 
   // The margin keeps pins in place during a pan, since the region updates only when the pan ends.
   const margin = 1.5 * region.lngDelta;
-  const features = index.getClusters([region.lng - margin, region.lat - margin, region.lng + margin, region.lat + margin], zoom);
+  const features = index.getClusters(
+    [region.lng - margin, region.lat - margin, region.lng + margin, region.lat + margin],
+    zoom,
+  );
   return [
     ...pinnedCourts.map(renderCourtPin),
     ...features.map(({ properties, geometry }) => {

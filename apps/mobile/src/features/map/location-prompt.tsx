@@ -24,7 +24,13 @@ export function LocationPrompt({ onSelectCourt }: { onSelectCourt: (court: Court
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   return (
     <Screen kind="tab" title="Find a run">
-      <SelectButton label="Court" icon={MagnifyingGlassIcon} value={null} placeholder="Search courts" onPress={() => setIsSearchOpen(true)} />
+      <SelectButton
+        label="Court"
+        icon={MagnifyingGlassIcon}
+        value={null}
+        placeholder="Search courts"
+        onPress={() => setIsSearchOpen(true)}
+      />
       <EmptyState title="Where do you play?" message={MESSAGES[permission ?? 'undetermined']}>
         {permission === 'denied' ? (
           <Button label="Open Settings" onPress={() => void openSystemSettings()} />
@@ -33,7 +39,9 @@ export function LocationPrompt({ onSelectCourt }: { onSelectCourt: (court: Court
         )}
         <Button label="Add court" variant="link" onPress={() => router.push('/courts/new')} />
       </EmptyState>
-      {isSearchOpen && <CourtSearchSheet title="Search courts" onClose={() => setIsSearchOpen(false)} onSelect={onSelectCourt} />}
+      {isSearchOpen && (
+        <CourtSearchSheet title="Search courts" onClose={() => setIsSearchOpen(false)} onSelect={onSelectCourt} />
+      )}
     </Screen>
   );
 }

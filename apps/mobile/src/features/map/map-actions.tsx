@@ -13,10 +13,20 @@ export function HostRunButton(): ReactNode {
 }
 
 /** The buttons that float above the sheet. */
-export function MapActions({ bottom, onLocate }: { bottom: number; onLocate: (position: Coordinates) => void }): ReactNode {
+export function MapActions({
+  bottom,
+  onLocate,
+}: {
+  bottom: number;
+  onLocate: (position: Coordinates) => void;
+}): ReactNode {
   const { requestPosition } = useLocation();
   return (
-    <Row justify="space-between" pointerEvents="box-none" style={{ position: 'absolute', bottom, left: SCREEN_MARGIN, right: SCREEN_MARGIN }}>
+    <Row
+      justify="space-between"
+      pointerEvents="box-none"
+      style={{ position: 'absolute', bottom, left: SCREEN_MARGIN, right: SCREEN_MARGIN }}
+    >
       <HostRunButton />
       <IconButton
         label="Show my location"

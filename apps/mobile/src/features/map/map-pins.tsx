@@ -30,7 +30,10 @@ function BadgeView({ kind, text }: CourtBadge): ReactNode {
   const width = Math.ceil(BADGE_BASE_WIDTH + text.length * BADGE_CHARACTER_WIDTH);
   const haloColor = kind === 'live' ? colors.liveHalo : undefined;
   return (
-    <Column collapsable={false} style={{ width, height: TOUCH_TARGET_SIZE, padding: 6, borderRadius: RADII.pill, backgroundColor: haloColor }}>
+    <Column
+      collapsable={false}
+      style={{ width, height: TOUCH_TARGET_SIZE, padding: 6, borderRadius: RADII.pill, backgroundColor: haloColor }}
+    >
       <Row
         flex={1}
         gap={4}
@@ -79,7 +82,14 @@ interface ClusterPinProps extends Coordinates {
   onExpand: (center: Coordinates, zoom: number) => void;
 }
 
-export const ClusterPin = memo(function ClusterPin({ lat, lng, courtCount, hasActivity, expansionZoom, onExpand }: ClusterPinProps): ReactNode {
+export const ClusterPin = memo(function ClusterPin({
+  lat,
+  lng,
+  courtCount,
+  hasActivity,
+  expansionZoom,
+  onExpand,
+}: ClusterPinProps): ReactNode {
   const { MapMarker } = usePlatform().map;
   const { colors, scheme } = useTheme();
   const view = (
@@ -88,7 +98,12 @@ export const ClusterPin = memo(function ClusterPin({ lat, lng, courtCount, hasAc
         flex={1}
         align="center"
         justify="center"
-        style={{ borderRadius: RADII.pill, borderWidth: 2, borderColor: hasActivity ? colors.accent : colors.border, backgroundColor: colors.surface }}
+        style={{
+          borderRadius: RADII.pill,
+          borderWidth: 2,
+          borderColor: hasActivity ? colors.accent : colors.border,
+          backgroundColor: colors.surface,
+        }}
       >
         <Text variant="captionStrong" allowFontScaling={false}>
           {courtCount}

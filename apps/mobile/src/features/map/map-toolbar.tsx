@@ -30,20 +30,37 @@ interface MapToolbarProps {
   onToggleList?: () => void;
 }
 
-export function MapToolbar({ filters, isListShown, onChangeFilters, onSearch, onToggleList }: MapToolbarProps): ReactNode {
+export function MapToolbar({
+  filters,
+  isListShown,
+  onChangeFilters,
+  onSearch,
+  onToggleList,
+}: MapToolbarProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Column gap={6} pointerEvents="box-none" style={{ paddingTop: insets.top + 6, paddingHorizontal: SCREEN_MARGIN }}>
-      <Row gap={0} align="stretch" style={{ borderRadius: RADII.pill, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW }}>
-        <Touchable onPress={onSearch} style={{ flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 16 }}>
+      <Row
+        gap={0}
+        align="stretch"
+        style={{ borderRadius: RADII.pill, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW }}
+      >
+        <Touchable
+          onPress={onSearch}
+          style={{ flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 16 }}
+        >
           <Icon icon={MagnifyingGlassIcon} />
           <Text size={16} color="textMuted">
             Search courts
           </Text>
         </Touchable>
         {onToggleList && (
-          <Touchable aria-label={isListShown ? 'Show map' : 'Show list'} onPress={onToggleList} style={{ width: 56, alignItems: 'center', justifyContent: 'center' }}>
+          <Touchable
+            aria-label={isListShown ? 'Show map' : 'Show list'}
+            onPress={onToggleList}
+            style={{ width: 56, alignItems: 'center', justifyContent: 'center' }}
+          >
             <Icon icon={isListShown ? MapPinIcon : ListBulletsIcon} />
           </Touchable>
         )}

@@ -33,7 +33,9 @@ export function buildActivityItems(area: MapArea): NearbyItem[] {
     const liveRunId = area.runs.find((run) => run.isLive && run.court.id === presence.courtId)?.id;
     return court ? [{ kind: 'presence' as const, id: `presence ${court.id}`, court, presence, liveRunId }] : [];
   });
-  const scheduledItems = buildScheduledItems(area).filter(({ id }) => !presenceItems.some((item) => item.liveRunId === id));
+  const scheduledItems = buildScheduledItems(area).filter(
+    ({ id }) => !presenceItems.some((item) => item.liveRunId === id),
+  );
   return [...presenceItems, ...scheduledItems];
 }
 

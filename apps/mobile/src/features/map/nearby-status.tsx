@@ -24,12 +24,24 @@ export function NearbyStatus({ query, area, hasActivity, isFiltered, onAddCourt 
   const isOnline = useIsOnline();
   if (!area) return <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />;
   if (query.isFallback && query.error && isOnline) {
-    return <Notice tone="danger" icon={WarningCircleIcon} title="Couldn’t load this area" message="Tap to retry." onPress={() => void query.refetch()} />;
+    return (
+      <Notice
+        tone="danger"
+        icon={WarningCircleIcon}
+        title="Couldn’t load this area"
+        message="Tap to retry."
+        onPress={() => void query.refetch()}
+      />
+    );
   }
   if (hasActivity) return null;
   if (area.courts.length === 0) {
     return (
-      <Notice icon={MapPinIcon} title="No courts here yet" message="Know one? Put it on the map and be the first to host.">
+      <Notice
+        icon={MapPinIcon}
+        title="No courts here yet"
+        message="Know one? Put it on the map and be the first to host."
+      >
         <Button label="Add the first court" onPress={onAddCourt} />
       </Notice>
     );

@@ -11,7 +11,10 @@ function roundDegrees(degrees: number): number {
 }
 
 function findLatestCachedArea(queryClient: QueryClient): MapArea | undefined {
-  const states = queryClient.getQueryCache().findAll({ queryKey: ['getMapArea'] }).map((query) => query.state);
+  const states = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['getMapArea'] })
+    .map((query) => query.state);
   return states.sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)[0]?.data as MapArea | undefined;
 }
 

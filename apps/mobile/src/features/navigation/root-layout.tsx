@@ -14,11 +14,13 @@ import { useTheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { SessionProvider } from '../auth/session-provider';
 import { LocationProvider } from '../location/location-provider';
+import { usePushCleanup } from '../notifications/use-push-cleanup';
 
 function RootStack(): ReactNode {
   const { hideSplashScreen } = usePlatform();
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  usePushCleanup();
   useEffect(() => hideSplashScreen(), [hideSplashScreen]);
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>

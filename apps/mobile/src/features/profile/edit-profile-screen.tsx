@@ -43,11 +43,27 @@ export function EditProfileScreen(): ReactNode {
   }
 
   return (
-    <Screen kind="form" title="Edit profile" gap={20} footer={<Button label="Save" isLoading={updateProfile.isPending} onPress={() => void submitForm()} />}>
+    <Screen
+      kind="form"
+      title="Edit profile"
+      gap={20}
+      footer={<Button label="Save" isLoading={updateProfile.isPending} onPress={() => void submitForm()} />}
+    >
       <DisplayNameField control={form.control} name="displayName" />
-      <SkillLevelField value={form.watch('skillLevel') ?? skillLevel} onChange={(value) => form.setValue('skillLevel', value, { shouldDirty: true })} />
-      <CourtField label="Home court" value={homeCourt} onChange={changeHomeCourt} onClear={() => changeHomeCourt(null)} />
-      <Field label="Only you see these" hint="Wrong date of birth? Contact us from Settings and a moderator will correct it.">
+      <SkillLevelField
+        value={form.watch('skillLevel') ?? skillLevel}
+        onChange={(value) => form.setValue('skillLevel', value, { shouldDirty: true })}
+      />
+      <CourtField
+        label="Home court"
+        value={homeCourt}
+        onChange={changeHomeCourt}
+        onClear={() => changeHomeCourt(null)}
+      />
+      <Field
+        label="Only you see these"
+        hint="Wrong date of birth? Contact us from Settings and a moderator will correct it."
+      >
         <ListCard>
           <ListRow title={profile.email} subtitle="Email" />
           <ListRow title={formatCalendarDate(profile.birthDate, 'MMMM d, yyyy')} subtitle="Date of birth" />

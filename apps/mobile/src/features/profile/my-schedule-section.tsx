@@ -12,7 +12,12 @@ export function MyScheduleSection({ schedule }: { schedule: Pick<CourtActivity, 
   return (
     <Section title="Coming up">
       {items.length === 0 ? (
-        <Notice icon={BasketballIcon} title="No runs lined up" message="Find one on the map." onPress={() => router.navigate('/')} />
+        <Notice
+          icon={BasketballIcon}
+          title="No runs lined up"
+          message="Find one on the map."
+          onPress={() => router.navigate('/')}
+        />
       ) : (
         <List>
           {items.map((item) => (

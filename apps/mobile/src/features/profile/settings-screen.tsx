@@ -28,7 +28,9 @@ const PUBLIC_PAGES = [
 function PresenceSwitch(): ReactNode {
   const { isPresenceHidden } = useProfile();
   const setQueryData = useSetApiQueryData();
-  const updateProfile = useApiMutation('updateProfile', { onSuccess: (profile) => setQueryData('getProfile', {}, profile) });
+  const updateProfile = useApiMutation('updateProfile', {
+    onSuccess: (profile) => setQueryData('getProfile', {}, profile),
+  });
   return (
     <SwitchRow
       title="Show my name at courts"
@@ -43,7 +45,10 @@ function SignOutButton(): ReactNode {
   const { endSession } = useSession();
   const { showConfirmation } = useSheets();
   // The server must revoke the session first, or this phone would keep receiving the account's pushes.
-  const signOut = useApiMutation('signOut', { onSuccess: endSession, onRefusal: { unauthenticated: () => void endSession() } });
+  const signOut = useApiMutation('signOut', {
+    onSuccess: endSession,
+    onRefusal: { unauthenticated: () => void endSession() },
+  });
   function confirmSignOut(): void {
     showConfirmation({
       title: 'Sign out?',
@@ -62,7 +67,12 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings" gap={20}>
       <ListCard>
-        <ListRow icon={PencilSimpleIcon} title="Edit profile" subtitle={email} onPress={() => router.push('/settings/edit')} />
+        <ListRow
+          icon={PencilSimpleIcon}
+          title="Edit profile"
+          subtitle={email}
+          onPress={() => router.push('/settings/edit')}
+        />
         <ListRow icon={BellIcon} title="Notifications" onPress={() => router.push('/settings/notifications')} />
         {isModerator && <ListRow icon={FlagIcon} title="Moderation" onPress={() => router.push('/moderation')} />}
       </ListCard>
@@ -71,7 +81,13 @@ export function SettingsScreen(): ReactNode {
           {!isUnderSixteen && <PresenceSwitch />}
           <ListRow icon={ProhibitIcon} title="Blocked players" onPress={() => router.push('/settings/blocked')} />
           <ExportDataRow />
-          <ListRow icon={TrashIcon} iconColor="danger" titleColor="danger" title="Delete my data" onPress={() => router.push('/settings/delete-account')} />
+          <ListRow
+            icon={TrashIcon}
+            iconColor="danger"
+            titleColor="danger"
+            title="Delete my data"
+            onPress={() => router.push('/settings/delete-account')}
+          />
         </ListCard>
       </Field>
       <Field label="About">

@@ -7,7 +7,11 @@ import { findOpenOffers } from '../offers/offer-lists';
 import { findActiveRuns } from '../runs/run-summaries';
 import { findActiveTournaments } from '../tournaments/tournament-summaries';
 
-export async function findCourtActivity(context: QueryContext, viewer: Viewer, courtIds: string[]): Promise<CourtActivity> {
+export async function findCourtActivity(
+  context: QueryContext,
+  viewer: Viewer,
+  courtIds: string[],
+): Promise<CourtActivity> {
   const isOnCourt = sql<boolean>`court_id = any(${courtIds}::uuid[])`;
   const [runs, matches, offers, tournaments] = await Promise.all([
     findActiveRuns(context, viewer, () => isOnCourt),

@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+import type { Scenario, ScenarioContext } from '../support/scenario';
+
+const ROUTE = 'courts/[courtId]';
+
+async function openCourt({ openApp, signInAs, getCourtId }: ScenarioContext, name: string, suffix = '') {
+  return openApp(await signInAs('JayRock'), { path: `/courts/${await getCourtId(name)}${suffix}` });
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'home-court', route: ROUTE, open: (context) => openCourt(context, 'Riverside Park') },
+  {
+    name: 'upcoming',
+    route: ROUTE,
+    async open(context) {
+      const page = await openCourt(context, 'The Cage');
+      await page.getByRole('tab', { name: 'Upcoming' }).click();
+      return page;
+    },
+  },
+  {
+    name: 'about',
+    route: ROUTE,
+    async open(context) {
+      const page = await openCourt(context, 'Riverside Park');
+      await page.getByText('Report a problem').scrollIntoViewIfNeeded();
+      return page;
+    },
+  },
+  { name: 'quiet-court', route: ROUTE, open: (context) => openCourt(context, 'Museum Steps Half Court') },
+  {
+    name: 'host-options',
+    route: ROUTE,
+    async open(context) {
+      const page = await openCourt(context, 'The Cage');
+      await page.getByRole('button', { name: 'Host', exact: true }).click();
+      return page;
+    },
+  },
+  { name: 'edit', route: `${ROUTE}/edit`, open: (context) => openCourt(context, 'Riverside Park', '/edit') },
+  {
+    name: 'already-listed',
+    route: 'courts/new',
+    async open({ openApp, signInAs }) {
+      const page = await openApp(await signInAs('JayRock'), { path: '/courts/new?lat=39.9808&lng=-75.1632' });
+      await page.getByLabel('Name', { exact: true }).fill('Riverside courts');
+      await page.getByRole('button', { name: 'Save court' }).click();
+      await expect(page.getByText('Already listed')).toBeVisible();
+      return page;
+    },
+  },
+  {
+    name: 'unavailable',
+    route: ROUTE,
+    open: async ({ openApp, signInAs }) =>
+      openApp(await signInAs('JayRock'), { path: `/courts/${crypto.randomUUID()}` }),
+  },
+];
