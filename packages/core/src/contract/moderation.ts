@@ -23,9 +23,10 @@ import { reportTargetSchema } from './reports';
 import type { RouteTable } from './route-definition';
 import { teamDetailsSchema } from './teams';
 
-const EMAIL_MAX_LENGTH = 254;
+/** The longest email address. */
+export const MODERATION_QUERY_MAX_LENGTH = 254;
 
-export const moderationNoteSchema = createParagraphSchema(0, MODERATION_NOTE_MAX_LENGTH);
+const moderationNoteSchema = createParagraphSchema(0, MODERATION_NOTE_MAX_LENGTH);
 
 /** `id` becomes the id of the audit entry. `reportId` names the report that the action resolves. */
 const actionSchema = v.object({ id: idSchema, reportId: v.optional(idSchema), note: moderationNoteSchema });
@@ -44,46 +45,7 @@ const ACTION_ROUTE = {
   output: emptySchema,
 } as const;
 
-export const moderationRoutes = {
-  listReports: {
-    ...QUERY_ROUTE,
-    path: '/moderation/reports',
-    summary: 'List open reports, those about minors first and then oldest first, or resolved ones; 30 a page',
-    input: v.object({ status: v.picklist(['open', 'resolved']), cursor: v.optional(idSchema) }),
-    output: v.object({ reports: v.array(reportSummarySchema), nextCursor: v.nullable(idSchema) }),
-  },
-  getReport: {
-    ...QUERY_ROUTE,
-    path: '/moderation/reports/:reportId',
-    summary: 'Read a report with its evidence and the present state of its target',
-    input: v.object({ reportId: idSchema }),
-    output: v.object({
-      report: reportSummarySchema,
-      evidence: v.array(evidenceItemSchema),
-      ...moderationCaseSchema.entries,
-    }),
-  },
-  getModerationCase: {
-    ...QUERY_ROUTE,
-    path: '/moderation/targets/:targetType/:targetId',
-    summary: 'Read the state and record of a user, message, court, team or match',
-    input: reportTargetSchema,
-    output: moderationCaseSchema,
-  },
-  searchModerationTargets: {
-    ...QUERY_ROUTE,
-    path: '/moderation/targets',
-    summary: 'Find players by name or exact email and courts by name, suspended and hidden ones included',
-    input: v.object({ query: createLineSchema(0, EMAIL_MAX_LENGTH) }),
-    output: v.object({ players: v.array(moderatedUserSchema), courts: v.array(courtSearchResultSchema) }),
-  },
-  listAuditEntries: {
-    ...QUERY_ROUTE,
-    path: '/moderation/actions',
-    summary: 'List the audit log, newest first, 30 a page',
-    input: v.object({ cursor: v.optional(idSchema) }),
-    output: v.object({ entries: v.array(auditEntrySchema), nextCursor: v.nullable(idSchema) }),
-  },
+const actionRoutes = {
   dismissReport: {
     ...ACTION_ROUTE,
     path: '/moderation/reports/:reportId/dismissal',
@@ -171,6 +133,51 @@ export const moderationRoutes = {
     summary: 'Void a confirmed match, with compensating rating changes, and remove its court results',
     input: matchActionSchema,
   },
+} as const satisfies RouteTable;
+
+export type ModerationActionName = keyof typeof actionRoutes;
+
+export const moderationRoutes = {
+  listReports: {
+    ...QUERY_ROUTE,
+    path: '/moderation/reports',
+    summary: 'List open reports, those about minors first and then oldest first, or resolved ones; 30 a page',
+    input: v.object({ status: v.picklist(['open', 'resolved']), cursor: v.optional(idSchema) }),
+    output: v.object({ reports: v.array(reportSummarySchema), nextCursor: v.nullable(idSchema) }),
+  },
+  getReport: {
+    ...QUERY_ROUTE,
+    path: '/moderation/reports/:reportId',
+    summary: 'Read a report with its evidence and the present state of its target',
+    input: v.object({ reportId: idSchema }),
+    output: v.object({
+      report: reportSummarySchema,
+      evidence: v.array(evidenceItemSchema),
+      ...moderationCaseSchema.entries,
+    }),
+  },
+  getModerationCase: {
+    ...QUERY_ROUTE,
+    path: '/moderation/targets/:targetType/:targetId',
+    summary: 'Read the state and record of a user, message, court, team or match',
+    input: reportTargetSchema,
+    output: moderationCaseSchema,
+  },
+  searchModerationTargets: {
+    ...QUERY_ROUTE,
+    path: '/moderation/targets',
+    summary: 'Find players by name or exact email and courts by name, suspended and hidden ones included',
+    input: v.object({ query: createLineSchema(0, MODERATION_QUERY_MAX_LENGTH) }),
+    output: v.object({ players: v.array(moderatedUserSchema), courts: v.array(courtSearchResultSchema) }),
+  },
+  listAuditEntries: {
+    ...QUERY_ROUTE,
+    path: '/moderation/actions',
+    summary: 'List the audit log, newest first, 30 a page',
+    input: v.object({ cursor: v.optional(idSchema) }),
+    output: v.object({ entries: v.array(auditEntrySchema), nextCursor: v.nullable(idSchema) }),
+  },
+  ...actionRoutes,
 } as const satisfies RouteTable;
 
 export const moderationErrorStatuses = {

@@ -9,6 +9,15 @@ export const REPORT_TARGET_TYPES = ['user', 'message', 'court', 'team', 'match']
 
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
+/** What users read for each target type. */
+export const TARGET_NOUNS: Record<ReportTargetType, string> = {
+  user: 'player',
+  message: 'message',
+  court: 'court',
+  team: 'team',
+  match: 'match',
+};
+
 export const PLAYER_REPORT_REASONS = [
   'harassment',
   'hate_speech',
@@ -32,6 +41,10 @@ export const SYSTEM_REPORT_REASONS = ['unresolved_dispute', 'repeated_opponents'
 export type SystemReportReason = (typeof SYSTEM_REPORT_REASONS)[number];
 
 export type ReportReason = PlayerReportReason | SystemReportReason;
+
+export function isSystemReportReason(reason: ReportReason): boolean {
+  return SYSTEM_REPORT_REASONS.some((systemReason) => systemReason === reason);
+}
 
 export const REPORT_REASONS_BY_TARGET_TYPE: Record<ReportTargetType, PlayerReportReason[]> = {
   user: ['harassment', 'minor_safety', 'offensive_name', 'cheating', 'wrong_age', 'spam', 'other'],

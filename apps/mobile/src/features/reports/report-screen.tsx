@@ -1,6 +1,6 @@
 import { reportTargetSchema, type ReportTarget } from '@streetball/core/contract/reports';
 import type { RouteInput } from '@streetball/core/contract/routes';
-import { REPORT_REASONS_BY_TARGET_TYPE, type ReportTargetType } from '@streetball/core/rules/reports';
+import { REPORT_REASONS_BY_TARGET_TYPE, TARGET_NOUNS, type ReportTargetType } from '@streetball/core/rules/reports';
 import { useLocalSearchParams } from 'expo-router';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
@@ -14,14 +14,14 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { UnavailableState } from '../../ui/query-view';
+import { RadioList } from '../../ui/radio-list';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useBlockPlayer } from '../blocks/use-block-player';
-import { ReasonField } from './reason-field';
-import { TARGET_NOUNS } from './report-texts';
+import { REASON_TEXTS } from './report-texts';
 
 const PRIVACY_TEXTS: Record<ReportTargetType, string> = {
   user: 'They won’t know who reported them. To show us something they wrote, report the message itself.',
@@ -97,8 +97,9 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
       }
     >
       <Text color="textMuted">{PRIVACY_TEXTS[target.targetType]}</Text>
-      <ReasonField
-        reasons={REPORT_REASONS_BY_TARGET_TYPE[target.targetType]}
+      <RadioList
+        label="What’s wrong?"
+        options={REPORT_REASONS_BY_TARGET_TYPE[target.targetType].map((value) => ({ value, ...REASON_TEXTS[value] }))}
         value={reason}
         onChange={(selectedReason) => {
           form.setValue('reason', selectedReason);

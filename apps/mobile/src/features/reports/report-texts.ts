@@ -1,12 +1,4 @@
-import type { ReportReason, ReportTargetType } from '@streetball/core/rules/reports';
-
-export const TARGET_NOUNS: Record<ReportTargetType, string> = {
-  user: 'player',
-  message: 'message',
-  court: 'court',
-  team: 'team',
-  match: 'match',
-};
+import type { ReportReason } from '@streetball/core/rules/reports';
 
 export const REASON_TEXTS: Record<ReportReason, { title: string; description: string }> = {
   harassment: { title: 'Harassment or threats', description: 'Bullying, intimidation or unwanted contact' },

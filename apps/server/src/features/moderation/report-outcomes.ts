@@ -1,17 +1,9 @@
 import type { ReportSummary } from '@streetball/core/contract/moderation-views';
 import type { ModerationActionType } from '@streetball/core/rules/moderation';
-import type { ReportTargetType } from '@streetball/core/rules/reports';
+import { TARGET_NOUNS } from '@streetball/core/rules/reports';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { createNotifications } from '../notifications/create-notifications';
 import { resolveReports, type ResolvedReport } from '../reports/resolve-reports';
-
-const TARGET_NOUNS: Record<ReportTargetType, string> = {
-  user: 'player',
-  message: 'message',
-  court: 'court',
-  team: 'team',
-  match: 'match',
-};
 
 /** The outcome of an action on an account is not specific, because it could disclose the player's age. */
 const OUTCOME_TEXTS: Partial<Record<ModerationActionType, string>> = {

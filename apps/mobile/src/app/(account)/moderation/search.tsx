@@ -1,0 +1,1 @@
+export { ModerationSearchScreen as default } from '../../../features/moderation/moderation-search-screen';

@@ -1,0 +1,24 @@
+import type { ReportTarget } from '@streetball/core/contract/reports';
+import { TARGET_NOUNS } from '@streetball/core/rules/reports';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../api/use-api-query';
+import { QueryScreen } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { CaseSections } from './case-sections';
+import { TargetCard } from './target-card';
+
+export function CaseScreen(): ReactNode {
+  const { targetType, targetId } = useLocalSearchParams<ReportTarget>();
+  const query = useApiQuery('getModerationCase', { targetType, targetId }, { topics: ['account:moderation'] });
+  return (
+    <QueryScreen title="Moderate" query={query}>
+      {(moderationCase) => (
+        <Screen title={`Moderate ${TARGET_NOUNS[moderationCase.target.type]}`} gap={20} onRefresh={query.refetch}>
+          <TargetCard target={moderationCase.target} />
+          <CaseSections moderationCase={moderationCase} reportsTitle="Reports" />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
