@@ -40,7 +40,7 @@ export type ActivePlayerPage = v.InferOutput<typeof activePlayerPageSchema>;
 
 const playerPageSchema = v.variant('status', [
   activePlayerPageSchema,
-  v.object({ status: v.literal('suspended'), ...playerSummarySchema.entries }),
+  v.object({ status: v.literal('suspended'), ...playerSummarySchema.entries, isBlocked: v.boolean() }),
   v.object({ status: v.literal('deleted'), id: idSchema }),
 ]);
 

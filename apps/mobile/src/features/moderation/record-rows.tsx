@@ -2,9 +2,9 @@ import type { AuditEntry, ReportSummary } from '@streetball/core/contract/modera
 import type { ModerationActionType } from '@streetball/core/rules/moderation';
 import type { ReportTargetType } from '@streetball/core/rules/reports';
 import { router } from 'expo-router';
-import { BasketballIcon } from 'phosphor-react-native/src/icons/Basketball';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ const TARGET_ICONS: Record<ReportTargetType, IconComponent> = {
   message: ChatCircleIcon,
   court: MapPinIcon,
   team: UsersThreeIcon,
-  match: BasketballIcon,
+  match: SwordIcon,
 };
 
 /** Each text is followed by the name of the target. */

@@ -1,7 +1,7 @@
 import type { ModeratedCourt, ModeratedMatch, ModerationCase } from '@streetball/core/contract/moderation-views';
 import type { PlayerSummary } from '@streetball/core/contract/users';
 import { router } from 'expo-router';
-import { BasketballIcon } from 'phosphor-react-native/src/icons/Basketball';
+import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { joinDetails } from '../../ui/format';
@@ -45,7 +45,7 @@ function MatchCard({ match }: { match: ModeratedMatch }): ReactNode {
       <ListRow
         title={match.status === 'confirmed' && match.score ? describeScore(match, match.score) : statusText}
         subtitle={joinDetails(match.format, match.courtName, timeText)}
-        icon={BasketballIcon}
+        icon={SwordIcon}
         onPress={() => router.push(`/matches/${match.id}`)}
       />
       {(['a', 'b'] as const).flatMap((side) =>

@@ -7,7 +7,6 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useApiQuery } from '../../api/use-api-query';
 import { useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
@@ -21,6 +20,7 @@ import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useBlockPlayer } from '../blocks/use-block-player';
+import { usePlayerPage } from '../players/use-player-page';
 import { REASON_TEXTS } from './report-texts';
 
 const PRIVACY_TEXTS: Record<ReportTargetType, string> = {
@@ -32,7 +32,7 @@ const PRIVACY_TEXTS: Record<ReportTargetType, string> = {
 };
 
 function BlockReportedPlayerButton({ playerId }: { playerId: string }): ReactNode {
-  const { data: player } = useApiQuery('getPlayer', { playerId }, { topics: ['account:blocks'] });
+  const { data: player } = usePlayerPage(playerId);
   const { blockPlayer, isPending } = useBlockPlayer();
   if (player?.status !== 'active' || player.isBlocked) return null;
   return (

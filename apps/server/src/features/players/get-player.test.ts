@@ -107,7 +107,12 @@ describe('getPlayer', () => {
     const [viewer, { id, displayName }] = await createTestPlayers(server, 2);
     await performTestAction(await createTestModerator(server), 'suspendPlayer', { playerId: id });
 
-    expect(await viewer.call('getPlayer', { playerId: id })).toEqual({ status: 'suspended', id, displayName });
+    expect(await viewer.call('getPlayer', { playerId: id })).toEqual({
+      status: 'suspended',
+      id,
+      displayName,
+      isBlocked: false,
+    });
   });
 
   it('refuses an unknown id', async ({ server }) => {

@@ -39,7 +39,8 @@ export async function getPlayer(context: QueryContext, viewer: Viewer, playerId:
   const [player] = await findPublicPlayers(context, viewer, [playerId]);
   if (!account || !player) throw new ApiError('not_found', `Player ${playerId} does not exist`);
   if (account.deletedAt) return { status: 'deleted', id: playerId };
-  if (account.suspendedAt) return { status: 'suspended', id: playerId, displayName: player.displayName };
+  const { isBlocked } = account;
+  if (account.suspendedAt) return { status: 'suspended', id: playerId, displayName: player.displayName, isBlocked };
 
   const [rating, history, crowns, titles, runCount, disputeVoidCount] = await Promise.all([
     getRatingOverview(context, '1v1', playerId),
@@ -53,7 +54,7 @@ export async function getPlayer(context: QueryContext, viewer: Viewer, playerId:
     status: 'active',
     ...player,
     isSelf: playerId === viewer.id,
-    isBlocked: account.isBlocked,
+    isBlocked,
     rating,
     runCount,
     disputeVoidCount,

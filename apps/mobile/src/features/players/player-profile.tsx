@@ -1,0 +1,110 @@
+import type { ActivePlayerPage, PlayerPage } from '@streetball/core/contract/players';
+import { DELETED_PLAYER_NAME } from '@streetball/core/rules/display-name';
+import { getSkillLabel } from '@streetball/core/rules/skill';
+import { router } from 'expo-router';
+import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { joinDetails } from '../../ui/format';
+import { Column, Row } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list-row';
+import { navigateBack } from '../../ui/screen-header';
+import { Section } from '../../ui/section';
+import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
+import { RADII } from '../../ui/theme';
+import { IconTile } from '../../ui/tile';
+import { RatingCard } from '../ratings/rating-card';
+import { StatisticsCard } from '../ratings/statistics-card';
+import { TitleList } from '../tournaments/title-list';
+import { RecentMatchesSection } from './recent-matches-section';
+
+const AVATAR_SIZE = 80;
+
+function PlayerHeader({ player }: { player: ActivePlayerPage }): ReactNode {
+  const { id, displayName, skillLevel, homeCourt } = player;
+  return (
+    <Row gap={16}>
+      <Avatar id={id} name={displayName} size={AVATAR_SIZE} />
+      <Column flex={1}>
+        <Text variant="heading" size={36}>
+          {displayName}
+        </Text>
+        <Text variant="caption">{joinDetails(getSkillLabel(skillLevel), homeCourt && `Home: ${homeCourt.name}`)}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+function CrownsSection({ crowns }: Pick<ActivePlayerPage, 'crowns'>): ReactNode {
+  if (crowns.length === 0) return null;
+  return (
+    <Section title="Crowns" gap={0}>
+      <List>
+        {crowns.map((court) => (
+          <ListRow
+            key={court.id}
+            title={court.name}
+            subtitle="Number one on this court"
+            leading={<IconTile icon={CrownIcon} tone="gold" />}
+            onPress={() => router.push(`/courts/${court.id}`)}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}
+
+function InactivePlayer({ page }: { page: Exclude<PlayerPage, ActivePlayerPage> }): ReactNode {
+  const texts =
+    page.status === 'deleted'
+      ? { title: DELETED_PLAYER_NAME, message: 'This account was deleted. Its matches still count for the opponents.' }
+      : { title: page.displayName, message: 'This account is suspended, so its profile is hidden.' };
+  return (
+    <EmptyState {...texts}>
+      <Button label="Go back" variant="secondary" onPress={navigateBack} />
+    </EmptyState>
+  );
+}
+
+/** The content of a profile, for a Screen. */
+export function PlayerProfile({ page }: { page: PlayerPage }): ReactNode {
+  if (page.status !== 'active') return <InactivePlayer page={page} />;
+  const { rating, runCount, crowns, titles } = page;
+  return (
+    <Column gap={20}>
+      <Column gap={14}>
+        <PlayerHeader player={page} />
+        <StatisticsCard
+          overview={rating}
+          statistics={[
+            { value: runCount, label: runCount === 1 ? 'run' : 'runs' },
+            { value: crowns.length, label: crowns.length === 1 ? 'crown' : 'crowns' },
+          ]}
+        />
+        <RatingCard overview={rating} />
+      </Column>
+      <RecentMatchesSection player={page} />
+      <CrownsSection crowns={crowns} />
+      <TitleList titles={titles} />
+    </Column>
+  );
+}
+
+export function PlayerProfileSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Row gap={16}>
+        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={RADII.pill} />
+        <Column flex={1} gap={10}>
+          <SkeletonBlock width="55%" height={28} />
+          <SkeletonBlock width="80%" height={12} />
+        </Column>
+      </Row>
+      <SkeletonBlock height={80} radius={RADII.card} />
+      <SkeletonBlock height={180} radius={RADII.card} />
+    </Skeleton>
+  );
+}
