@@ -33,17 +33,14 @@ export function CourtActions({ court, presence }: Pick<CourtPage, 'court' | 'pre
   }));
   return (
     <Row>
-      <Column flex={1.15}>
-        <CheckInButton court={court} presence={presence} />
-      </Column>
-      <Column flex={1}>
-        <Button
-          label="Host"
-          variant="secondary"
-          icon={PlusIcon}
-          onPress={() => showActions('Host here', hostingActions)}
-        />
-      </Column>
+      <CheckInButton court={court} presence={presence} />
+      <Button
+        flex={1}
+        label="Host"
+        variant="secondary"
+        icon={PlusIcon}
+        onPress={() => showActions('Host here', hostingActions)}
+      />
       <IconButton
         label="Directions"
         icon={NavigationArrowIcon}
