@@ -76,7 +76,7 @@ const offerRequestSchema = v.object({
   lineup: lineupStateSchema,
   startsAt: timestampSchema,
   message: v.string(),
-  /** From the poster's point of view. */
+  /** The record of the viewer's side against the other. */
   headToHead: headToHeadSchema,
   canWithdraw: v.boolean(),
   /** Null when the poster can accept, and for every other viewer. */

@@ -24,6 +24,8 @@ export const teamDetailsSchema = v.object({
   isRecruiting: v.boolean(),
 });
 
+export type TeamDetails = v.InferOutput<typeof teamDetailsSchema>;
+
 const teamIdSchema = v.object({ teamId: idSchema });
 const teamPlayerSchema = v.object({ teamId: idSchema, playerId: idSchema });
 const ROSTER_RATE_LIMIT = { maxCount: 120, windowMs: HOUR_MS };

@@ -1,3 +1,5 @@
+import { useApiQuery } from '../../api/use-api-query';
+
 export function useRankedBadgeCount(): number {
-  return 0;
+  return useApiQuery('countRankedActions', {}, { topics: ['account:ranked'] }).data?.actionCount ?? 0;
 }

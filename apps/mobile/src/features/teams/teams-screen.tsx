@@ -1,6 +1,83 @@
+import type { TeamListItem } from '@streetball/core/contract/rosters';
+import { router } from 'expo-router';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
+import { Button, IconButton } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ListCard, ListRow } from '../../ui/list-row';
+import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { CompetitorCardsSkeleton } from './competitor-cards-skeleton';
+import { InvitationButtons } from './invitation-buttons';
+import { TeamCard } from './team-card';
+import { useMyTeams } from './team-queries';
+
+const RECRUITING_LABEL = 'Find a team that’s recruiting';
+
+const SECTIONS = [
+  { status: 'active', title: 'My teams' },
+  { status: 'invited', title: 'Invites' },
+  { status: 'requested', title: 'Waiting on the captain' },
+] as const;
+
+const openCreateTeam = (): void => router.push('/teams/new');
+const openRecruitingTeams = (): void => router.push('/teams/recruiting');
+
+function TeamSections({ teams }: { teams: TeamListItem[] }): ReactNode {
+  if (teams.length === 0) {
+    return (
+      <EmptyState title="You need two more" message="Start a team, invite your people and take on 3v3 offers nearby.">
+        <Button label="Create team" onPress={openCreateTeam} />
+        <Button label={RECRUITING_LABEL} variant="link" onPress={openRecruitingTeams} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {SECTIONS.map(({ status, title }) => {
+        const sectionTeams = teams.filter((team) => team.viewerStatus === status);
+        if (sectionTeams.length === 0) return null;
+        return (
+          <Section key={status} title={title} gap={10}>
+            {sectionTeams.map((team) => (
+              <TeamCard key={team.id} team={team}>
+                {status === 'invited' && <InvitationButtons team={team} size="small" />}
+              </TeamCard>
+            ))}
+          </Section>
+        );
+      })}
+      <ListCard>
+        <ListRow
+          icon={MagnifyingGlassIcon}
+          title={RECRUITING_LABEL}
+          subtitle="You can be on more than one"
+          onPress={openRecruitingTeams}
+        />
+      </ListCard>
+    </>
+  );
+}
 
 export function TeamsScreen(): ReactNode {
-  return <Screen kind="tab" title="Teams" />;
+  const query = useMyTeams();
+  // The empty state has its own button.
+  const hasCreateButton = query.data?.teams.length !== 0;
+  return (
+    <Screen
+      kind="tab"
+      title="Teams"
+      gap={20}
+      onRefresh={query.refetch}
+      actions={
+        hasCreateButton && <IconButton label="Create team" icon={PlusIcon} variant="primary" onPress={openCreateTeam} />
+      }
+    >
+      <QueryView query={query} skeleton={<CompetitorCardsSkeleton />}>
+        {({ teams }) => <TeamSections teams={teams} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -6,7 +6,7 @@ import { loadHeadToHeads } from '../matches/match-statistics';
 import { findRosters } from '../teams/roster-queries';
 import { buildLineupState, findLineupPlayers } from './lineup-states';
 import { getOfferRecord, type OfferRecord } from './offer-records';
-import { findOfferRequests } from './offer-request-views';
+import { findOfferRequests, reverseHeadToHead } from './offer-request-views';
 import { getOpponentSide, getPosterSide, getTeamIds } from './offer-sides';
 import { findOfferSummaries } from './offer-summaries';
 import { assertOfferVisible } from './offer-visibility';
@@ -30,8 +30,7 @@ async function findResponseSides(
 
   return options.map((option) => {
     const { id } = option.competitor;
-    const posterRecord = getHeadToHead(id);
-    const headToHead = { winCount: posterRecord.lossCount, lossCount: posterRecord.winCount };
+    const headToHead = reverseHeadToHead(getHeadToHead(id));
     const requestStatus = requests.find(({ requester }) => requester.id === id)?.status;
     if (requestStatus === 'pending' || requestStatus === 'declined') {
       return { ...option, headToHead, refusalReason: 'duplicate_request' };

@@ -1,4 +1,5 @@
 import type { OfferRequest } from '@streetball/core/contract/offer-schemas';
+import type { HeadToHead } from '@streetball/core/contract/ratings';
 import { getRequestStatus } from '@streetball/core/rules/offers';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
@@ -10,6 +11,10 @@ import { findPendingRequests, type OfferRecord, type RequestRecord } from './off
 import { getPosterSide, getRequesterSide } from './offer-sides';
 import { findSideRoster, getAcceptRefusalReason, loadPairingFacts } from './pairing';
 import { findViewerRequests } from './viewer-requests';
+
+export function reverseHeadToHead({ winCount, lossCount }: HeadToHead): HeadToHead {
+  return { winCount: lossCount, lossCount: winCount };
+}
 
 async function findVisibleRequests(
   { database, now }: QueryContext,
@@ -41,6 +46,7 @@ export async function findOfferRequests(
   if (requests.length === 0) return [];
 
   const poster = getPosterSide(offer);
+  const isPoster = poster.userId === viewer.id;
   const sides = requests.map(getRequesterSide);
   const competitorIds = sides.map((side) => side.competitorId);
   const competitors = await findCompetitors(database, offer.format, competitorIds);
@@ -51,6 +57,7 @@ export async function findOfferRequests(
   return requests.map((request) => {
     const side = getRequesterSide(request);
     const status = getRequestStatus(request, now);
+    const posterRecord = getHeadToHead(side.competitorId);
     const isPending = status === 'pending';
     return {
       id: request.id,
@@ -59,10 +66,9 @@ export async function findOfferRequests(
       lineup: buildLineupState(viewer.id, side, lineupPlayers, isPending ? findSideRoster(facts, side) : undefined),
       startsAt: request.startsAt.toISOString(),
       message: request.message,
-      headToHead: getHeadToHead(side.competitorId),
+      headToHead: isPoster ? posterRecord : reverseHeadToHead(posterRecord),
       canWithdraw: isPending && side.userId === viewer.id,
-      acceptRefusalReason:
-        poster.userId === viewer.id ? getAcceptRefusalReason(facts, offer.format, poster, side) : null,
+      acceptRefusalReason: isPoster ? getAcceptRefusalReason(facts, offer.format, poster, side) : null,
     };
   });
 }

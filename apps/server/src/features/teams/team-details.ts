@@ -1,10 +1,8 @@
 import { ApiError } from '@streetball/core/contract/api-error';
-import type { RouteParsedInput } from '@streetball/core/contract/routes';
+import type { TeamDetails } from '@streetball/core/contract/teams';
 import type { Database } from '../../infrastructure/database/database';
 import { assertAcceptableName } from '../../infrastructure/profanity';
 import { getCourt } from '../courts/court-queries';
-
-type TeamDetails = Omit<RouteParsedInput<'updateTeam'>, 'teamId'>;
 
 /** Returns the columns to store. A recruiting team is found through its court, never through a member's location. */
 export async function validateTeamDetails(

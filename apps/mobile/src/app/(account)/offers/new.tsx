@@ -1,0 +1,1 @@
+export { CreateOfferScreen as default } from '../../../features/offers/create-offer-screen';

@@ -1,0 +1,1 @@
+export { CreateTeamScreen as default } from '../../../features/teams/create-team-screen';

@@ -1,0 +1,1 @@
+export { RecruitingTeamsScreen as default } from '../../../features/teams/recruiting-teams-screen';

@@ -1,0 +1,32 @@
+import type { Competitor, HeadToHead } from '@streetball/core/contract/ratings';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { joinDetails } from '../../ui/format';
+import { Touchable } from '../../ui/touchable';
+import { CompetitorRow } from '../ratings/competitor-row';
+import { formatRecord } from '../ratings/rating-texts';
+
+/** Describes the viewer's record from the other side's point of view, like the record beside it. */
+function describeHeadToHead({ winCount, lossCount }: HeadToHead): string {
+  return winCount + lossCount === 0 ? 'never played you' : `${lossCount}–${winCount} against you`;
+}
+
+/** Opens the page of the player or team. `headToHead` is the viewer's record against it. */
+export function CompetitorLink({
+  competitor,
+  headToHead,
+}: {
+  competitor: Competitor;
+  headToHead?: HeadToHead;
+}): ReactNode {
+  const { id, kind } = competitor;
+  return (
+    <Touchable onPress={() => router.push(kind === 'team' ? `/teams/${id}` : `/players/${id}`)}>
+      <CompetitorRow
+        isLinked={false}
+        competitor={competitor}
+        subtitle={joinDetails(formatRecord(competitor), headToHead && describeHeadToHead(headToHead))}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,27 @@
+import { calculateRatingRanges, type RatingDeltaRange } from '@streetball/core/rules/rating';
+import type { ReactNode } from 'react';
+import { Text } from '../../ui/text';
+
+function formatRange({ min, max }: RatingDeltaRange): string {
+  return min === max ? String(min) : `${min}–${max}`;
+}
+
+/** What a win and a loss would change, from the narrowest margin to the widest. */
+export function RatingStakes({ rating, opponentRating }: { rating: number; opponentRating: number }): ReactNode {
+  const { win, loss } = calculateRatingRanges(rating, opponentRating);
+  return (
+    <Text
+      variant="caption"
+      aria-label={`A win gains ${win.min} to ${win.max}. A loss costs ${loss.min} to ${loss.max}.`}
+    >
+      Win{' '}
+      <Text variant="captionStrong" color="success">
+        +{formatRange(win)}
+      </Text>{' '}
+      · Loss{' '}
+      <Text variant="captionStrong" color="danger">
+        −{formatRange(loss)}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,43 @@
+import type { TeamListItem } from '@streetball/core/contract/rosters';
+import { LINEUP_SIZE } from '@streetball/core/rules/teams';
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { AvatarStack } from '../../ui/avatar';
+import { Card } from '../../ui/card';
+import { formatCount, joinDetails } from '../../ui/format';
+import { Row } from '../../ui/layout';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { useFormatDistance } from '../location/use-format-distance';
+import { CompetitorRow } from '../ratings/competitor-row';
+import { formatRecord } from '../ratings/rating-texts';
+
+function TeamStatusTag({ team }: { team: TeamListItem }): ReactNode {
+  if (team.joinRequestCount > 0) return <Tag tone="accent" label={`${team.joinRequestCount} to review`} />;
+  if (team.viewerStatus === 'requested') return <Tag label="Asked to join" />;
+  if (team.memberCount < LINEUP_SIZE) return <Tag label={`Needs ${LINEUP_SIZE - team.memberCount} more`} />;
+  return team.isCaptain ? <Tag label="Captain" /> : null;
+}
+
+/** Children are controls. They appear at the bottom, outside the press area that opens the team. */
+export function TeamCard({ team, children }: PropsWithChildren<{ team: TeamListItem }>): ReactNode {
+  const formatDistance = useFormatDistance();
+  const { homeCourt } = team;
+  const details = joinDetails(formatRecord(team), homeCourt?.name, homeCourt && formatDistance(homeCourt));
+  return (
+    <Card gap={12}>
+      <Touchable style={{ gap: 10 }} onPress={() => router.push(`/teams/${team.id}`)}>
+        <CompetitorRow isLinked={false} competitor={team} subtitle={details} />
+        <Row>
+          <AvatarStack players={team.members} />
+          <Text variant="caption" style={{ flex: 1 }}>
+            {formatCount(team.memberCount, 'player')}
+          </Text>
+          <TeamStatusTag team={team} />
+        </Row>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}

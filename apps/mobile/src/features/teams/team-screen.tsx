@@ -1,0 +1,107 @@
+import type { TeamPage } from '@streetball/core/contract/rosters';
+import { LINEUP_SIZE } from '@streetball/core/rules/teams';
+import { router, useLocalSearchParams } from 'expo-router';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import type { ReactNode } from 'react';
+import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
+import { Avatar } from '../../ui/avatar';
+import { CourtBackdrop } from '../../ui/court-art';
+import { formatCount, joinDetails } from '../../ui/format';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { QueryScreen } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { ShareButton } from '../../ui/share-button';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { RatingCard } from '../ratings/rating-card';
+import { formatRecord } from '../ratings/rating-texts';
+import { TitleList } from '../tournaments/title-list';
+import { LeaveTeamButton } from './leave-team-button';
+import { RosterSections } from './roster-sections';
+import { hasTeamFooter, TeamFooter } from './team-footer';
+import { TeamMatchSections } from './team-match-sections';
+import { TeamMenuButton } from './team-menu-button';
+import { useTeamPage } from './team-queries';
+
+const TITLE = 'Team';
+
+function TeamHeading({ team }: { team: TeamPage }): ReactNode {
+  return (
+    <Row gap={14}>
+      <Avatar id={team.id} name={team.name} kind="team" size={72} />
+      <Column flex={1} gap={2}>
+        <Text variant="title" size={32}>
+          {team.name}
+        </Text>
+        <Row wrap style={{ rowGap: 4 }}>
+          <Text variant="caption">{joinDetails(`${formatRecord(team)} record`, team.homeCourt?.name)}</Text>
+          {team.isRecruiting && <Tag tone="success" label="Recruiting" />}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+function TeamNotice({ team }: { team: TeamPage }): ReactNode {
+  if (team.isArchived) {
+    return (
+      <Notice
+        icon={InfoIcon}
+        title="This team has disbanded"
+        message="Its results stay. Find a team that’s recruiting."
+        onPress={() => router.push('/teams/recruiting')}
+      />
+    );
+  }
+  if (team.rosterRefusalReason === 'roster_too_small') {
+    const title = `You need ${formatCount(LINEUP_SIZE - team.memberCount, 'more player')}`;
+    return <Notice tone="accent" icon={UsersThreeIcon} title={title} message={ERROR_TEXTS.roster_too_small} />;
+  }
+  if (team.rosterRefusalReason) {
+    return <Notice icon={InfoIcon} title="Casual play only" message={ERROR_TEXTS[team.rosterRefusalReason]} />;
+  }
+  return null;
+}
+
+function TeamDetail({ team, onRefresh }: { team: TeamPage; onRefresh: () => Promise<unknown> }): ReactNode {
+  const { colors } = useTheme();
+  const actions = (
+    <>
+      <ShareButton path={`/teams/${team.id}`} message={`${team.name} on Streetball`} />
+      <TeamMenuButton team={team} />
+    </>
+  );
+  return (
+    <Screen
+      title={TITLE}
+      gap={20}
+      backdrop={<CourtBackdrop color={colors.textMuted} opacity={0.14} />}
+      actions={actions}
+      footer={hasTeamFooter(team) && <TeamFooter team={team} />}
+      onRefresh={onRefresh}
+    >
+      <TeamHeading team={team} />
+      <Column gap={10}>
+        <TeamNotice team={team} />
+        <RatingCard overview={team} />
+      </Column>
+      {!team.isArchived && <RosterSections team={team} />}
+      <TitleList titles={team.titles} />
+      <TeamMatchSections team={team} />
+      {team.viewerStatus === 'active' && <LeaveTeamButton team={team} />}
+    </Screen>
+  );
+}
+
+export function TeamScreen(): ReactNode {
+  const { teamId } = useLocalSearchParams<{ teamId: string }>();
+  const query = useTeamPage(teamId);
+  return (
+    <QueryScreen query={query} title={TITLE}>
+      {(team) => <TeamDetail team={team} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}

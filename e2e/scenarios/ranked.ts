@@ -1,0 +1,38 @@
+import { createTestPlayer } from '@streetball/server/test/factories/players';
+import type { Scenario, ScenarioContext } from '../support/scenario';
+
+async function openRanked({ openApp, signInAs }: ScenarioContext, playerName, section = 'nearby') {
+  return openApp(await signInAs(playerName), { path: `/ranked?section=${section}` });
+}
+
+const route = 'ranked';
+
+export const scenarios: Scenario[] = [
+  { name: 'nearby', route, open: (context) => openRanked(context, 'JayRock') },
+  { name: 'my-offers', route, open: (context) => openRanked(context, 'JayRock', 'offers') },
+  { name: 'my-matches', route, open: (context) => openRanked(context, 'JayRock', 'matches') },
+  { name: 'under-16', route, open: (context) => openRanked(context, 'Lil Theo') },
+  {
+    name: 'no-location',
+    route,
+    open: async ({ server, openApp }) =>
+      openApp(await createTestPlayer(server), { path: '/ranked', device: { locationPermission: 'denied' } }),
+  },
+  {
+    name: 'empty',
+    route,
+    open: async ({ server, openApp }) => openApp(await createTestPlayer(server), { path: '/ranked?section=matches' }),
+  },
+  {
+    name: 'loading',
+    route,
+    isLoading: true,
+    async open({ openApp, signInAs }) {
+      const page = await openApp(await signInAs('JayRock'), { path: '/teams' });
+      // The request is never answered.
+      await page.route('**/v1/ranked?*', () => undefined);
+      await page.getByRole('tab', { name: 'Ranked' }).click();
+      return page;
+    },
+  },
+];
