@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { createHostedRun } from '@streetball/server/test/factories/runs';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
-/** Opens the last run that `hostName` hosts on its own, or the first of a weekly series. */
+/** Opens the soonest run that `hostName` hosts, as `playerName`. */
 async function openRun({ openApp, signInAs }: ScenarioContext, hostName, playerName, subpath = '') {
   const { runs } = await (await signInAs(hostName)).call('listMyRuns');
   return openApp(await signInAs(playerName), { path: `/runs/${runs.find((run) => run.isHost).id}${subpath}` });
@@ -46,9 +46,9 @@ export const scenarios: Scenario[] = [
   { name: 'edit-refused', route: 'runs/[runId]/edit', open: (context) => openRun(context, 'JayRock', 'Zee', '/edit') },
   {
     name: 'invite',
-    route: 'runs/[runId]/invite',
+    route: DETAIL_ROUTE,
     async open(context) {
-      const page = await pressButtons(await openRun(context, 'DreDay', 'DreDay', '/invite'), 'Invite Priya');
+      const page = await pressButtons(await openRun(context, 'Zee', 'Zee'), 'Invite players', 'Invite DreDay');
       await expect(page.getByText('Invited', { exact: true })).toBeVisible();
       return page;
     },

@@ -24,6 +24,8 @@ export function buildRun(overrides = {}) {
     host,
     players: [host, buildPlayer('Lefty')],
     waitlistLength: 0,
+    nextRunId: null,
+    invitedPlayerIds: [],
     announcements: [],
     sides: [],
     ...overrides,

@@ -61,7 +61,7 @@ function buildDemoRuns(demo: DemoContext): DemoRun[] {
     {
       court: 'Riverside Park',
       startsAt: getDemoTime(demo, 2, 19),
-      players: ['JayRock', 'TJay', 'Lefty', 'Zee', 'Moe', 'MikaB'],
+      players: ['JayRock', 'TJay', 'Lefty', 'Zee', 'Moe', 'MikaB', 'Ace', 'NiaHoops'],
       playerCap: 10,
       note: 'The usual. Lights stay on until 10.',
       isWeekly: true,

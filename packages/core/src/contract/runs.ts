@@ -49,6 +49,10 @@ const runSchema = v.object({
   host: v.nullable(playerSummarySchema),
   players: v.array(playerSummarySchema),
   waitlistLength: v.number(),
+  /** The next occurrence of the run's weekly series that is live or upcoming. */
+  nextRunId: v.nullable(idSchema),
+  /** Empty unless the viewer hosts or has joined the run. */
+  invitedPlayerIds: v.array(idSchema),
   /** Newest first. Empty unless the viewer hosts or has joined the run. */
   announcements: v.array(v.object({ id: idSchema, text: v.string(), createdAt: timestampSchema })),
   /** The balanced sides. Empty before the first split, and unless the viewer hosts or has joined the run. */
@@ -153,16 +157,6 @@ export const runRoutes = {
     summary: 'Leave the waitlist of a run',
     input: runIdSchema,
     output: runSchema,
-  },
-  getRunInvitationOptions: {
-    method: 'GET',
-    path: '/runs/:runId/invitations',
-    summary: 'List up to 30 players from recent runs to invite, and who is invited already',
-    input: runIdSchema,
-    output: v.object({
-      suggestedPlayers: v.array(playerSummarySchema),
-      invitedPlayerIds: v.array(idSchema),
-    }),
   },
   inviteRunPlayer: {
     method: 'PUT',

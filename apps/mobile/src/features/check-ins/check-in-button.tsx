@@ -52,7 +52,7 @@ export function CheckInButton({ court, presence }: CheckInButtonProps): ReactNod
 
   function startCheckIn(): void {
     setIsLocating(true);
-    requestPosition('A check-in needs your location to confirm that you’re at the court.', ({ lat, lng }) =>
+    requestPosition('Your location confirms that you’re at the court, and the court’s page then lists you as playing.', ({ lat, lng }) =>
       checkIn.mutate({ courtId: court.id, lat, lng }),
     )
       .catch(showErrorToast)

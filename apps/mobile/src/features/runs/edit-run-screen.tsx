@@ -17,16 +17,16 @@ import { Stepper } from '../../ui/stepper';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
-import { ActiveRunScreen } from './active-run-screen';
+import { HostFormScreen } from './host-form-screen';
 import { CHANGE_OPTIONS, NOTE_FIELD_PROPS } from './run-form';
 import { useCacheRun } from './run-queries';
 import { describePlayerCap } from './run-text';
 
-const HEADER_PROPS = { title: 'Edit run', kind: 'form' } as const;
+const TITLE = 'Edit run';
 
-function describeCapLimit({ playerCount, waitlistLength }: Run): string | undefined {
+function describeCapLimit({ playerCount, waitlistLength }: Run, playerCap: number): string | undefined {
   if (waitlistLength > 0) return `${formatCount(waitlistLength, 'player')} waiting. Extra spots go to them first.`;
-  return playerCount > MIN_PLAYER_CAP
+  return playerCap === playerCount && playerCount > MIN_PLAYER_CAP
     ? `${playerCount} are already in. To go lower, remove a player first.`
     : undefined;
 }
@@ -67,7 +67,8 @@ function EditRunForm({ run }: { run: Run }): ReactNode {
 
   return (
     <Screen
-      {...HEADER_PROPS}
+      kind="form"
+      title={TITLE}
       gap={20}
       footer={<Button label="Save changes" isLoading={updateRun.isPending} onPress={() => void submitForm()} />}
     >
@@ -80,7 +81,7 @@ function EditRunForm({ run }: { run: Run }): ReactNode {
         <DayPicker {...startProps} />
         <TimeButton label="Start time" {...startProps} />
       </Field>
-      <Field label="Players" hint={describeCapLimit(run)} error={errors.playerCap?.message}>
+      <Field label="Players" hint={describeCapLimit(run, playerCap)} error={errors.playerCap?.message}>
         <Stepper
           unit="players"
           value={playerCap}
@@ -96,9 +97,5 @@ function EditRunForm({ run }: { run: Run }): ReactNode {
 }
 
 export function EditRunScreen(): ReactNode {
-  return (
-    <ActiveRunScreen access="host" {...HEADER_PROPS}>
-      {(run) => <EditRunForm run={run} />}
-    </ActiveRunScreen>
-  );
+  return <HostFormScreen title={TITLE}>{(run) => <EditRunForm run={run} />}</HostFormScreen>;
 }

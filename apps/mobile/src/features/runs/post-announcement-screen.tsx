@@ -14,10 +14,10 @@ import { navigateBack } from '../../ui/screen-header';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
-import { ActiveRunScreen } from './active-run-screen';
+import { HostFormScreen } from './host-form-screen';
 import { useCacheRun } from './run-queries';
 
-const HEADER_PROPS = { title: 'Announcement', kind: 'form' } as const;
+const TITLE = 'Announcement';
 
 function AnnouncementForm({ run }: { run: Run }): ReactNode {
   const cacheRun = useCacheRun();
@@ -36,7 +36,8 @@ function AnnouncementForm({ run }: { run: Run }): ReactNode {
 
   return (
     <Screen
-      {...HEADER_PROPS}
+      kind="form"
+      title={TITLE}
       gap={20}
       footer={
         <Button label="Send to everyone" isLoading={postAnnouncement.isPending} onPress={() => void submitForm()} />
@@ -63,9 +64,5 @@ function AnnouncementForm({ run }: { run: Run }): ReactNode {
 }
 
 export function PostAnnouncementScreen(): ReactNode {
-  return (
-    <ActiveRunScreen access="host" {...HEADER_PROPS}>
-      {(run) => <AnnouncementForm run={run} />}
-    </ActiveRunScreen>
-  );
+  return <HostFormScreen title={TITLE}>{(run) => <AnnouncementForm run={run} />}</HostFormScreen>;
 }

@@ -1,15 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { buildPlayer } from '../../../test/fixtures';
 import { renderApp } from '../../../test/render-app';
 import { buildRun } from '../../../test/run-fixtures';
 
 const FULL_RUN = { status: 'full', playerCap: 2, joinRefusalReason: 'run_full' };
+const RECENT_PLAYER = { ...buildPlayer('Priya'), skillLevel: 3, homeCourt: null };
 const HOSTED_RUN = { isHost: true, isJoined: true };
 
 /** The route named `writeName` applies `changes` to the run. */
 async function renderRun(overrides = {}, writeName = 'joinRun', changes = {}) {
   let run = buildRun(overrides);
-  const routes = { getRun: () => run, [writeName]: () => (run = { ...run, ...changes }) };
+  const routes = {
+    getRun: () => run,
+    searchPlayers: () => ({ players: [RECENT_PLAYER] }),
+    [writeName]: () => (run = { ...run, ...changes }),
+  };
   return { run, ...(await renderApp(`/runs/${run.id}`, { routes })) };
 }
 
@@ -113,5 +119,34 @@ describe('RunDetailScreen', () => {
     await renderRun({ isJoined: true, players, sides: [{ players: [players[0]], averageSkillLevel: 4 }] });
 
     expect(await screen.findByText('Not on a team yet: Lefty')).toBeOnTheScreen();
+  });
+});
+
+describe('InvitePlayersSheet', () => {
+  it('marks a player as invited', async () => {
+    await renderRun(HOSTED_RUN, 'inviteRunPlayer', { invitedPlayerIds: [RECENT_PLAYER.id] });
+
+    await pressButtons('Invite players', 'Invite Priya');
+
+    expect(await screen.findByText('Invited')).toBeOnTheScreen();
+  });
+
+  it('marks a player outside the skill limit', async () => {
+    await renderRun({ ...HOSTED_RUN, skillMin: 4 });
+
+    await pressButtons('Invite players');
+
+    expect(await screen.findByText('Outside limit')).toBeOnTheScreen();
+  });
+
+  it('shares the link with an absolute date', async () => {
+    const { platform, run } = await renderRun(HOSTED_RUN);
+
+    await pressButtons('Invite players', 'Share the link');
+
+    expect(platform.sharing.shareLink).toHaveBeenCalledWith({
+      message: 'Run at The Cage: Sun, Jan 10, 3:00 PM',
+      url: `https://streetball.example/runs/${run.id}`,
+    });
   });
 });

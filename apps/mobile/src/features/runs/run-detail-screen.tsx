@@ -7,7 +7,7 @@ import { CellSignalHighIcon } from 'phosphor-react-native/src/icons/CellSignalHi
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -21,6 +21,7 @@ import { formatDayAndTime, formatDuration } from '../../ui/time';
 import { useNow } from '../../ui/use-now';
 import { useProfile } from '../auth/account-provider';
 import { CourtRow } from '../courts/court-row';
+import { InvitePlayersSheet } from './invite-players-sheet';
 import { ManageRunButton } from './manage-run-button';
 import { RunFooter } from './run-footer';
 import { RunNotices } from './run-notices';
@@ -43,7 +44,11 @@ function RunStatusTag({ run, now }: { run: Run; now: Date }): ReactNode {
 function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unknown> }): ReactNode {
   const now = useNow();
   const { skillLevel } = useProfile();
-  const startText = formatDayAndTime(run.startsAt, run.court.timeZone, now);
+  const [isInviting, setIsInviting] = useState(false);
+  const openInvitations = (): void => setIsInviting(true);
+  const isActive = isRunActive(run.status);
+  // The no-break space keeps AM or PM with its time when the title wraps.
+  const startText = formatDayAndTime(run.startsAt, run.court.timeZone, now).replace(/ (?=[AP]M$)/, '\u00a0');
   const { host } = run;
   const isSkillRefused = !run.isHost && !run.isJoined && !isSkillInRange(skillLevel, run);
   return (
@@ -52,19 +57,24 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
       onRefresh={onRefresh}
       actions={
         <>
-          <ShareButton {...buildRunLink(run)} />
+          {isActive && <ShareButton {...buildRunLink(run)} />}
           <ManageRunButton run={run} />
         </>
       }
-      footer={<RunFooter run={run} />}
+      footer={<RunFooter run={run} onInvite={openInvitations} />}
     >
       <Column gap={10}>
         <Row wrap>
           <RunStatusTag run={run} now={now} />
-          {run.isJoined && isRunActive(run.status) && <Tag tone="success" icon={CheckCircleIcon} label="You’re in" />}
+          {run.isJoined && isActive && <Tag tone="success" icon={CheckCircleIcon} label="You’re in" />}
           {run.isWeekly && <Tag icon={CalendarBlankIcon} label="Weekly" />}
         </Row>
-        <Text variant="title" size={42}>
+        <Text
+          variant="title"
+          size={42}
+          color={isActive ? 'text' : 'textMuted'}
+          style={run.status === 'cancelled' && { textDecorationLine: 'line-through' }}
+        >
           {startText}
         </Text>
         <RunNotices run={run} />
@@ -93,7 +103,7 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
           )}
         </ListCard>
       </Column>
-      <RunPlayersSection run={run} />
+      <RunPlayersSection run={run} onInvite={openInvitations} />
       {run.note !== '' && (
         <Card gap={4}>
           <Text variant="label">From the host</Text>
@@ -101,6 +111,7 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
         </Card>
       )}
       <RunSidesSection run={run} />
+      {isInviting && <InvitePlayersSheet run={run} onClose={() => setIsInviting(false)} />}
     </Screen>
   );
 }

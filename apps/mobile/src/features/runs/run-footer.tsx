@@ -51,10 +51,12 @@ function WaitlistButton({ run }: { run: Run }): ReactNode {
   );
 }
 
-export function RunFooter({ run }: { run: Run }): ReactNode {
+export function RunFooter({ run, onInvite }: { run: Run; onInvite: () => void }): ReactNode {
   const joinRun = useJoinRun();
   const { joinRefusalReason } = run;
   if (!isRunActive(run.status)) {
+    const { nextRunId } = run;
+    if (nextRunId) return <Button label="See the next one" onPress={() => router.replace(`/runs/${nextRunId}`)} />;
     return <Button label="See what’s on at this court" onPress={() => router.navigate(`/courts/${run.court.id}`)} />;
   }
 
@@ -81,9 +83,7 @@ export function RunFooter({ run }: { run: Run }): ReactNode {
           />
         )}
         {hasWaitlistButton && <WaitlistButton run={run} />}
-        {hasInviteButton && (
-          <Button label="Invite players" flex={1} onPress={() => router.push(`/runs/${run.id}/invite`)} />
-        )}
+        {hasInviteButton && <Button label="Invite players" flex={1} onPress={onInvite} />}
       </Row>
     </>
   );

@@ -19,31 +19,45 @@ const AVATAR_SIZE = 52;
 const COLUMN_COUNT = 5;
 const CELL_STYLE = { width: `${100 / COLUMN_COUNT}%`, alignItems: 'center', gap: 4, paddingHorizontal: 2 } as const;
 
-function PlaceholderCell({ isOccupied }: { isOccupied: boolean }): ReactNode {
+function PlaceholderAvatar({ isOccupied }: { isOccupied: boolean }): ReactNode {
   const { colors } = useTheme();
   const outline = { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textMuted } as const;
   return (
+    <Column
+      align="center"
+      justify="center"
+      style={[
+        { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: AVATAR_SIZE / 2 },
+        isOccupied ? { backgroundColor: colors.surfaceRaised } : outline,
+      ]}
+    >
+      <Icon icon={isOccupied ? UserIcon : PlusIcon} color="textMuted" weight={isOccupied ? 'fill' : 'regular'} />
+    </Column>
+  );
+}
+
+function UnnamedPlayerCell(): ReactNode {
+  return (
     <View style={CELL_STYLE}>
-      <Column
-        align="center"
-        justify="center"
-        style={[
-          { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: AVATAR_SIZE / 2 },
-          isOccupied ? { backgroundColor: colors.surfaceRaised } : outline,
-        ]}
-      >
-        <Icon icon={isOccupied ? UserIcon : PlusIcon} color="textMuted" weight={isOccupied ? 'fill' : 'regular'} />
-      </Column>
-      {isOccupied && (
-        <Text variant="caption" size={12}>
-          Player
-        </Text>
-      )}
+      <PlaceholderAvatar isOccupied />
+      <Text variant="caption" size={12}>
+        Player
+      </Text>
     </View>
   );
 }
 
-export function RunPlayersSection({ run }: { run: Run }): ReactNode {
+function EmptyCell({ onInvite }: { onInvite: (() => void) | null }): ReactNode {
+  const avatar = <PlaceholderAvatar isOccupied={false} />;
+  if (!onInvite) return <View style={CELL_STYLE}>{avatar}</View>;
+  return (
+    <Touchable aria-label="Open spot: invite a player" style={CELL_STYLE} onPress={onInvite}>
+      {avatar}
+    </Touchable>
+  );
+}
+
+export function RunPlayersSection({ run, onInvite }: { run: Run; onInvite: () => void }): ReactNode {
   const selectPlayer = useSelectRunPlayer(run);
   const { colors } = useTheme();
   const { players, playerCount, playerCap } = run;
@@ -91,8 +105,11 @@ export function RunPlayersSection({ run }: { run: Run }): ReactNode {
             </Column>
           </Touchable>
         ))}
-        {Array.from({ length: cellCount - players.length }, (_, index) => (
-          <PlaceholderCell key={index} isOccupied={players.length + index < playerCount} />
+        {Array.from({ length: playerCount - players.length }, (_, index) => (
+          <UnnamedPlayerCell key={index} />
+        ))}
+        {Array.from({ length: cellCount - playerCount }, (_, index) => (
+          <EmptyCell key={index} onInvite={run.isHost || run.isJoined ? onInvite : null} />
         ))}
       </Row>
     </Section>

@@ -4,6 +4,7 @@ import type { Run } from '@streetball/core/contract/runs';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/job';
+import { maskSlurs } from '../../infrastructure/profanity';
 import type { Viewer } from '../../infrastructure/session';
 import { getCourt } from '../courts/court-queries';
 import { BROADCAST_RUN_JOB } from './broadcast-run';
@@ -19,7 +20,7 @@ export function createRun(
 ): Promise<Run> {
   return runTransaction(context, async (transaction) => {
     const court = await getCourt(transaction.database, input.courtId);
-    const template = { ...input, courtId: court.id, hostId: viewer.id };
+    const template = { ...input, note: maskSlurs(input.note), courtId: court.id, hostId: viewer.id };
     const startsAt = new Date(startTimestamp);
 
     // The start time is checked after the insert, so that a late retry of a successful request still succeeds.

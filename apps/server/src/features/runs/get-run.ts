@@ -3,8 +3,9 @@ import type { PlayerSummary } from '@streetball/core/contract/users';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { findRunAnnouncements } from './run-announcements';
+import { findInvitedPlayerIds } from './run-invitations';
 import { findRunPlayers, type RunPlayer } from './run-players';
-import { getRunSummary } from './run-summaries';
+import { buildRunActiveSql, getRunSummary } from './run-summaries';
 import { countWaitlistEntries } from './run-waitlist';
 
 function mapPlayerSummary({ id, displayName }: PlayerSummary): PlayerSummary {
@@ -20,6 +21,20 @@ function groupPlayersBySide(players: RunPlayer[]): Run['sides'] {
       const skillTotal = sidePlayers.reduce((sum, player) => sum + player.skillLevel, 0);
       return { players: sidePlayers.map(mapPlayerSummary), averageSkillLevel: skillTotal / sidePlayers.length };
     });
+}
+
+async function findNextRunId({ database, now }: QueryContext, runId: string): Promise<string | null> {
+  const nextRun = await database
+    .selectFrom('runs as current')
+    .innerJoin('runs', 'runs.seriesId', 'current.seriesId')
+    .select('runs.id')
+    .where('current.id', '=', runId)
+    .whereRef('runs.weekIndex', '>', 'current.weekIndex')
+    .where(buildRunActiveSql(now))
+    .orderBy('runs.weekIndex')
+    .limit(1)
+    .executeTakeFirst();
+  return nextRun?.id ?? null;
 }
 
 export async function getRun(context: QueryContext, viewer: Viewer, runId: string): Promise<Run> {
@@ -41,6 +56,8 @@ export async function getRun(context: QueryContext, viewer: Viewer, runId: strin
     host: isNamed(host) ? mapPlayerSummary(host) : null,
     players: players.filter(isNamed).map(mapPlayerSummary),
     waitlistLength: await countWaitlistEntries(database, runId),
+    nextRunId: await findNextRunId(context, runId),
+    invitedPlayerIds: isParticipant ? await findInvitedPlayerIds(context, runId, viewer.id) : [],
     announcements: isParticipant ? await findRunAnnouncements(database, runId) : [],
     sides: isParticipant ? groupPlayersBySide(players) : [],
   };

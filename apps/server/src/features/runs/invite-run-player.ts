@@ -6,7 +6,7 @@ import type { Viewer } from '../../infrastructure/session';
 import { isBlockedBetween } from '../blocks/block-queries';
 import { getActivePlayer } from '../users/viewer';
 import { insertRunInvitations } from './run-invitations';
-import { assertRunActive, assertRunParticipant, changeRun } from './run-lock';
+import { assertRunActive, changeRun } from './run-lock';
 import { sendRunNotification } from './run-notifications';
 import { getRunSummary } from './run-summaries';
 
@@ -16,7 +16,7 @@ export function inviteRunPlayer(
   { runId, playerId }: RouteParsedInput<'inviteRunPlayer'>,
 ): Promise<Run> {
   return changeRun(context, viewer, runId, async (transaction, run) => {
-    assertRunParticipant(run);
+    if (!run.isHost && !run.isJoined) throw new ApiError('forbidden', `The inviter must host or join run ${runId}`);
     assertRunActive(run);
     const invitee = await getActivePlayer(transaction, playerId);
     const inviteeRun = await getRunSummary(transaction, invitee, runId);

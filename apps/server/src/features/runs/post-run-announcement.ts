@@ -3,6 +3,7 @@ import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import type { Run } from '@streetball/core/contract/runs';
 import { MAX_ANNOUNCEMENT_COUNT } from '@streetball/core/rules/runs';
 import type { ServerContext } from '../../infrastructure/context';
+import { maskSlurs } from '../../infrastructure/profanity';
 import type { Viewer } from '../../infrastructure/session';
 import { findRunAnnouncements } from './run-announcements';
 import { assertRunActive, assertRunHost, changeRun } from './run-lock';
@@ -12,7 +13,7 @@ import { findRunPlayerIds } from './run-players';
 export function postRunAnnouncement(
   context: ServerContext,
   viewer: Viewer,
-  { runId, id, text }: RouteParsedInput<'postRunAnnouncement'>,
+  { runId, id, ...input }: RouteParsedInput<'postRunAnnouncement'>,
 ): Promise<Run> {
   return changeRun(context, viewer, runId, async (transaction, run) => {
     const { database, now } = transaction;
@@ -24,6 +25,7 @@ export function postRunAnnouncement(
       throw new ApiError('too_many_announcements', `Run ${runId} has ${MAX_ANNOUNCEMENT_COUNT} announcements`);
     }
 
+    const text = maskSlurs(input.text);
     const insertedRow = await database
       .insertInto('runAnnouncements')
       .values({ id, runId, text, createdAt: now })

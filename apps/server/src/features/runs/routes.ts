@@ -8,7 +8,6 @@ import { cancelRun } from './cancel-run';
 import { cancelRunSeries } from './cancel-run-series';
 import { createRun } from './create-run';
 import { getRun } from './get-run';
-import { getRunInvitationOptions } from './get-run-invitation-options';
 import { invitePreviousPlayers } from './invite-previous-players';
 import { inviteRunPlayer } from './invite-run-player';
 import { joinRun, joinRunWaitlist } from './join-run';
@@ -32,9 +31,6 @@ export const runsFeature: Feature = {
     handleRoute('removeRunPlayer', ({ context, viewer, input }) => removeRunPlayer(context, viewer, input)),
     handleRoute('joinRunWaitlist', ({ context, viewer, input }) => joinRunWaitlist(context, viewer, input.runId)),
     handleRoute('leaveRunWaitlist', ({ context, viewer, input }) => leaveRunWaitlist(context, viewer, input.runId)),
-    handleRoute('getRunInvitationOptions', ({ context, viewer, input }) =>
-      getRunInvitationOptions(createQueryContext(context), viewer, input.runId),
-    ),
     handleRoute('inviteRunPlayer', ({ context, viewer, input }) => inviteRunPlayer(context, viewer, input)),
     handleRoute('declineRunInvitation', ({ context, viewer, input }) =>
       declineRunInvitation(context, viewer, input.runId),

@@ -1,3 +1,4 @@
+import type { QueryContext } from '../../infrastructure/context';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 
 /** Returns the ids of the users who had no invitation to the run before. */
@@ -28,4 +29,20 @@ export async function closeRunInvitation(
     .where('userId', '=', userId)
     .execute();
   transaction.publishAccountChange([userId], 'account:runs');
+}
+
+/** An invited under-16 is listed only for their inviter, because they have not joined the run. */
+export async function findInvitedPlayerIds(
+  { database, now }: QueryContext,
+  runId: string,
+  viewerId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('runInvitations')
+    .innerJoin('users', 'users.id', 'runInvitations.userId')
+    .select('userId')
+    .where('runId', '=', runId)
+    .where((where) => where.or([where('inviterId', '=', viewerId), where('sixteenthBirthdayAt', '<=', now)]))
+    .execute();
+  return rows.map((row) => row.userId);
 }

@@ -44,10 +44,6 @@ export function assertRunHost(run: RunSummary): void {
   if (!run.isHost) throw new ApiError('forbidden', `Only the host may change run ${run.id}`);
 }
 
-export function assertRunParticipant(run: RunSummary): void {
-  if (!run.isHost && !run.isJoined) throw new ApiError('forbidden', `The viewer must host or join run ${run.id}`);
-}
-
 export function assertRunActive(run: RunSummary): void {
   if (run.status === 'cancelled') throw new ApiError('run_cancelled', `Run ${run.id} is cancelled`);
   if (run.status === 'done') throw new ApiError('run_done', `Run ${run.id} is done`);

@@ -120,6 +120,14 @@ describe('weekly run', () => {
     expect(await listStartTimes(host)).toEqual(['2027-01-24T20:00:00.000Z']);
   });
 
+  it('leads from an old occurrence to the next one that is still on', async ({ server }) => {
+    const { host, runId } = await createHostedRun(server, { isWeekly: true });
+    await runSchedulerAt(server, '2027-01-18T18:00:00Z');
+    const [upcomingRun] = await listRuns(host);
+
+    expect(await host.call('getRun', { runId })).toMatchObject({ status: 'done', nextRunId: upcomingRun.id });
+  });
+
   it('is refused as the 15th series of a host', async ({ server }) => {
     const host = await createTestPlayer(server);
     const court = await createTestCourt(host);

@@ -3,6 +3,7 @@ import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import type { Run } from '@streetball/core/contract/runs';
 import { calculateReminderTime } from '@streetball/core/rules/runs';
 import type { ServerContext } from '../../infrastructure/context';
+import { maskSlurs } from '../../infrastructure/profanity';
 import type { Viewer } from '../../infrastructure/session';
 import { findRunGuestIds } from './run-audience';
 import { assertRunActive, assertRunHost, changeRun } from './run-lock';
@@ -14,7 +15,7 @@ import { assertRunStartTime } from './start-time';
 export function updateRun(
   context: ServerContext,
   viewer: Viewer,
-  { runId, playerCap, note, ...input }: RouteParsedInput<'updateRun'>,
+  { runId, playerCap, ...input }: RouteParsedInput<'updateRun'>,
 ): Promise<Run> {
   return changeRun(context, viewer, runId, async (transaction, run) => {
     const { database, now } = transaction;
@@ -30,6 +31,7 @@ export function updateRun(
       );
     }
 
+    const note = maskSlurs(input.note);
     const previous = await database.selectFrom('runs').select('note').where('id', '=', runId).executeTakeFirstOrThrow();
     const schedule = isRescheduled ? { startsAt, reminderDueAt: calculateReminderTime(startsAt, now) } : {};
     await database

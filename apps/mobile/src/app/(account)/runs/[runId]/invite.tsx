@@ -1,1 +1,0 @@
-export { InvitePlayersScreen as default } from '../../../../features/runs/invite-players-screen';
