@@ -46,7 +46,7 @@ export function InboxScreen(): ReactNode {
         ListHeaderComponentStyle={{ paddingVertical: 4 }}
         emptyState={
           <EmptyState title="All quiet" message="Runs near you, challenges and replies will show up here.">
-            <Button label="Find a run" onPress={() => router.dismissTo('/')} />
+            <Button label="Find a run" variant="secondary" onPress={() => router.dismissTo('/')} />
           </EmptyState>
         }
       />

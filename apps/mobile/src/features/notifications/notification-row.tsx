@@ -42,7 +42,7 @@ function CategoryTile({ notification, isNew }: Omit<NotificationRowProps, 'now'>
 export function NotificationRow({ notification, isNew, now }: NotificationRowProps): ReactNode {
   const { colors } = useTheme();
   const { timeZone } = usePlatform();
-  const { title, body, actor, category, eventCount, createdAt, target } = notification;
+  const { title, body, actor, eventCount, createdAt, target } = notification;
   const path = getTargetPath(target);
 
   const content = (
@@ -51,10 +51,7 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
         <Text variant="bodyStrong">{title}</Text>
         <Text color={isNew ? 'text' : 'textMuted'}>{body}</Text>
         <Text variant="caption">
-          {joinDetails(
-            formatDayAndTime(createdAt, timeZone, now),
-            eventCount > 1 ? `${eventCount} updates` : CATEGORY_LABELS[category].name,
-          )}
+          {joinDetails(formatDayAndTime(createdAt, timeZone, now), eventCount > 1 && `${eventCount} updates`)}
         </Text>
       </Column>
       {isNew && (
