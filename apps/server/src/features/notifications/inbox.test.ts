@@ -4,6 +4,7 @@ import { createTestNotification, listTestNotifications, TEST_TARGET } from '../.
 import { createTestPlayer, createTestPlayers, signInTestPlayer } from '../../../test/factories/players';
 import { it } from '../../../test/fixtures';
 import { runTransaction } from '../../infrastructure/database/transaction';
+import { deleteActorNotifications } from './delete-actor-notifications';
 import { removeUserFromNotifications } from './remove-user';
 
 async function createNumberedNotifications(server, player, count) {
@@ -90,6 +91,19 @@ describe('removeOldNotifications', () => {
     await server.runScheduledTasks();
 
     expect(await listTestNotifications(await signInTestPlayer(server, id))).toHaveLength(expectedCount);
+  });
+});
+
+describe('deleteActorNotifications', () => {
+  it('keeps the notifications of the actor about other targets', async ({ server }) => {
+    const [player, actor] = await createTestPlayers(server, 2);
+    const otherTarget = { type: 'team', id: actor.id };
+    await createTestNotification(server, [player], { actorId: actor.id, target: TEST_TARGET });
+    await createTestNotification(server, [player], { actorId: actor.id, target: otherTarget });
+
+    await runTransaction(server.context, (transaction) => deleteActorNotifications(transaction, actor.id, TEST_TARGET));
+
+    expect(await listTestNotifications(player)).toMatchObject([{ target: otherTarget }]);
   });
 });
 

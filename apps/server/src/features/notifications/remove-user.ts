@@ -1,4 +1,5 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
+import { deleteActorNotifications } from './delete-actor-notifications';
 
 /**
  * Deletes the inbox and preferences of the user, and every notification that names or quotes them. Push tokens are
@@ -8,6 +9,5 @@ export async function removeUserFromNotifications(transaction: TransactionContex
   const { database } = transaction;
   await database.deleteFrom('notificationPreferences').where('userId', '=', userId).execute();
   await database.deleteFrom('notifications').where('userId', '=', userId).execute();
-  const rows = await database.deleteFrom('notifications').where('actorId', '=', userId).returning('userId').execute();
-  transaction.publishAccountChange([...new Set(rows.map((row) => row.userId))], 'account:notifications');
+  await deleteActorNotifications(transaction, userId);
 }

@@ -56,6 +56,16 @@ describe('share pages', () => {
 });
 
 describe('information pages', () => {
+  it.for([
+    'If you are under 13,',
+    'for up to 2 hours',
+    'Your inbox, for 60 days',
+    'after 30 days without use',
+    'Kept for 90 more days',
+  ])('state "%s" on /privacy', async (expectedText, { server }) => {
+    expect((await fetchPage(server, '/privacy')).text).toContain(expectedText);
+  });
+
   it.for(['/rules', '/privacy', '/contact'])('publish the contact address on %s', async (path, { server }) => {
     const page = await fetchPage(server, path);
 
