@@ -1,0 +1,66 @@
+import { expect } from '@playwright/test';
+import { performTestAction } from '@streetball/server/test/factories/moderation';
+import { createTestPlayer } from '@streetball/server/test/factories/players';
+import type { Scenario, ScenarioContext } from '../support/scenario';
+
+const PROFILE_ROUTE = 'players/[playerId]';
+
+async function openProfile({ openApp, signInAs }: ScenarioContext, viewerName, playerName) {
+  return openApp(await signInAs(viewerName), { path: `/players/${(await signInAs(playerName)).id}` });
+}
+
+async function openMenu(context: ScenarioContext) {
+  const page = await openProfile(context, 'JayRock', 'MikaB');
+  await page.getByRole('button', { name: 'Report or block' }).click();
+  return page;
+}
+
+async function searchPlayers({ openApp, signInAs }: ScenarioContext, query: string, expectedText: string) {
+  const page = await openApp(await signInAs('JayRock'), { path: '/players/search' });
+  await page.getByLabel('Player name').fill(query);
+  await expect(page.getByText(expectedText)).toBeVisible();
+  if (query !== '') await expect(page.getByText('From your recent runs')).toBeHidden();
+  return page;
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'profile', route: PROFILE_ROUTE, open: (context) => openProfile(context, 'JayRock', 'MikaB') },
+  {
+    name: 'profile-new-long-name',
+    route: PROFILE_ROUTE,
+    async open({ server, openApp, signInAs }) {
+      const { id } = await createTestPlayer(server, { displayName: `Wm ${crypto.randomUUID().slice(0, 4)} WWWMMMWWWMMM` });
+      return openApp(await signInAs('Lil Theo'), { path: `/players/${id}` });
+    },
+  },
+  { name: 'menu', route: PROFILE_ROUTE, open: openMenu },
+  {
+    name: 'block-confirmation',
+    route: PROFILE_ROUTE,
+    async open(context) {
+      const page = await openMenu(context);
+      await page.getByRole('button', { name: /^Block/ }).click();
+      return page;
+    },
+  },
+  {
+    name: 'profile-blocked',
+    route: PROFILE_ROUTE,
+    async open(context) {
+      await (await context.signInAs('Rook')).call('blockPlayer', { playerId: (await context.signInAs('Buckets')).id });
+      return openProfile(context, 'Rook', 'Buckets');
+    },
+  },
+  {
+    name: 'profile-suspended',
+    route: PROFILE_ROUTE,
+    async open({ server, openApp, signInAs }) {
+      const { id } = await createTestPlayer(server);
+      await performTestAction(await signInAs('Ref Rae'), 'suspendPlayer', { playerId: id });
+      return openApp(await signInAs('JayRock'), { path: `/players/${id}` });
+    },
+  },
+  { name: 'search-suggestions', route: 'players/search', open: (context) => searchPlayers(context, '', 'From your recent runs') },
+  { name: 'search-results', route: 'players/search', open: (context) => searchPlayers(context, 'm', 'Old Man Winter') },
+  { name: 'search-empty', route: 'players/search', open: (context) => searchPlayers(context, 'lil', 'No player by that name') },
+];
