@@ -3,7 +3,11 @@ import type { Scenario } from '../support/scenario';
 const PATH = '/settings/blocked';
 
 export const scenarios: Scenario[] = [
-  { name: 'empty', route: 'settings/blocked', open: async ({ openApp, signInAs }) => openApp(await signInAs('Priya'), { path: PATH }) },
+  {
+    name: 'empty',
+    route: 'settings/blocked',
+    open: async ({ openApp, signInAs }) => openApp(await signInAs('Priya'), { path: PATH }),
+  },
   {
     name: 'list',
     route: 'settings/blocked',

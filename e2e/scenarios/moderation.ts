@@ -40,7 +40,11 @@ export const scenarios: Scenario[] = [
   { name: 'message-report', route: REPORT_ROUTE, open: (context) => openReport(context, 'message') },
   { name: 'match-report', route: REPORT_ROUTE, open: (context) => openReport(context, 'match') },
   { name: 'court-report', route: REPORT_ROUTE, open: (context) => openReport(context, 'court') },
-  { name: 'suspend', route: REPORT_ROUTE, open: async (context) => pressButton(await openReport(context, 'message'), 'Suspend player') },
+  {
+    name: 'suspend',
+    route: REPORT_ROUTE,
+    open: async (context) => pressButton(await openReport(context, 'message'), 'Suspend player'),
+  },
   {
     name: 'birth-date',
     route: REPORT_ROUTE,
@@ -65,7 +69,10 @@ export const scenarios: Scenario[] = [
     name: 'merge',
     route: 'moderation/case',
     open: async (context) =>
-      pressButton(await openCase(context, 'court', await context.getCourtId('Riverside Park')), 'Merge into another court'),
+      pressButton(
+        await openCase(context, 'court', await context.getCourtId('Riverside Park')),
+        'Merge into another court',
+      ),
   },
   {
     name: 'dispute',
@@ -79,6 +86,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'edit-court',
     route: 'moderation/courts/[courtId]/edit',
-    open: async (context) => openAsModerator(context, `/moderation/courts/${await context.getCourtId('The Cage')}/edit`),
+    open: async (context) =>
+      openAsModerator(context, `/moderation/courts/${await context.getCourtId('The Cage')}/edit`),
   },
 ];

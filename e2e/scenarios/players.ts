@@ -24,12 +24,24 @@ async function searchPlayers({ openApp, signInAs }: ScenarioContext, query: stri
 }
 
 export const scenarios: Scenario[] = [
+  {
+    name: 'own-profile',
+    route: 'profile',
+    open: async ({ openApp, signInAs }) => openApp(await signInAs('JayRock'), { path: '/profile' }),
+  },
+  {
+    name: 'own-profile-under-16',
+    route: 'profile',
+    open: async ({ openApp, signInAs }) => openApp(await signInAs('Lil Theo'), { path: '/profile' }),
+  },
   { name: 'profile', route: PROFILE_ROUTE, open: (context) => openProfile(context, 'JayRock', 'MikaB') },
   {
     name: 'profile-new-long-name',
     route: PROFILE_ROUTE,
     async open({ server, openApp, signInAs }) {
-      const { id } = await createTestPlayer(server, { displayName: `Wm ${crypto.randomUUID().slice(0, 4)} WWWMMMWWWMMM` });
+      const { id } = await createTestPlayer(server, {
+        displayName: `Wm ${crypto.randomUUID().slice(0, 4)} WWWMMMWWWMMM`,
+      });
       return openApp(await signInAs('Lil Theo'), { path: `/players/${id}` });
     },
   },
@@ -60,7 +72,15 @@ export const scenarios: Scenario[] = [
       return openApp(await signInAs('JayRock'), { path: `/players/${id}` });
     },
   },
-  { name: 'search-suggestions', route: 'players/search', open: (context) => searchPlayers(context, '', 'From your recent runs') },
+  {
+    name: 'search-suggestions',
+    route: 'players/search',
+    open: (context) => searchPlayers(context, '', 'From your recent runs'),
+  },
   { name: 'search-results', route: 'players/search', open: (context) => searchPlayers(context, 'm', 'Old Man Winter') },
-  { name: 'search-empty', route: 'players/search', open: (context) => searchPlayers(context, 'lil', 'No player by that name') },
+  {
+    name: 'search-empty',
+    route: 'players/search',
+    open: (context) => searchPlayers(context, 'lil', 'No player by that name'),
+  },
 ];

@@ -39,7 +39,9 @@ test('a dismissal reaches the inbox of the reporter', async ({ server, openApp }
 });
 
 test('a suspension signs the player out of an open app', async ({ server, openApp }) => {
-  const playerPage = await openApp(await createTestPlayer(server, { displayName: 'Loudmouth' }), { path: '/settings/blocked' });
+  const playerPage = await openApp(await createTestPlayer(server, { displayName: 'Loudmouth' }), {
+    path: '/settings/blocked',
+  });
   await expect(playerPage.getByText('Nobody blocked')).toBeVisible();
   const page = await openApp(await createTestModerator(server), { path: '/moderation/search' });
 

@@ -5,7 +5,8 @@ import { createLineSchema, idSchema } from './fields';
 import { matchSummarySchema } from './matches';
 import { ratingOverviewSchema } from './ratings';
 import type { RouteTable } from './route-definition';
-import { tournamentTitleSchema } from './tournaments';
+import { runSummarySchema } from './runs';
+import { tournamentSummarySchema, tournamentTitleSchema } from './tournaments';
 import { playerSummarySchema } from './users';
 
 export const MAX_PLAYER_RESULT_COUNT = 30;
@@ -34,6 +35,8 @@ const activePlayerPageSchema = v.object({
   titles: v.array(tournamentTitleSchema),
   recentMatches: v.array(matchSummarySchema),
   hasMoreMatches: v.boolean(),
+  /** Null on another player's page, because it says where the player will be. */
+  schedule: v.nullable(v.object({ runs: v.array(runSummarySchema), tournaments: v.array(tournamentSummarySchema) })),
 });
 
 export type ActivePlayerPage = v.InferOutput<typeof activePlayerPageSchema>;

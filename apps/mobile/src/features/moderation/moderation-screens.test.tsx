@@ -4,7 +4,13 @@ import { buildCourtSummary, buildPlayer, buildProfile } from '../../../test/fixt
 import { renderApp } from '../../../test/render-app';
 
 const CREATED_AT = '2027-01-10T17:00:00.000Z';
-const SENDER = { type: 'user', ...buildPlayer('Loudmouth'), status: 'active', isModerator: false, createdAt: CREATED_AT };
+const SENDER = {
+  type: 'user',
+  ...buildPlayer('Loudmouth'),
+  status: 'active',
+  isModerator: false,
+  createdAt: CREATED_AT,
+};
 const MESSAGE = { type: 'message', id: randomUUID(), isRemoved: false, sender: SENDER };
 const REPORT = {
   id: randomUUID(),
@@ -65,14 +71,19 @@ describe('ModerationScreen', () => {
 
 describe('ReportDetailScreen', () => {
   it('sends an action with its report and note', async () => {
-    const { api } = await renderAsModerator(`/moderation/reports/${REPORT.id}`, { getReport, suspendPlayer: () => ({}) });
+    const { api } = await renderAsModerator(`/moderation/reports/${REPORT.id}`, {
+      getReport,
+      suspendPlayer: () => ({}),
+    });
     await pressButton('Suspend player');
     fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'Third report');
 
     await pressButton('Suspend');
 
     await waitFor(() =>
-      expect(api.getInputs('suspendPlayer')).toMatchObject([{ playerId: SENDER.id, reportId: REPORT.id, note: 'Third report' }]),
+      expect(api.getInputs('suspendPlayer')).toMatchObject([
+        { playerId: SENDER.id, reportId: REPORT.id, note: 'Third report' },
+      ]),
     );
   });
 });

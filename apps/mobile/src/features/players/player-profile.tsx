@@ -16,6 +16,7 @@ import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { RADII } from '../../ui/theme';
 import { IconTile } from '../../ui/tile';
+import { MyScheduleSection } from '../profile/my-schedule-section';
 import { RatingCard } from '../ratings/rating-card';
 import { StatisticsCard } from '../ratings/statistics-card';
 import { TitleList } from '../tournaments/title-list';
@@ -72,7 +73,7 @@ function InactivePlayer({ page }: { page: Exclude<PlayerPage, ActivePlayerPage> 
 /** The content of a profile, for a Screen. */
 export function PlayerProfile({ page }: { page: PlayerPage }): ReactNode {
   if (page.status !== 'active') return <InactivePlayer page={page} />;
-  const { rating, runCount, crowns, titles } = page;
+  const { rating, runCount, crowns, titles, schedule } = page;
   return (
     <Column gap={20}>
       <Column gap={14}>
@@ -86,6 +87,7 @@ export function PlayerProfile({ page }: { page: PlayerPage }): ReactNode {
         />
         <RatingCard overview={rating} />
       </Column>
+      {schedule && <MyScheduleSection schedule={schedule} />}
       <RecentMatchesSection player={page} />
       <CrownsSection crowns={crowns} />
       <TitleList titles={titles} />

@@ -22,6 +22,7 @@ function buildPage(overrides = {}) {
     titles: [],
     recentMatches: [],
     hasMoreMatches: false,
+    schedule: null,
     ...overrides,
   };
 }
@@ -44,13 +45,18 @@ describe('PlayerScreen', () => {
   });
 
   it('tells a viewer under 16 why they cannot challenge', async () => {
-    await renderApp(PROFILE_PATH, { profile: buildProfile({ isUnderSixteen: true }), routes: { getPlayer: () => buildPage() } });
+    await renderApp(PROFILE_PATH, {
+      profile: buildProfile({ isUnderSixteen: true }),
+      routes: { getPlayer: () => buildPage() },
+    });
 
     expect(await screen.findByRole('button', { name: 'Ranked is 16+' })).toBeDisabled();
   });
 
   it('blocks the player after a confirmation', async () => {
-    const { api } = await renderApp(PROFILE_PATH, { routes: { getPlayer: () => buildPage(), blockPlayer: () => ({}) } });
+    const { api } = await renderApp(PROFILE_PATH, {
+      routes: { getPlayer: () => buildPage(), blockPlayer: () => ({}) },
+    });
 
     await pressButton('Report or block');
     await pressButton(/^Block/);
@@ -64,6 +70,15 @@ describe('PlayerScreen', () => {
     await renderApp(PROFILE_PATH, { routes: { getPlayer: () => ({ status: 'deleted', id: PLAYER.id }) } });
 
     expect(await screen.findByText('Deleted player')).toBeOnTheScreen();
+  });
+});
+
+describe('ProfileScreen', () => {
+  it('says when no run is lined up', async () => {
+    const getPlayer = () => buildPage({ isSelf: true, schedule: { runs: [], tournaments: [] } });
+    await renderApp('/profile', { routes: { getPlayer } });
+
+    expect(await screen.findByText('No runs lined up')).toBeOnTheScreen();
   });
 });
 
@@ -102,7 +117,9 @@ describe('ReportScreen', () => {
   });
 
   it('keeps the details when the report is refused', async () => {
-    await renderApp(REPORT_PATH, { routes: { createReport: () => Promise.reject(new ApiError('rate_limited', 'refused')) } });
+    await renderApp(REPORT_PATH, {
+      routes: { createReport: () => Promise.reject(new ApiError('rate_limited', 'refused')) },
+    });
     fireEvent.press(await screen.findByRole('radio', { name: /Spam or scam/ }));
     fireEvent.changeText(screen.getByLabelText('Details (optional)'), 'Sells sneakers');
 

@@ -53,6 +53,19 @@ describe('getPlayer', () => {
     expect(await host.call('getPlayer', { playerId: host.id })).toMatchObject({ runCount });
   });
 
+  it('shows a player their own upcoming run', async ({ server }) => {
+    const { host, runId } = await createHostedRun(server);
+
+    expect(await host.call('getPlayer', { playerId: host.id })).toMatchObject({ schedule: { runs: [{ id: runId }] } });
+  });
+
+  it("omits another player's schedule", async ({ server }) => {
+    const { host } = await createHostedRun(server);
+    const viewer = await createTestPlayer(server);
+
+    expect(await viewer.call('getPlayer', { playerId: host.id })).toMatchObject({ schedule: null });
+  });
+
   it('shows the home court of an adult', async ({ server }) => {
     const { viewer, player } = await createPlayerWithHomeCourt(server);
 

@@ -1,5 +1,5 @@
 import { ApiError } from '@streetball/core/contract/api-error';
-import type { PlayerPage } from '@streetball/core/contract/players';
+import type { ActivePlayerPage, PlayerPage } from '@streetball/core/contract/players';
 import { RUN_DURATION_MS } from '@streetball/core/rules/runs';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
@@ -8,7 +8,9 @@ import { listMatchHistory } from '../matches/match-lists';
 import { countDisputeVoids } from '../matches/match-statistics';
 import { findHeldCrowns } from '../ratings/crowns';
 import { getRatingOverview } from '../ratings/rating-overview';
+import { listMyRuns } from '../runs/run-summaries';
 import { findPlayerTitles } from '../tournaments/titles';
+import { listMyTournaments } from '../tournaments/tournament-summaries';
 import { findPublicPlayers } from './public-players';
 
 const RECENT_MATCH_COUNT = 5;
@@ -23,6 +25,10 @@ async function countPlayedRuns({ database, now }: QueryContext, playerId: string
     .where('startsAt', '<=', new Date(now.getTime() - RUN_DURATION_MS))
     .executeTakeFirstOrThrow();
   return runCount;
+}
+
+async function getSchedule(context: QueryContext, viewer: Viewer): Promise<ActivePlayerPage['schedule']> {
+  return { runs: await listMyRuns(context, viewer), tournaments: await listMyTournaments(context, viewer) };
 }
 
 /**
@@ -42,18 +48,20 @@ export async function getPlayer(context: QueryContext, viewer: Viewer, playerId:
   const { isBlocked } = account;
   if (account.suspendedAt) return { status: 'suspended', id: playerId, displayName: player.displayName, isBlocked };
 
-  const [rating, history, crowns, titles, runCount, disputeVoidCount] = await Promise.all([
+  const isSelf = playerId === viewer.id;
+  const [rating, history, crowns, titles, runCount, disputeVoidCount, schedule] = await Promise.all([
     getRatingOverview(context, '1v1', playerId),
     listMatchHistory(context, viewer, { kind: 'player', id: playerId }, RECENT_MATCH_COUNT),
     findHeldCrowns(context, playerId),
     findPlayerTitles(database, playerId),
     countPlayedRuns(context, playerId),
     countDisputeVoids(database, 'player', playerId),
+    isSelf ? getSchedule(context, viewer) : null,
   ]);
   return {
     status: 'active',
     ...player,
-    isSelf: playerId === viewer.id,
+    isSelf,
     isBlocked,
     rating,
     runCount,
@@ -62,5 +70,6 @@ export async function getPlayer(context: QueryContext, viewer: Viewer, playerId:
     titles,
     recentMatches: history.matches,
     hasMoreMatches: history.nextCursor !== null,
+    schedule,
   };
 }

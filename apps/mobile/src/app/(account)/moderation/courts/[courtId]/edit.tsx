@@ -1,0 +1,1 @@
+export { ModerateCourtScreen as default } from '../../../../../features/moderation/moderate-court-screen';

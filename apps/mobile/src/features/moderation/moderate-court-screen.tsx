@@ -1,0 +1,95 @@
+import type { ModeratedCourt } from '@streetball/core/contract/moderation-views';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useApiQuery } from '../../api/use-api-query';
+import { useRouteForm } from '../../api/use-route-form';
+import { usePlatform } from '../../platform/platform';
+import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/list-row';
+import { QueryScreen } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { navigateBack } from '../../ui/screen-header';
+import { SwitchRow } from '../../ui/switch-row';
+import { FormTextField } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { LightsField, SurfaceField } from '../courts/court-amenity-fields';
+import { HoopCountField, IndoorField } from '../courts/court-detail-fields';
+import { PinDropField } from '../courts/pin-drop-field';
+import { NOTE_FIELD_PROPS } from './action-sheet';
+
+const TITLE = 'Edit court';
+const DIRTY = { shouldDirty: true };
+
+function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportId?: string }): ReactNode {
+  const [isPinShown, setIsPinShown] = useState(false);
+  const form = useRouteForm('editCourt', {
+    id: usePlatform().createId(),
+    courtId: court.id,
+    reportId,
+    note: '',
+    details: {
+      name: court.isNamed ? court.name : undefined,
+      hoopCount: court.hoopCount ?? undefined,
+      isIndoor: court.isIndoor ?? undefined,
+      hasLights: court.hasLights ?? undefined,
+      surface: court.surface ?? undefined,
+      accessNotes: court.accessNotes,
+    },
+  });
+  const { details } = form.watch();
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const editCourt = useApiMutation('editCourt', {
+    onSuccess() {
+      markSaved();
+      showToast('Court updated');
+      navigateBack();
+    },
+  });
+  const submitForm = form.handleSubmit((input) => editCourt.mutate(input));
+
+  function togglePin(isShown: boolean): void {
+    setIsPinShown(isShown);
+    form.setValue('position', undefined);
+  }
+
+  return (
+    <Screen
+      kind="form"
+      title={TITLE}
+      gap={20}
+      footer={<Button label="Save changes" isLoading={editCourt.isPending} onPress={() => void submitForm()} />}
+    >
+      <FormTextField control={form.control} name="details.name" label="Name" autoCapitalize="words" />
+      <ListCard>
+        <SwitchRow title="Move the pin" value={isPinShown} onChange={togglePin} />
+      </ListCard>
+      {isPinShown && (
+        <PinDropField
+          initialCenter={{ lat: court.lat, lng: court.lng }}
+          onChange={(position) => form.setValue('position', position ?? undefined, DIRTY)}
+        />
+      )}
+      <HoopCountField
+        value={details.hoopCount}
+        onChange={(value) => form.setValue('details.hoopCount', value, DIRTY)}
+      />
+      <IndoorField value={details.isIndoor} onChange={(value) => form.setValue('details.isIndoor', value, DIRTY)} />
+      <LightsField value={details.hasLights} onChange={(value) => form.setValue('details.hasLights', value, DIRTY)} />
+      <SurfaceField value={details.surface} onChange={(value) => form.setValue('details.surface', value, DIRTY)} />
+      <FormTextField control={form.control} name="details.accessNotes" label="Access notes" multiline />
+      <FormTextField control={form.control} name="note" {...NOTE_FIELD_PROPS} />
+    </Screen>
+  );
+}
+
+export function ModerateCourtScreen(): ReactNode {
+  const { courtId, reportId } = useLocalSearchParams<{ courtId: string; reportId?: string }>();
+  const query = useApiQuery('getModerationCase', { targetType: 'court', targetId: courtId });
+  return (
+    <QueryScreen query={query} title={TITLE} kind="form">
+      {({ target }) => target.type === 'court' && <ModerateCourtForm court={target} reportId={reportId} />}
+    </QueryScreen>
+  );
+}
