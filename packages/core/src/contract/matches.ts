@@ -66,8 +66,6 @@ export type CourtOutcome = v.InferOutput<typeof courtOutcomeSchema>;
 
 const matchSchema = v.object({
   ...matchSummarySchema.entries,
-  /** The server's time, from which the app counts down. */
-  readAt: timestampSchema,
   /** Null for a viewer who is not in the match chat. */
   channelId: v.nullable(idSchema),
   /** True for the player of a 1v1 side and the captain of a 3v3 side. */

@@ -40,7 +40,6 @@ export type MatchAction = (typeof MATCH_ACTIONS)[number];
 /** A match without a submission is shown as live for this long after its start. */
 export const MATCH_LIVE_DURATION_MS = 2 * HOUR_MS;
 export const MAX_PROPOSAL_LEAD_DAY_COUNT = 30;
-export const MAX_PROPOSAL_LEAD_TIME_MS = MAX_PROPOSAL_LEAD_DAY_COUNT * DAY_MS;
 
 interface MatchSchedule {
   status: MatchStatus;
@@ -59,4 +58,14 @@ export function isMatchUnstarted({ status, scheduledAt }: MatchSchedule, now: Da
 export function isMatchLive({ status, scheduledAt }: MatchSchedule, now: Date): boolean {
   const elapsedMs = now.getTime() - scheduledAt.getTime();
   return status === 'scheduled' && elapsedMs >= 0 && elapsedMs < MATCH_LIVE_DURATION_MS;
+}
+
+export function getProposalRefusalReason(
+  startsAt: Date,
+  scheduledAt: Date,
+  now: Date,
+): 'proposal_unchanged' | 'proposal_out_of_range' | null {
+  if (startsAt.getTime() === scheduledAt.getTime()) return 'proposal_unchanged';
+  const leadTimeMs = startsAt.getTime() - now.getTime();
+  return leadTimeMs > 0 && leadTimeMs <= MAX_PROPOSAL_LEAD_DAY_COUNT * DAY_MS ? null : 'proposal_out_of_range';
 }

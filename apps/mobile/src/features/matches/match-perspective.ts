@@ -1,5 +1,6 @@
 import type { MatchSummary } from '@streetball/core/contract/matches';
-import { getOppositeSide, SIDES, type Side } from '@streetball/core/rules/score';
+import { getOppositeSide, SIDES, type Score, type Side } from '@streetball/core/rules/score';
+import type { Claim } from '@streetball/core/rules/score-confirmation';
 
 export type MatchSide = MatchSummary['sides'][Side];
 
@@ -22,4 +23,8 @@ export function getPerspective({ sides, viewerSide }: MatchSummary, subjectId?: 
 export function formatMatchup(match: MatchSummary): string {
   const { own, opponent } = getPerspective(match);
   return `${match.viewerSide ? '' : `${own.competitor.name} `}vs ${opponent.competitor.name}`;
+}
+
+export function getClaimedScore(claim: Claim | null): Score | null {
+  return claim === 'not_played' ? null : claim;
 }

@@ -20,6 +20,10 @@ interface StandingRowProps {
   isOwn: boolean;
 }
 
+export function openCompetitorPage(kind: 'player' | 'team', id: string): void {
+  router.push(kind === 'team' ? `/teams/${id}` : `/players/${id}`);
+}
+
 /** One row of any leaderboard. It opens the player's or team's page. */
 export function StandingRow({ rank, id, kind, name, subtitle, value, isOwn }: StandingRowProps): ReactNode {
   const { colors } = useTheme();
@@ -27,7 +31,7 @@ export function StandingRow({ rank, id, kind, name, subtitle, value, isOwn }: St
   return (
     <Touchable
       aria-label={`Rank ${rank}, ${title}, ${value}, ${subtitle}`}
-      onPress={() => router.push(kind === 'team' ? `/teams/${id}` : `/players/${id}`)}
+      onPress={() => openCompetitorPage(kind, id)}
       style={{
         marginHorizontal: -HIGHLIGHT_OVERHANG,
         padding: HIGHLIGHT_OVERHANG,

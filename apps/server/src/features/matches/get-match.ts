@@ -66,7 +66,6 @@ export async function getMatch(context: QueryContext, viewer: Viewer, matchId: s
 
   return {
     ...summary,
-    readAt: now.toISOString(),
     channelId: isParticipant ? match.channelId : null,
     isRepresentative: side !== null,
     isUnstarted,

@@ -1,7 +1,7 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import type { Match } from '@streetball/core/contract/matches';
 import type { RouteParsedInput } from '@streetball/core/contract/routes';
-import { MAX_PROPOSAL_LEAD_DAY_COUNT, MAX_PROPOSAL_LEAD_TIME_MS } from '@streetball/core/rules/matches';
+import { getProposalRefusalReason, MAX_PROPOSAL_LEAD_DAY_COUNT } from '@streetball/core/rules/matches';
 import { getOppositeSide } from '@streetball/core/rules/score';
 import { isEqual } from 'date-fns/isEqual';
 import type { ServerContext } from '../../infrastructure/context';
@@ -12,13 +12,14 @@ import { formatMatchTime, getOpponentName, notifyParticipants, notifyRepresentat
 import { getScheduledTimers, NO_PROPOSAL } from './match-timers';
 import { getRepresentedSide } from './participants';
 
-function assertProposalRange(startsAt: Date, now: Date): void {
-  const leadTimeMs = startsAt.getTime() - now.getTime();
-  if (leadTimeMs > 0 && leadTimeMs <= MAX_PROPOSAL_LEAD_TIME_MS) return;
-  throw new ApiError(
-    'proposal_out_of_range',
-    `startsAt must be after now and within ${MAX_PROPOSAL_LEAD_DAY_COUNT} days, received ${startsAt.toISOString()}`,
-  );
+function assertProposedTime(startsAt: Date, scheduledAt: Date, now: Date): void {
+  const reason = getProposalRefusalReason(startsAt, scheduledAt, now);
+  if (!reason) return;
+  const requirement =
+    reason === 'proposal_unchanged'
+      ? 'differ from scheduledAt'
+      : `be after now and within ${MAX_PROPOSAL_LEAD_DAY_COUNT} days`;
+  throw new ApiError(reason, `startsAt must ${requirement}, received ${startsAt.toISOString()}`);
 }
 
 export function proposeMatchTime(
@@ -30,10 +31,7 @@ export function proposeMatchTime(
     const startsAt = new Date(input.startsAt);
     const side = getRepresentedSide(match, viewer.id);
     assertMatchUnstarted(match, transaction.now);
-    assertProposalRange(startsAt, transaction.now);
-    if (isEqual(startsAt, match.scheduledAt)) {
-      throw new ApiError('proposal_unchanged', `startsAt must differ from scheduledAt, received ${input.startsAt}`);
-    }
+    assertProposedTime(startsAt, match.scheduledAt, transaction.now);
     if (match.proposingSide === side && match.proposedStartAt && isEqual(startsAt, match.proposedStartAt)) return;
 
     await updateMatch(transaction, match, { proposedStartAt: startsAt, proposingSide: side });
@@ -62,7 +60,7 @@ export function acceptMatchTime(
     if (match.proposingSide !== getOppositeSide(side) || match.proposedStartAt?.getTime() !== startsAt.getTime()) {
       throw new ApiError('proposal_changed', `The other side has no proposal for ${input.startsAt}`);
     }
-    assertProposalRange(startsAt, transaction.now);
+    assertProposedTime(startsAt, match.scheduledAt, transaction.now);
 
     const timers = getScheduledTimers(startsAt, transaction.now);
     await updateMatch(transaction, match, { scheduledAt: startsAt, ...timers, ...NO_PROPOSAL });

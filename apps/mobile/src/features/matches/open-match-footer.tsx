@@ -1,0 +1,90 @@
+import type { Match } from '@streetball/core/contract/matches';
+import { formatScore } from '@streetball/core/rules/score';
+import type { Claim } from '@streetball/core/rules/score-confirmation';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { formatDuration } from '../../ui/time';
+import { useNow } from '../../ui/use-now';
+import { openMatchChat } from './match-layout';
+import { getPerspective } from './match-perspective';
+import { useSubmitClaim } from './match-queries';
+import type { MatchSheet } from './use-schedule-actions';
+
+interface FooterProps {
+  match: Match;
+  onOpenSheet: (sheet: MatchSheet) => void;
+}
+
+function AnswerButtons({ match, claim, onOpenSheet }: FooterProps & { claim: Claim }): ReactNode {
+  const { submitClaim, isPending } = useSubmitClaim(match.id);
+  const isNotPlayed = claim === 'not_played';
+  const verb = match.status === 'disputed' ? 'Accept' : 'Confirm';
+  const alternativeLabel = match.status === 'disputed' ? 'Resubmit' : 'Not right';
+  return (
+    <Row align="stretch">
+      <Button
+        label={isNotPlayed ? 'Enter score' : alternativeLabel}
+        variant="secondary"
+        flex={2}
+        onPress={() => onOpenSheet('score')}
+      />
+      <Button
+        label={isNotPlayed ? 'We didn’t play' : `${verb} ${formatScore(claim, getPerspective(match).side)}`}
+        flex={3}
+        isLoading={isPending}
+        onPress={() => submitClaim(claim)}
+      />
+    </Row>
+  );
+}
+
+interface WaitingFooterProps {
+  match: Match;
+  caption: string;
+  secondaryAction?: { label: string; onPress: () => void };
+}
+
+function WaitingFooter({ match, caption, secondaryAction }: WaitingFooterProps): ReactNode {
+  return (
+    <>
+      <Text variant="caption" align="center">
+        {caption}
+      </Text>
+      <Row align="stretch">
+        {secondaryAction && <Button {...secondaryAction} variant="secondary" flex={1} />}
+        <Button label="Open chat" flex={1} onPress={() => openMatchChat(match)} />
+      </Row>
+    </>
+  );
+}
+
+/** The next step for a player or captain in an open match. */
+export function OpenMatchFooter({ match, onOpenSheet }: FooterProps): ReactNode {
+  const now = useNow();
+  const { own, opponent } = getPerspective(match);
+  const { submissionRefusalReason: refusalReason, correctionDeadlineAt } = match;
+
+  if (refusalReason === 'forbidden') return <WaitingFooter match={match} caption="Your captain enters the score" />;
+  if (match.requiredAction === 'complete_lineup')
+    return <Button label="Fill your lineup" onPress={() => onOpenSheet('lineup')} />;
+  if (refusalReason === 'match_not_started') {
+    const secondaryAction = { label: 'New time', onPress: () => onOpenSheet('proposal') };
+    return <WaitingFooter match={match} caption="Score entry opens at the start" secondaryAction={secondaryAction} />;
+  }
+  if (opponent.claim) return <AnswerButtons match={match} claim={opponent.claim} onOpenSheet={onOpenSheet} />;
+  if (!own.claim) return <Button label="Enter score" onPress={() => onOpenSheet('score')} />;
+
+  const correctionTimeMs = correctionDeadlineAt ? Date.parse(correctionDeadlineAt) - now.getTime() : 0;
+  if (refusalReason || correctionTimeMs <= 0) {
+    return <WaitingFooter match={match} caption={`Waiting for ${opponent.competitor.name} to confirm`} />;
+  }
+  return (
+    <WaitingFooter
+      match={match}
+      caption={`You can correct it for ${formatDuration(correctionTimeMs)}`}
+      secondaryAction={{ label: 'Correct score', onPress: () => onOpenSheet('score') }}
+    />
+  );
+}

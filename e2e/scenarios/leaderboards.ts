@@ -1,0 +1,27 @@
+import type { Scenario } from '../support/scenario';
+
+const route = 'leaderboards';
+
+function createCourtScenario(name: string, courtName: string): Scenario {
+  return {
+    name,
+    route,
+    open: async ({ openApp, signInAs, getCourtId }) =>
+      openApp(await signInAs('JayRock'), { path: `/leaderboards?courtId=${await getCourtId(courtName)}` }),
+  };
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'players',
+    route,
+    open: async ({ openApp, signInAs }) => openApp(await signInAs('JayRock'), { path: '/leaderboards' }),
+  },
+  {
+    name: 'teams',
+    route,
+    open: async ({ openApp, signInAs }) => openApp(await signInAs('Rook'), { path: '/leaderboards?format=3v3' }),
+  },
+  createCourtScenario('court', 'Riverside Park'),
+  createCourtScenario('court-empty', 'Pier Courts'),
+];
