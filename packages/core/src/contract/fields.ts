@@ -19,12 +19,15 @@ export const timeZoneSchema = v.pipe(v.string(), v.regex(/^[A-Za-z][\w+/-]{0,63}
 
 export const skillLevelSchema = createIntegerSchema(MIN_SKILL_LEVEL, MAX_SKILL_LEVEL);
 
-export const coordinateEntries = {
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lng: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-};
+export const coordinateEntries = { lat: createDegreesSchema(90), lng: createDegreesSchema(180) };
 
 export const emptySchema = v.object({});
+
+function createDegreesSchema(limit: number): v.GenericSchema<number> {
+  // PostgreSQL raises an underflow error when the distance formula squares a value very close to zero.
+  const flushToZero = (degrees: number): number => (Math.abs(degrees) < 1e-9 ? 0 : degrees);
+  return v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit), v.transform(flushToZero));
+}
 
 function isCalendarDate(value: string): boolean {
   const date = new Date(value);
