@@ -21,7 +21,7 @@ async function openResultSheet(context: ScenarioContext) {
 
 async function openNewTournament({ openApp, signInAs, getCourtId }: ScenarioContext, overrides, prepare?) {
   const organiser = await signInAs('JayRock');
-  const { id: tournamentId } = await createTestTournament(organiser, await getCourtId('The Cage'), overrides);
+  const { id: tournamentId } = await createTestTournament(organiser, await getCourtId('The Cage'), { startsAt: '2027-01-16T19:00:00Z', ...overrides });
   await prepare?.(organiser, tournamentId);
   return openApp(organiser, { path: `/tournaments/${tournamentId}` });
 }
