@@ -21,7 +21,10 @@ async function openResultSheet(context: ScenarioContext) {
 
 async function openNewTournament({ openApp, signInAs, getCourtId }: ScenarioContext, overrides, prepare?) {
   const organiser = await signInAs('JayRock');
-  const { id: tournamentId } = await createTestTournament(organiser, await getCourtId('The Cage'), { startsAt: '2027-01-16T19:00:00Z', ...overrides });
+  const { id: tournamentId } = await createTestTournament(organiser, await getCourtId('The Cage'), {
+    startsAt: '2027-01-16T19:00:00Z',
+    ...overrides,
+  });
   await prepare?.(organiser, tournamentId);
   return openApp(organiser, { path: `/tournaments/${tournamentId}` });
 }
@@ -42,7 +45,7 @@ const ELEVEN_PLAYER_NAMES = [
 
 export const scenarios: Scenario[] = [
   { name: 'live-organiser', route: ROUTE, open: (context) => openTournament(context, 'JayRock', 'Winter Classic') },
-  { name: 'live-eliminated', route: ROUTE, open: (context) => openTournament(context, 'Moe', 'Winter Classic') },
+  { name: 'live-entrant', route: ROUTE, open: (context) => openTournament(context, 'Moe', 'Winter Classic') },
   {
     name: 'eleven-entrants',
     route: ROUTE,

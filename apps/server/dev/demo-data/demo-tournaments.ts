@@ -2,6 +2,7 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import { getReadyGames } from '@streetball/core/rules/bracket';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@streetball/core/rules/durations';
 import type { TournamentSize } from '@streetball/core/rules/tournaments';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { randomUUID } from 'node:crypto';
 import { cancelTournament } from '../../src/features/tournaments/cancel-tournament';
 import { createTournament } from '../../src/features/tournaments/create-tournament';
@@ -87,7 +88,7 @@ export async function createDemoTournaments(demo: DemoContext): Promise<void> {
     organiserName: 'JayRock',
     courtName: 'Riverside Park',
     size: 8,
-    startsAt: new Date(demo.now.getTime() - 40 * MINUTE_MS),
+    startsAt: roundToNearestMinutes(demo.now.getTime() - HOUR_MS, { nearestTo: 30 }),
     entrantNames: ['MikaB', 'JayRock', 'Kobi O', 'NiaHoops', 'Big Sol', 'Lefty', 'Moe'],
   };
   await playTournament(demo, liveTournament, [18, 9]);

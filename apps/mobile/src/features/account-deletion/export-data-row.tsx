@@ -20,7 +20,7 @@ export function ExportDataRow(): ReactNode {
     <ListRow
       icon={ExportIcon}
       title="Export my data"
-      subtitle="Your profile, games and messages in one file"
+      subtitle="Profile, games and messages"
       trailing={
         exportData.isPending ? <ActivityIndicator aria-label="Exporting" color={colors.textMuted} /> : undefined
       }

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { useTheme } from '../../ui/theme';
 
 const LINE_WIDTH = 1.5;
+/** 50% opacity, as the suffix of a hex colour. */
+const LINE_ALPHA = '80';
 
 export const CONNECTOR_WIDTH = 12;
 
 function useLineColor(isOwnPath: boolean): string {
   const { colors } = useTheme();
-  return isOwnPath ? colors.accent : colors.border;
+  return isOwnPath ? colors.accent : colors.textMuted + LINE_ALPHA;
 }
 
 /** Runs from the middle of a game to the edge that it shares with the other game of its pair. */

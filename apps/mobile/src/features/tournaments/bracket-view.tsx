@@ -1,6 +1,6 @@
 import type { Tournament } from '@streetball/core/contract/tournaments';
 import { getReadyGames, type BracketGame } from '@streetball/core/rules/bracket';
-import { getRoundName } from '@streetball/core/rules/bracket-labels';
+import { getRoundName, getShortRoundName } from '@streetball/core/rules/bracket-labels';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { GameCard } from './game-card';
 
 /** Above this text size, two rounds side by side would leave no room for names. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const MAX_FULL_NAME_TAB_COUNT = 3;
 
 interface BracketViewProps {
   tournament: Tournament;
@@ -38,6 +39,7 @@ export function BracketView({ tournament, onPressGame }: BracketViewProps): Reac
   const games = bracket[roundIndex] ?? [];
   const followingGames = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? undefined : bracket[roundIndex + 1];
 
+  const getTabLabel = bracket.length > MAX_FULL_NAME_TAB_COUNT ? getShortRoundName : getRoundName;
   const isOwnWin = (game: BracketGame): boolean => game.winnerSide === findOwnSide(tournament, game);
 
   function renderGame(game: BracketGame): ReactNode {
@@ -81,7 +83,7 @@ export function BracketView({ tournament, onPressGame }: BracketViewProps): Reac
         {bracket.map((_round, index) => (
           <Chip
             key={index}
-            label={getRoundName(index, bracket.length)}
+            label={getTabLabel(index, bracket.length)}
             isSelected={index === roundIndex}
             onPress={() => setSelectedRoundIndex(index)}
           />

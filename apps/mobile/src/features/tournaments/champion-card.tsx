@@ -36,7 +36,7 @@ export function ChampionCard({ tournament, ref }: { tournament: Tournament; ref:
         </View>
         <Column align="center" gap={2} style={{ marginTop: 4 }}>
           <Text variant="label" color="gold">
-            {champion.id === tournament.ownEntrantId ? 'You won it all' : 'Champion'}
+            Champion
           </Text>
           <Text variant="title" size={44} align="center">
             {champion.name}

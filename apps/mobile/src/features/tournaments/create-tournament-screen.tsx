@@ -18,11 +18,16 @@ import { useProfile } from '../auth/account-provider';
 import { CourtField } from '../courts/court-field';
 import { InitialCourt } from '../courts/initial-court';
 import { AGE_REFUSAL_TEXT } from './registration-controls';
-import { createFieldRefusalHandlers, NAME_FIELD_PROPS, SizeField, StartField } from './tournament-fields';
+import {
+  CHANGE_OPTIONS,
+  createFieldRefusalHandlers,
+  NAME_FIELD_PROPS,
+  SizeField,
+  StartField,
+} from './tournament-fields';
 import { useCacheTournament } from './tournament-queries';
 
 const TITLE = 'New tournament';
-const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 const FORMAT_OPTIONS: { value: Format; label: string }[] = [
   { value: '1v1', label: '1v1 solo' },
   { value: '3v3', label: '3v3 teams' },

@@ -9,11 +9,16 @@ import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { FormTextField } from '../../ui/text-field';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
-import { createFieldRefusalHandlers, NAME_FIELD_PROPS, SizeField, StartField } from './tournament-fields';
+import {
+  CHANGE_OPTIONS,
+  createFieldRefusalHandlers,
+  NAME_FIELD_PROPS,
+  SizeField,
+  StartField,
+} from './tournament-fields';
 import { useCacheTournament, useRouteTournament } from './tournament-queries';
 
 const TITLE = 'Edit tournament';
-const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 function EditTournamentForm({ tournament }: { tournament: Tournament }): ReactNode {
   const cacheTournament = useCacheTournament();

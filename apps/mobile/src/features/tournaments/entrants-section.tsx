@@ -2,11 +2,12 @@ import type { Entrant, Tournament } from '@streetball/core/contract/tournaments'
 import { hasAnyResult, MIN_ENTRANT_COUNT } from '@streetball/core/rules/bracket';
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { Avatar } from '../../ui/avatar';
-import { Button, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { formatCount } from '../../ui/format';
 import { Row } from '../../ui/layout';
@@ -84,19 +85,10 @@ export function EntrantsSection({ tournament }: { tournament: Tournament }): Rea
   const { entrants, size, status } = tournament;
   const isRegistering = status === 'registering';
   const remainingCapacity = size - entrants.length;
-  const shareTournament = (): void => shareLink(getTournamentLink(tournament));
 
   if (entrants.length === 0) {
-    return (
-      isRegistering && (
-        <EmptyState
-          title="Wide open"
-          message={`Nobody has entered yet. There’s room for ${size} ${getEntrantKind(tournament)}s.`}
-        >
-          <Button label="Invite players" variant="secondary" onPress={shareTournament} />
-        </EmptyState>
-      )
-    );
+    const message = `Nobody has entered yet. There’s room for ${size} ${getEntrantKind(tournament)}s.`;
+    return isRegistering && <EmptyState icon={TrophyIcon} title="Wide open" message={message} />;
   }
   return (
     <Section title="Entrants" detail={isRegistering ? 'Seeded by rating at the start' : undefined} gap={0}>
@@ -110,7 +102,7 @@ export function EntrantsSection({ tournament }: { tournament: Tournament }): Rea
             iconColor="accentText"
             title={`${formatCount(remainingCapacity, 'spot')} left`}
             subtitle="Invite players with the link"
-            onPress={shareTournament}
+            onPress={() => shareLink(getTournamentLink(tournament))}
           />
         )}
       </List>

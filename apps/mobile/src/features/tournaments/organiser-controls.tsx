@@ -7,15 +7,19 @@ import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { Button, IconButton } from '../../ui/button';
+import { useShareLink } from '../../ui/share-button';
 import { useSheets } from '../../ui/sheets-provider';
+import { Text } from '../../ui/text';
 import { getEntrantKind } from './bracket-text';
+import { getTournamentLink } from './tournament-link';
 import { useCacheTournament } from './tournament-queries';
 
-export function StartButton({ tournament }: { tournament: Tournament }): ReactNode {
+/** The organiser's main action during registration: invite until there are enough entrants, then start. */
+export function StartControls({ tournament }: { tournament: Tournament }): ReactNode {
+  const shareLink = useShareLink();
   const { showConfirmation } = useSheets();
   const startTournament = useApiMutation('startTournament', { onSuccess: useCacheTournament() });
   const { id: tournamentId, entrantCount } = tournament;
-  const hasEnoughEntrants = entrantCount >= MIN_ENTRANT_COUNT;
   const confirmStart = (): void =>
     showConfirmation({
       title: `Start with ${entrantCount} ${getEntrantKind(tournament)}s?`,
@@ -23,13 +27,16 @@ export function StartButton({ tournament }: { tournament: Tournament }): ReactNo
       confirmLabel: 'Draw the bracket',
       onConfirm: () => startTournament.mutate({ tournamentId }),
     });
+  if (entrantCount >= MIN_ENTRANT_COUNT) {
+    return <Button label="Start now" isLoading={startTournament.isPending} onPress={confirmStart} />;
+  }
   return (
-    <Button
-      label={hasEnoughEntrants ? 'Start now' : `Needs ${MIN_ENTRANT_COUNT} entrants to start`}
-      isDisabled={!hasEnoughEntrants}
-      isLoading={startTournament.isPending}
-      onPress={confirmStart}
-    />
+    <>
+      <Text variant="caption" align="center">
+        It needs {MIN_ENTRANT_COUNT} entrants by the start, or it’s cancelled.
+      </Text>
+      <Button label="Invite players" onPress={() => shareLink(getTournamentLink(tournament))} />
+    </>
   );
 }
 

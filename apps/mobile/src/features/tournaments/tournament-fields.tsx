@@ -9,6 +9,10 @@ import { DayPicker, TimeButton } from '../../ui/date-time-fields';
 import { Field } from '../../ui/field';
 import { Row } from '../../ui/layout';
 import { OptionTile } from '../../ui/option-tile';
+import { formatCalendarDate } from '../../ui/time';
+import { getWallClock } from '../../ui/wall-clock';
+
+export const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export const NAME_FIELD_PROPS = {
   name: 'name',
@@ -40,8 +44,10 @@ interface StartFieldProps {
 }
 
 export function StartField({ error, ...props }: StartFieldProps): ReactNode {
+  // The day tiles name no month.
+  const dateText = formatCalendarDate(getWallClock(props.value, props.timeZone).date, 'EEEE, MMMM d');
   return (
-    <Field label="When" hint="Registration closes at the start. You can start earlier." error={error}>
+    <Field label="When" hint={`${dateText}. Registration closes at the start.`} error={error}>
       <DayPicker dayCount={MAX_TOURNAMENT_LEAD_TIME_MS / DAY_MS} {...props} />
       <TimeButton label="Start time" {...props} />
     </Field>

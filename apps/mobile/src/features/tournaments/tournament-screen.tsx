@@ -8,6 +8,8 @@ import type { View } from 'react-native';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { QueryScreen } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { ShareButton } from '../../ui/share-button';
@@ -18,7 +20,7 @@ import { BracketView } from './bracket-view';
 import { ChampionCard } from './champion-card';
 import { canReseed, EntrantsSection } from './entrants-section';
 import { GameResultSheet } from './game-result-sheet';
-import { ManageButton, StartButton } from './organiser-controls';
+import { ManageButton, StartControls } from './organiser-controls';
 import { OwnGameNotice } from './own-game-notice';
 import { RegistrationControls } from './registration-controls';
 import { TournamentDetails, TournamentHeading } from './tournament-details';
@@ -36,12 +38,7 @@ interface FooterActions {
 function renderFooter(tournament: Tournament, { openGame, shareChampionCard }: FooterActions): ReactNode {
   const { status, isOrganiser, championId, court } = tournament;
   if (status === 'registering') {
-    return (
-      <>
-        <RegistrationControls tournament={tournament} />
-        {isOrganiser && <StartButton tournament={tournament} />}
-      </>
-    );
+    return isOrganiser ? <StartControls tournament={tournament} /> : <RegistrationControls tournament={tournament} />;
   }
   if (status === 'live') {
     const [game] = getReadyGames(tournament.bracket);
@@ -86,6 +83,13 @@ function TournamentPage({
     >
       <TournamentHeading tournament={tournament} />
       {status === 'finished' && <ChampionCard ref={championCardRef} tournament={tournament} />}
+      {status === 'cancelled' && (
+        <Notice
+          icon={InfoIcon}
+          title="This tournament is off"
+          message="It was called off, or had too few entrants at the start."
+        />
+      )}
       {status === 'live' && <OwnGameNotice tournament={tournament} />}
       {bracket.length > 0 && (
         <BracketView tournament={tournament} onPressGame={canRecordResults ? openGame : undefined} />
@@ -97,6 +101,11 @@ function TournamentPage({
         </Text>
       )}
       <TournamentDetails tournament={tournament} />
+      {status === 'registering' && isOrganiser && (
+        <Column gap={8}>
+          <RegistrationControls tournament={tournament} />
+        </Column>
+      )}
       <EntrantsSection tournament={tournament} />
       {editedGame && (
         <GameResultSheet tournament={tournament} game={editedGame} onClose={() => setOpenPosition(null)} />

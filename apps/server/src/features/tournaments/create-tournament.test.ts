@@ -25,6 +25,7 @@ describe('createTournament', () => {
   it.for([
     [{ startsAt: '2027-01-10T18:14:59Z' }, 'tournament_start_too_soon'],
     [{ startsAt: '2027-03-11T18:00:01Z' }, 'tournament_start_too_late'],
+    [{ startsAt: '9999-12-31T23:59:59-23:59' }, 'tournament_start_too_late'],
     [{ size: 6 }, 'invalid_input'],
     [{ name: 'Fuck Cup' }, 'name_not_allowed'],
   ])('refuses %j with %s', async ([overrides, code], { server }) => {

@@ -24,7 +24,7 @@ export function createTournament(
     const { id: courtId } = await getCourt(database, input.courtId);
     const { numInsertedOrUpdatedRows } = await database
       .insertInto('tournaments')
-      .values({ ...input, courtId, organiserId: viewer.id, createdAt: now })
+      .values({ ...input, courtId, startsAt: new Date(input.startsAt), organiserId: viewer.id, createdAt: now })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .executeTakeFirstOrThrow();
 
