@@ -7,11 +7,11 @@ function drawBall(color: string, seamColor: string): string {
     <path d="M-100 0H100M0-100V100M-70-72C-22-34-22 34-70 72M70-72C22-34 22 34 70 72" fill="none" stroke="${seamColor}" stroke-width="13"/>`;
 }
 
-/** A key and a three-point arc that end in a crown. It fits a circle of radius 330. */
+/** A crowned ball that fits a circle of radius 330. The seams are transparent. */
 function drawLogo(color: string): string {
-  return `<g fill="none" stroke="${color}" stroke-width="30" stroke-linejoin="round">
-    <path d="M-235-190V30a235 235 0 0 0 470 0V-190L118-78 0-235-118-78Z"/>
-    <path d="M-82-118V70H82V-118"/><circle cy="70" r="82"/></g>`;
+  return `<mask id="seams"><g transform="translate(0 92) scale(2)">${drawBall('#FFFFFF', '#000000')}</g></mask>
+    <circle cy="92" r="200" fill="${color}" mask="url(#seams)"/>
+    <path d="M-112-142-140-262-64-212 0-290 64-212 140-262 112-142Z" fill="${color}" stroke="${color}" stroke-width="16" stroke-linejoin="round"/>`;
 }
 
 function drawPin(fill: string, border: string, ink: string): string {
@@ -30,7 +30,7 @@ const IMAGES = [
     content: `<circle r="800" fill="#FF6B1F"/>${drawLogo('#140A03')}`,
   },
   { name: 'icon-foreground', pixelSize: 1024, viewBoxSize: 1150, content: drawLogo('#140A03') },
-  { name: 'notification-icon', pixelSize: 96, viewBoxSize: 600, content: drawLogo('#FFFFFF') },
+  { name: 'notification-icon', pixelSize: 96, viewBoxSize: 620, content: drawLogo('#FFFFFF') },
   ...Object.entries(PINS).flatMap(([scheme, content]) =>
     [1, 2, 3].map((scale) => ({
       name: `court-pin-${scheme}${scale === 1 ? '' : `@${scale}x`}`,

@@ -15,7 +15,7 @@ type Projection = (position: Coordinates) => { left: number; top: number };
 const ProjectionContext = createContext<Projection>(() => ({ left: 0, top: 0 }));
 
 /** An equirectangular projection around the centre of the region. Drag to pan, and scroll to zoom. */
-function MapView({ ref, initialRegion, userPosition, bottomInset, children, ...props }: MapViewProps): ReactNode {
+function MapView({ ref, initialRegion, userPosition, insets, children, ...props }: MapViewProps): ReactNode {
   const [region, setRegion] = useState(initialRegion);
   const [size, setSize] = useState({ width: 0, height: 0 });
   useImperativeHandle(ref, () => ({ moveToRegion: setRegion }));
@@ -32,7 +32,7 @@ function MapView({ ref, initialRegion, userPosition, bottomInset, children, ...p
   const pixelsPerLat = pixelsPerLng / Math.cos(convertToRadians(region.lat));
   const projectPosition: Projection = ({ lat, lng }) => ({
     left: size.width / 2 + wrapLongitude(lng - region.lng) * pixelsPerLng,
-    top: (size.height - bottomInset) / 2 - (lat - region.lat) * pixelsPerLat,
+    top: (size.height + insets.top - insets.bottom) / 2 - (lat - region.lat) * pixelsPerLat,
   });
 
   function panRegion(current: MapRegion, deltaX: number, deltaY: number): MapRegion {

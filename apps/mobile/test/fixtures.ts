@@ -35,3 +35,22 @@ export function buildCourtSummary(overrides = {}) {
     ...overrides,
   };
 }
+
+const EMPTY_ACTIVITY = { runs: [], matches: [], offers: [], tournaments: [] };
+
+export function buildMapArea(overrides = {}) {
+  return { ...EMPTY_ACTIVITY, courts: [], presences: [], ...overrides };
+}
+
+export function buildCourtPage(overrides = {}) {
+  const details = { isNamed: true, hasLights: null, surface: null, accessNotes: '', attribution: null };
+  const court = buildCourtSummary(details);
+  return {
+    ...EMPTY_ACTIVITY,
+    court,
+    presence: { courtId: court.id, playerCount: 0, players: [], checkInExpiresAt: null },
+    leaderboard: { crownHolder: null, viewerStanding: null, crownGap: null, standings: [], nextCursor: null },
+    busyHours: null,
+    ...overrides,
+  };
+}

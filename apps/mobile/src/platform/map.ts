@@ -14,8 +14,8 @@ export interface MapViewProps {
   ref?: Ref<MapHandle>;
   initialRegion: MapRegion;
   userPosition: Coordinates | null;
-  /** The height of the overlay at the bottom. The region's centre is the centre of the area above it. */
-  bottomInset: number;
+  /** The heights of the overlays. The region's centre is the centre of the area between them. */
+  insets: { top: number; bottom: number };
   isOnline: boolean;
   /** Called when a gesture or animation ends. */
   onRegionChange: (region: MapRegion) => void;

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Row } from './layout';
@@ -47,10 +47,14 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio', isFloat
 }
 
 /** A horizontally scrolling row that extends into the screen margins. */
-export function ScrollRow({ children }: PropsWithChildren): ReactNode {
+export function ScrollRow({ initialOffset = 0, children }: PropsWithChildren<{ initialOffset?: number }>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const [offset] = useState(initialOffset);
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
+      onLayout={() => offset > 0 && scrollRef.current?.scrollTo({ x: offset, animated: false })}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -SCREEN_MARGIN, flexGrow: 0, flexShrink: 0 }}

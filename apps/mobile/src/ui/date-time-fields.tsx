@@ -9,6 +9,8 @@ import { formatCalendarDate, formatTime } from './time';
 import { useNow } from './use-now';
 import { addCalendarDays, convertToInstant, getWallClock } from './wall-clock';
 
+const DAY_TILE_WIDTH = 56;
+
 /** `value` is an ISO timestamp that is shown and edited in `timeZone`, normally the court's. */
 interface InstantFieldProps {
   value: string;
@@ -27,11 +29,11 @@ export function DayPicker({
   const selected = getWallClock(value, timeZone);
   const dates = Array.from({ length: dayCount }, (_, index) => addCalendarDays(today, index));
   return (
-    <ScrollRow>
+    <ScrollRow initialOffset={(dates.indexOf(selected.date) - 2) * (DAY_TILE_WIDTH + 8)}>
       {dates.map((date) => (
         <OptionTile
           key={date}
-          width={56}
+          width={DAY_TILE_WIDTH}
           caption={date === today ? 'Today' : formatCalendarDate(date, 'EEE')}
           text={formatCalendarDate(date, 'd')}
           accessibilityLabel={formatCalendarDate(date, 'EEEE, MMMM d')}

@@ -19,6 +19,7 @@ import { useRefreshControl } from '../../ui/use-refresh-control';
 import { BusyHoursChart } from '../check-ins/busy-hours-chart';
 import { WhoIsPlaying } from '../check-ins/who-is-playing';
 import { useCourtPage } from '../courts/court-queries';
+import { OfferCard } from '../offers/offer-card';
 import { CourtLeaderboard } from '../ratings/court-leaderboard';
 import { CrownCard } from '../ratings/crown-card';
 import { CourtAboutSection } from './court-about-section';
@@ -46,6 +47,9 @@ function CourtTabs({ page }: { page: CourtPage }): ReactNode {
               <ScheduledRow key={item.id} item={item} isCourtShown={false} />
             ))}
           </List>
+          {offers.map((offer) => (
+            <OfferCard key={offer.id} offer={offer} isCourtShown={false} />
+          ))}
           {upcomingCount === 0 && (
             <EmptyState
               icon={BasketballIcon}

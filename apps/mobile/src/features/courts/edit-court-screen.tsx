@@ -1,33 +1,25 @@
 import type { ApiError } from '@streetball/core/contract/api-error';
-import { COURT_SURFACES, type Court } from '@streetball/core/contract/courts';
+import type { Court } from '@streetball/core/contract/courts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { getErrorText } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
-import { Field } from '../../ui/field';
-import { Row } from '../../ui/layout';
 import { QueryScreen } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { AlreadyListedNotice } from './already-listed-notice';
+import { LightsField, SurfaceField } from './court-amenity-fields';
 import { HoopCountField, IndoorField } from './court-detail-fields';
 import { useCourtPage } from './court-queries';
-import { SURFACE_LABELS } from './surface-labels';
 
 const TITLE = 'Court details';
 const DIRTY = { shouldDirty: true };
-const LIGHT_OPTIONS = [
-  { value: true, label: 'Lit at night' },
-  { value: false, label: 'No lights' },
-];
 
 function EditCourtForm({ court }: { court: Court }): ReactNode {
   const [duplicateError, setDuplicateError] = useState<ApiError | null>(null);
@@ -87,25 +79,8 @@ function EditCourtForm({ court }: { court: Court }): ReactNode {
       )}
       <HoopCountField value={values.hoopCount} onChange={(value) => form.setValue('hoopCount', value, DIRTY)} />
       <IndoorField value={values.isIndoor} onChange={(value) => form.setValue('isIndoor', value, DIRTY)} />
-      <Field label="Lights">
-        <SegmentedControl
-          options={LIGHT_OPTIONS}
-          value={values.hasLights}
-          onChange={(value) => form.setValue('hasLights', value, DIRTY)}
-        />
-      </Field>
-      <Field label="Surface">
-        <Row wrap role="radiogroup" aria-label="Surface" style={{ rowGap: 0 }}>
-          {COURT_SURFACES.map((surface) => (
-            <Chip
-              key={surface}
-              label={SURFACE_LABELS[surface]}
-              isSelected={surface === values.surface}
-              onPress={() => form.setValue('surface', surface, DIRTY)}
-            />
-          ))}
-        </Row>
-      </Field>
+      <LightsField value={values.hasLights} onChange={(value) => form.setValue('hasLights', value, DIRTY)} />
+      <SurfaceField value={values.surface} onChange={(value) => form.setValue('surface', value, DIRTY)} />
       <FormTextField
         control={form.control}
         name="accessNotes"

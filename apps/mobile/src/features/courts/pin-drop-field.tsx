@@ -80,7 +80,7 @@ export function PinDropField({ initialCenter, error, onChange }: PinDropFieldPro
           ref={mapRef}
           initialRegion={initialRegion}
           userPosition={position}
-          bottomInset={0}
+          insets={{ top: 0, bottom: 0 }}
           isOnline={isOnline}
           onRegionChange={({ lat, lng, lngDelta }: MapRegion) =>
             onChange(lngDelta <= MAX_PRECISE_LNG_DELTA ? { lat, lng } : null)

@@ -71,7 +71,7 @@ export function LocationProvider({ children }: PropsWithChildren): ReactNode {
         const isDenied = permission === 'denied';
         showConfirmation({
           title: isDenied ? 'Location is off for Streetball' : 'Use your location?',
-          message: `${reason} Other players never see where you are.`,
+          message: `${reason} Other players never see your exact position.`,
           confirmLabel: isDenied ? 'Open Settings' : 'Continue',
           cancelLabel: 'Not now',
           onConfirm: () =>

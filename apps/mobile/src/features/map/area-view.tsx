@@ -4,6 +4,7 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../api/connectivity';
 import type { MapHandle, MapRegion } from '../../platform/map';
 import { usePlatform } from '../../platform/platform';
@@ -16,7 +17,7 @@ import { CourtSearchSheet } from '../courts/court-search-sheet';
 import { useLocation } from '../location/location-provider';
 import { applyFilters, DEFAULT_FILTERS } from './activity-filters';
 import { ClusteredPins } from './clustered-pins';
-import { HostRunButton, MapActions } from './map-actions';
+import { MapActions } from './map-actions';
 import { MapToolbar } from './map-toolbar';
 import { buildActivityItems, buildCourtItems } from './nearby-items';
 import { NearbyList } from './nearby-list';
@@ -26,6 +27,7 @@ import { useMapArea } from './use-map-area';
 
 const NEIGHBORHOOD_LNG_DELTA = 0.034;
 const SHEET_HEIGHT_RATIO = 0.31;
+const TOOLBAR_HEIGHT = 108;
 
 /** The courts around a centre, as a map with a sheet or as a list. */
 export function AreaView({ initialCenter }: { initialCenter: Coordinates }): ReactNode {
@@ -34,6 +36,7 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
   const { position } = useLocation();
   const isOnline = useIsOnline();
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const safeAreaTop = useSafeAreaInsets().top;
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState({
     lat: initialCenter.lat,
@@ -80,7 +83,6 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
           isFiltered={Object.values(filters).includes(false)}
           onAddCourt={openAddCourt}
         />
-        {view !== 'map' && activityItems.length > 0 && <HostRunButton />}
       </Section>
     </Column>
   );
@@ -92,7 +94,7 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
           ref={mapRef}
           initialRegion={mapRegion}
           userPosition={position}
-          bottomInset={sheetHeight}
+          insets={{ top: safeAreaTop + TOOLBAR_HEIGHT, bottom: sheetHeight }}
           isOnline={isOnline}
           onRegionChange={setRegion}
           onUnavailable={() => setView('mapUnavailable')}
@@ -114,7 +116,10 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
           <NearbySheet restingHeight={sheetHeight} header={header} items={items} />
         </>
       ) : (
-        <NearbyList header={header} items={items} onRefresh={query.refetch} />
+        <>
+          <NearbyList header={header} items={items} onRefresh={query.refetch} />
+          <MapActions bottom={12} onLocate={moveToCenter} />
+        </>
       )}
       {isSearchOpen && (
         <CourtSearchSheet

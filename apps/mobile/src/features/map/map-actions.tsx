@@ -8,11 +8,7 @@ import { Row } from '../../ui/layout';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { useLocation } from '../location/location-provider';
 
-export function HostRunButton(): ReactNode {
-  return <Button label="Host a run" size="small" icon={PlusIcon} onPress={() => router.push('/runs/new')} />;
-}
-
-/** The buttons that float above the sheet. */
+/** The buttons that float over the map or the list. */
 export function MapActions({
   bottom,
   onLocate,
@@ -27,7 +23,7 @@ export function MapActions({
       pointerEvents="box-none"
       style={{ position: 'absolute', bottom, left: SCREEN_MARGIN, right: SCREEN_MARGIN }}
     >
-      <HostRunButton />
+      <Button label="Host a run" size="small" icon={PlusIcon} onPress={() => router.push('/runs/new')} />
       <IconButton
         label="Show my location"
         variant="floating"

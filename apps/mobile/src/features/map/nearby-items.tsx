@@ -26,7 +26,7 @@ export type NearbyItem =
   | { kind: 'court'; id: string; court: CourtSummary }
   | { kind: 'heading'; id: string; title: string };
 
-/** Courts with players now, then what is scheduled. */
+/** Courts with players now, then the next run, which is what most players came for, then the rest by time. */
 export function buildActivityItems(area: MapArea): NearbyItem[] {
   const presenceItems = area.presences.flatMap((presence) => {
     const court = area.courts.find(({ id }) => id === presence.courtId);
@@ -36,7 +36,12 @@ export function buildActivityItems(area: MapArea): NearbyItem[] {
   const scheduledItems = buildScheduledItems(area).filter(
     ({ id }) => !presenceItems.some((item) => item.liveRunId === id),
   );
-  return [...presenceItems, ...scheduledItems];
+  const nextRunItems = scheduledItems.filter((item) => item.kind === 'run').slice(0, 1);
+  return [
+    ...presenceItems,
+    ...nextRunItems,
+    ...scheduledItems.filter((item) => !nextRunItems.some(({ id }) => id === item.id)),
+  ];
 }
 
 export function buildCourtItems({ courts }: MapArea): NearbyItem[] {

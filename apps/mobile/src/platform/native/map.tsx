@@ -32,7 +32,7 @@ function useTileFailure({ isOnline, onUnavailable }: MapViewProps, hasLoadedTile
 }
 
 function MapView(props: MapViewProps): ReactNode {
-  const { ref, initialRegion, userPosition, bottomInset, onRegionChange, children } = props;
+  const { ref, initialRegion, userPosition, insets, onRegionChange, children } = props;
   const mapRef = useRef<SystemMap>(null);
   const [isReady, setIsReady] = useState(false);
   const [hasLoadedTiles, setHasLoadedTiles] = useState(false);
@@ -51,7 +51,7 @@ function MapView(props: MapViewProps): ReactNode {
       customMapStyle={QUIET_MAP_STYLE}
       userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
       // Android cannot apply padding before the map exists.
-      mapPadding={isReady ? { top: 0, right: 0, left: 0, bottom: bottomInset } : undefined}
+      mapPadding={isReady ? { ...insets, right: 0, left: 0 } : undefined}
       showsUserLocation={userPosition !== null}
       showsMyLocationButton={false}
       showsPointsOfInterests={false}
