@@ -44,6 +44,7 @@ export const scenarios: Scenario[] = [
     prepare: ({ opponent, matchId }) =>
       opponent.call('proposeMatchTime', { matchId, startsAt: '2027-01-16T20:00:00Z' }),
   }),
+  createScenario('own-proposal', ['Big Sol', 'JayRock']),
   createScenario('cancelled', ['JayRock', 'Big Sol'], {
     prepare: ({ opponent, matchId }) => opponent.call('cancelMatch', { matchId }),
   }),
@@ -65,6 +66,7 @@ export const scenarios: Scenario[] = [
   createScenario('crown', ['JayRock', 'Lefty'], { buttonNames: ['Confirm 21–17'] }),
   createScenario('won', ['JayRock', 'Lefty']),
   createScenario('lost', ['Lefty', 'JayRock']),
+  createScenario('team-result', ['NiaHoops', 'DreDay']),
   createScenario('share', ['JayRock', 'Lefty'], { buttonNames: ['Share'] }),
   {
     name: 'history',

@@ -78,7 +78,7 @@ test('a proposed time moves the match once the other side accepts', async ({ ser
   await pageA.getByLabel('Monday, January 11').click();
   await pressButton(pageA, 'Send proposal');
 
-  await pressButton(pageB, 'Accept');
+  await pressButton(pageB, 'Accept new time');
 
   await expect(pageA.getByRole('heading', { name: 'Tomorrow, 3:00 PM' })).toBeVisible();
 });

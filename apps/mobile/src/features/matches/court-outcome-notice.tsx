@@ -7,7 +7,6 @@ import { joinDetails } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 
 function describePoints(points: number): string {
-  if (points === 0) return 'No court points for a loss.';
   return points > WIN_POINTS ? `${WIN_POINTS} for the win, ${points - WIN_POINTS} for beating a higher rating.` : '';
 }
 
@@ -23,7 +22,10 @@ export function CourtOutcomeNotice({ courtId, outcome }: { courtId: string; outc
     <Notice
       icon={CrownIcon}
       tone={points > 0 ? 'gold' : 'neutral'}
-      title={joinDetails(`+${points} court points`, viewerStanding && `now #${viewerStanding.rank}`)}
+      title={joinDetails(
+        points > 0 ? `+${points} court points` : 'No court points',
+        viewerStanding && `now #${viewerStanding.rank}`,
+      )}
       message={`${describePoints(points)} ${describeCrownRace(outcome)}`.trim()}
       onPress={() => router.push({ pathname: '/leaderboards', params: { courtId } })}
     />

@@ -40,7 +40,9 @@ function Particle({ index, progress }: { index: number; progress: SharedValue<nu
 
 /** Rays and confetti around the centre of the parent. At `progress` 1 only the rays remain. */
 export function CrownBurst({ progress }: { progress: SharedValue<number> }): ReactNode {
-  const { gold } = useTheme().colors;
+  const { scheme, colors } = useTheme();
+  // The light theme's gold is a text colour, which turns grey when it is translucent.
+  const rayColor = scheme === 'dark' ? colors.gold : colors.accent;
   const raysStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.4 + 0.6 * progress.get() }, { rotate: `${40 * progress.get()}deg` }],
@@ -51,8 +53,8 @@ export function CrownBurst({ progress }: { progress: SharedValue<number> }): Rea
         <Svg width={2 * RAY_LENGTH} height={2 * RAY_LENGTH}>
           <Defs>
             <RadialGradient id="rayFade" gradientUnits="userSpaceOnUse" cx={RAY_LENGTH} cy={RAY_LENGTH} r={RAY_LENGTH}>
-              <Stop offset={0} stopColor={gold} stopOpacity={0.4} />
-              <Stop offset={1} stopColor={gold} stopOpacity={0} />
+              <Stop offset={0} stopColor={rayColor} stopOpacity={0.4} />
+              <Stop offset={1} stopColor={rayColor} stopOpacity={0} />
             </RadialGradient>
           </Defs>
           <Path d={RAYS_PATH} fill="url(#rayFade)" />

@@ -32,14 +32,14 @@ function describeDeadline({ status, sides }: Match): { title: string; message: s
   }
   if (status === 'scheduled') {
     return {
-      title: 'Time to enter a score',
+      title: 'Score due in',
       message: 'Without one, the match is void.',
       timeoutMs: NO_SUBMISSION_TIMEOUT_MS,
     };
   }
   const timeoutMs = SINGLE_SUBMISSION_TIMEOUT_MS;
   return getClaimedScore(sides.a.claim ?? sides.b.claim)
-    ? { title: 'Counts in', message: 'This score stands unless it’s disputed by then.', timeoutMs }
+    ? { title: 'Counts in', message: 'This score stands unless it’s disputed.', timeoutMs }
     : { title: 'Void in', message: 'The match is void unless a score is entered by then.', timeoutMs };
 }
 

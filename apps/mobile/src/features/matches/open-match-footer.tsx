@@ -10,6 +10,7 @@ import { useNow } from '../../ui/use-now';
 import { openMatchChat } from './match-layout';
 import { getPerspective } from './match-perspective';
 import { useSubmitClaim } from './match-queries';
+import { ProposalButtons } from './proposal-notice';
 import type { MatchSheet } from './use-schedule-actions';
 
 interface FooterProps {
@@ -67,6 +68,7 @@ export function OpenMatchFooter({ match, onOpenSheet }: FooterProps): ReactNode 
   const { submissionRefusalReason: refusalReason, correctionDeadlineAt } = match;
 
   if (refusalReason === 'forbidden') return <WaitingFooter match={match} caption="Your captain enters the score" />;
+  if (match.requiredAction === 'answer_proposal') return <ProposalButtons match={match} />;
   if (match.requiredAction === 'complete_lineup')
     return <Button label="Fill your lineup" onPress={() => onOpenSheet('lineup')} />;
   if (refusalReason === 'match_not_started') {

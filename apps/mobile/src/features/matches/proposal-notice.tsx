@@ -10,12 +10,32 @@ import { useNow } from '../../ui/use-now';
 import { getPerspective } from './match-perspective';
 import { useCacheMatch } from './match-queries';
 
-export function ProposalNotice({ match }: { match: Match }): ReactNode {
-  const now = useNow();
+/** Accept and Decline for the other side's proposal, or Withdraw for the viewer's own. */
+export function ProposalButtons({ match: { id: matchId, proposal, viewerSide } }: { match: Match }): ReactNode {
   const onSuccess = useCacheMatch();
   const accept = useApiMutation('acceptMatchTime', { onSuccess });
   const discard = useApiMutation('discardMatchProposal', { onSuccess });
-  const { id: matchId, proposal } = match;
+  if (!proposal) return null;
+
+  const discardProps = { isLoading: discard.isPending, onPress: () => discard.mutate({ matchId }) };
+  if (proposal.side === viewerSide)
+    return <Button label="Withdraw" variant="floating" size="small" {...discardProps} />;
+  return (
+    <Row align="stretch">
+      <Button label="Decline" variant="secondary" flex={2} {...discardProps} />
+      <Button
+        label="Accept new time"
+        flex={3}
+        isLoading={accept.isPending}
+        onPress={() => accept.mutate({ matchId, startsAt: proposal.startsAt })}
+      />
+    </Row>
+  );
+}
+
+export function ProposalNotice({ match }: { match: Match }): ReactNode {
+  const now = useNow();
+  const { proposal } = match;
   if (!proposal) return null;
 
   const { side, opponent } = getPerspective(match);
@@ -28,27 +48,7 @@ export function ProposalNotice({ match }: { match: Match }): ReactNode {
       title={`Move to ${formatDayAndTime(proposal.startsAt, match.court.timeZone, now)}?`}
       message={isOwn ? `Waiting for ${name} to answer` : `Proposed by ${name}`}
     >
-      {match.isRepresentative && (
-        <Row>
-          <Button
-            label={isOwn ? 'Withdraw' : 'Decline'}
-            variant="floating"
-            size="small"
-            flex={1}
-            isLoading={discard.isPending}
-            onPress={() => discard.mutate({ matchId })}
-          />
-          {!isOwn && (
-            <Button
-              label="Accept"
-              size="small"
-              flex={1}
-              isLoading={accept.isPending}
-              onPress={() => accept.mutate({ matchId, startsAt: proposal.startsAt })}
-            />
-          )}
-        </Row>
-      )}
+      {isOwn && match.isRepresentative && <ProposalButtons match={match} />}
     </Notice>
   );
 }

@@ -57,17 +57,17 @@ export function RatingChangeCard({ match, score, isAnimated }: RatingChangeCardP
           <Text variant="label" numberOfLines={1}>
             {match.viewerSide && match.format === '1v1' ? 'Rating' : `${own.competitor.name} · rating`}
           </Text>
-          <Row gap={10}>
-            <Text variant="number" size={38} color="textMuted">
+          <Row gap={8}>
+            <Text variant="number" size={35} color="textMuted">
               {ratingBefore}
             </Text>
             <Icon icon={ArrowRightIcon} color="textMuted" size={22} />
-            <Text variant="number" size={38}>
+            <Text variant="number" size={35}>
               {shownRating}
             </Text>
           </Row>
         </Column>
-        <Text variant="number" size={38} color={isWin ? 'success' : 'danger'}>
+        <Text variant="number" size={35} color={isWin ? 'success' : 'danger'}>
           {formatDelta(shownRating - ratingBefore)}
         </Text>
       </Row>

@@ -66,7 +66,7 @@ export function ResultCard({ match, score }: { match: Match; score: Score }): Re
             Streetball
           </Text>
         </Row>
-        {courtOutcome?.hasTakenCrown && <Tag tone="gold" icon={CrownIcon} label="Took the crown" />}
+        {courtOutcome?.hasTakenCrown && <Tag tone="gold" icon={CrownIcon} label="New crown" />}
       </Row>
     </Column>
   );

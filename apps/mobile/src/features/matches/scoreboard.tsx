@@ -1,7 +1,7 @@
 import type { MatchSummary } from '@streetball/core/contract/matches';
 import { formatScore, getOppositeSide, getWinningSide, type Score, type Side } from '@streetball/core/rules/score';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AvatarLink } from '../../ui/avatar';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -10,12 +10,23 @@ import { getPerspective, type MatchSide } from './match-perspective';
 const NARROW_WINDOW_WIDTH = 360;
 const AVATAR_SIZE = 64;
 
-function SideColumn({ side, isRatingShown }: { side: MatchSide; isRatingShown: boolean }): ReactNode {
+interface SideColumnProps {
+  side: MatchSide;
+  align: 'flex-start' | 'center' | 'flex-end';
+  isRatingShown: boolean;
+}
+
+function SideColumn({ side, align, isRatingShown }: SideColumnProps): ReactNode {
   const { id, kind, name, rating } = side.competitor;
   return (
-    <Column flex={1} align="center">
+    <Column flex={1} align={align}>
       <AvatarLink id={id} name={name} kind={kind} size={AVATAR_SIZE} />
-      <Text variant="bodyStrong" align="center" numberOfLines={2} style={{ marginTop: 6, alignSelf: 'stretch' }}>
+      <Text
+        variant="bodyStrong"
+        align="center"
+        numberOfLines={2}
+        style={{ marginTop: 6, minWidth: AVATAR_SIZE, maxWidth: '100%' }}
+      >
         {name}
       </Text>
       {isRatingShown && (
@@ -28,7 +39,7 @@ function SideColumn({ side, isRatingShown }: { side: MatchSide; isRatingShown: b
 }
 
 function ScoreText({ score, firstSide }: { score: Score; firstSide: Side }): ReactNode {
-  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 56 : 74;
+  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 54 : 74;
   const renderPoints = (side: Side): ReactNode => (
     <Text
       variant="number"
@@ -54,9 +65,10 @@ function ScoreText({ score, firstSide }: { score: Score; firstSide: Side }): Rea
 export function Scoreboard({ match, score }: { match: MatchSummary; score?: Score | null }): ReactNode {
   const { side, own, opponent } = getPerspective(match);
   return (
-    <Row align="flex-start" gap={4} style={{ paddingVertical: 6 }}>
-      <SideColumn side={own} isRatingShown={!score} />
-      <Column justify="center" style={{ height: AVATAR_SIZE }}>
+    <Row align="flex-start" gap={24} style={{ marginVertical: 6 }}>
+      <SideColumn side={own} align={score ? 'flex-start' : 'center'} isRatingShown={!score} />
+      {/* The score is out of the flow, so that each name has half of the width. */}
+      <Column align="center" justify="center" style={styles.center}>
         {score ? (
           <ScoreText score={score} firstSide={side} />
         ) : (
@@ -65,7 +77,11 @@ export function Scoreboard({ match, score }: { match: MatchSummary; score?: Scor
           </Text>
         )}
       </Column>
-      <SideColumn side={opponent} isRatingShown={!score} />
+      <SideColumn side={opponent} align={score ? 'flex-end' : 'center'} isRatingShown={!score} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  center: { position: 'absolute', top: 0, left: 0, right: 0, height: AVATAR_SIZE, pointerEvents: 'none' },
+});

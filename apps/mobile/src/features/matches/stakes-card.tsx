@@ -1,18 +1,14 @@
 import type { Match } from '@streetball/core/contract/matches';
 import { calculateWinPoints } from '@streetball/core/rules/court-points';
-import { calculateRatingRanges, type RatingDeltaRange } from '@streetball/core/rules/rating';
+import { calculateRatingRanges } from '@streetball/core/rules/rating';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { ColorToken } from '../../ui/theme';
-import { formatRecord } from '../ratings/rating-texts';
+import { formatRange, formatRecord } from '../ratings/rating-texts';
 import { RecentForm } from '../ratings/recent-form';
 import { getPerspective, type MatchSide } from './match-perspective';
-
-function formatRange({ min, max }: RatingDeltaRange): string {
-  return min === max ? String(min) : `${min}–${max}`;
-}
 
 function Stake({ value, label, color }: { value: string; label: string; color?: ColorToken }): ReactNode {
   return (
@@ -59,7 +55,7 @@ export function StakesCard({ match }: { match: Match }): ReactNode {
           <Row align="flex-start" gap={0}>
             <Stake value={`+${formatRange(win)}`} label="if you win" color="success" />
             <Stake value={`−${formatRange(loss)}`} label="if you lose" color="danger" />
-            <Stake value={`+${calculateWinPoints(...ratings)}`} label="court points for a win" />
+            <Stake value={`+${calculateWinPoints(...ratings)}`} label="court points" />
           </Row>
         </>
       )}

@@ -10,6 +10,9 @@ import { Text } from '../../ui/text';
 import { useProfile } from '../auth/account-provider';
 import { CourtStandingRow } from './standing-row';
 
+// No-break spaces keep the phrase on one line.
+const WINDOW_TEXT = `Last ${COUNTED_RESULT_COUNT} games, ${COURT_WINDOW_DAY_COUNT} days`.replace(/ /g, '\u00a0');
+
 /** The crown card above the list already shows the holder. */
 export function omitCrownHolder({ standings, crownHolder }: CourtLeaderboardData): CourtStanding[] {
   return standings.filter((standing) => standing.rank !== crownHolder?.rank);
@@ -21,7 +24,7 @@ export function CrownGapText({ crownGap }: { crownGap: number | null }): ReactNo
     <Text variant="caption" align="center">
       {joinDetails(
         crownGap !== null && !isUnderSixteen && `${formatCount(crownGap, 'point')} to take the crown`,
-        `Last ${COUNTED_RESULT_COUNT} games, ${COURT_WINDOW_DAY_COUNT} days`,
+        WINDOW_TEXT,
       )}
     </Text>
   );
