@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message', exact: true });
@@ -10,6 +10,15 @@ export async function sendChatMessage(page: Page, text: string) {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(getComposer(page)).toHaveValue('');
   await expect(page.getByText(text, { exact: true })).toBeVisible();
+}
+
+/** FlashList positions its rows absolutely, so their document order is not their visual order. */
+export function listTextsFromTop(locator: Locator) {
+  return locator.evaluateAll((elements) =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map((element) => element.textContent),
+  );
 }
 
 /** Waits for the thread to load first, since an uncached thread cannot open offline. */

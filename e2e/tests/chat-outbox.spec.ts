@@ -16,6 +16,7 @@ async function queueOfflineMessages(server, openApp, texts) {
 
 /** Reloads the page with a socket that drops each server frame for which `shouldDropFrame` is true. */
 async function dropServerFrames(page, shouldDropFrame) {
+  await expect(getComposer(page)).toBeVisible();
   await page.routeWebSocket(/realtime/, (socket) => {
     socket.connectToServer().onMessage((text) => shouldDropFrame(JSON.parse(text), socket) || socket.send(text));
   });
@@ -93,7 +94,7 @@ test('a second account on the phone finds nothing of the first', async ({ server
 
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).last().click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
   await expect(page.getByLabel('Email', { exact: true })).toBeVisible();
   isSocketBlocked = false;
   await signInWithCode(page, server, secondPlayer.email);

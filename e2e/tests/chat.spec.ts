@@ -7,7 +7,7 @@ import {
 } from '@streetball/server/test/factories/chat';
 import { listTestNotifications } from '@streetball/server/test/factories/notifications';
 import { createTestPlayers } from '@streetball/server/test/factories/players';
-import { disconnectThread, getComposer, sendChatMessage } from '../support/chat';
+import { disconnectThread, getComposer, listTextsFromTop, sendChatMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 const REFUSAL_TEXT = 'Not sent · You can’t message this player';
@@ -74,7 +74,9 @@ test('a recipient who was disconnected catches up', async ({ server, openApp }) 
 
   await page.context().setOffline(false);
 
-  await expect(page.getByText(/^Message \d$/)).toHaveText(['Message 1', 'Message 2', 'Message 3']);
+  await expect
+    .poll(() => listTextsFromTop(page.getByText(/^Message \d$/)))
+    .toEqual(['Message 1', 'Message 2', 'Message 3']);
 });
 
 test('a message in an open thread causes no notification', async ({ server, openApp }) => {
