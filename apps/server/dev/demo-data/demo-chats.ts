@@ -49,9 +49,9 @@ const TEAM_CONVERSATION: DemoMessage[] = [
 ];
 
 const MATCH_CONVERSATION: DemoMessage[] = [
-  [0, 1, 'To 21, ones and twos?'],
-  [0, 0, 'Works. Make it take it?'],
-  [0, 1, 'Loser’s ball. I’ll be on the far hoop by the fence'],
+  [17, 1, 'To 21, ones and twos?'],
+  [15, 0, 'Works. Make it take it?'],
+  [14, 1, 'Loser’s ball. I’ll be on the far hoop by the fence'],
 ];
 
 /** Each sender has read the thread up to their own message. */

@@ -30,7 +30,7 @@ function MessageBubble({ thread, message, sender, isFirstOfGroup, onShowActions 
 
   if (message.isRemoved) return <Bubble text={REMOVED_MESSAGE_TEXT} variant="placeholder" {...shape} />;
   if (isOwn) return <Bubble text={message.text} variant="sent" {...shape} />;
-  if (isGroupChannel(thread) && thread.blockedPlayerIds.includes(sender.id) && expandedId !== message.id) {
+  if (thread.kind !== 'dm' && thread.blockedPlayerIds.includes(sender.id) && expandedId !== message.id) {
     return (
       <Touchable onPress={() => setExpandedId(message.id)}>
         <Bubble text={`${BLOCKED_MESSAGE_TEXT} · Show`} variant="placeholder" {...shape} />
@@ -52,7 +52,7 @@ function MessageBubble({ thread, message, sender, isFirstOfGroup, onShowActions 
 
 /** A stored message that a player wrote. In a group, the first of a series has the name and the last the avatar. */
 export function TextMessage(props: TextMessageProps): ReactNode {
-  const { thread, message, sender, isFirstOfGroup, isLastOfGroup } = props;
+  const { thread, message, sender, isFirstOfGroup, isLastOfGroup, isTimeShown } = props;
   const { timeZone } = usePlatform();
   const isOwn = sender.id === useProfile().id;
   const hasSenderDetails = !isOwn && isGroupChannel(thread);
@@ -75,7 +75,7 @@ export function TextMessage(props: TextMessageProps): ReactNode {
           <MessageBubble {...props} />
         </Column>
       </Row>
-      {isLastOfGroup && (
+      {isTimeShown && (
         <Text variant="caption" size={12} align={isOwn ? 'right' : undefined} style={captionStyle}>
           {isOwn ? `Sent · ${timeText}` : timeText}
         </Text>

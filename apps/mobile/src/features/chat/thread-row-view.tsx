@@ -28,6 +28,7 @@ function RowContentView({ thread, row, onShowActions }: ThreadRowViewProps): Rea
         message={message}
         sender={message.sender}
         onShowActions={onShowActions}
+        isTimeShown={row.isTimeShown}
         {...position}
       />
     );
@@ -44,7 +45,7 @@ export function ThreadRowView(props: ThreadRowViewProps): ReactNode {
   const { timeZone, getNow } = usePlatform();
   const { createdAt, isFirstOfDay, isLastOfGroup } = props.row;
   return (
-    <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: isLastOfGroup ? 10 : 3 }}>
+    <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: isLastOfGroup ? 8 : 3 }}>
       {isFirstOfDay && (
         <Text variant="captionStrong" color="textMuted" align="center" style={{ paddingTop: 8, paddingBottom: 12 }}>
           {formatDay(createdAt, timeZone, getNow())}

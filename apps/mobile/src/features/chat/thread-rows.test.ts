@@ -18,6 +18,18 @@ describe('buildThreadRows', () => {
     expect(buildThreadRows(messages, [], TIME_ZONE)[1]).toMatchObject({ isFirstOfGroup });
   });
 
+  it('shows the time before a pause and on the last message', () => {
+    const times = ['2027-01-10T18:00:00Z', '2027-01-10T18:01:00Z', '2027-01-10T18:30:00Z'];
+
+    const rows = buildThreadRows(
+      times.map((time) => buildMessage('jay', time)),
+      [],
+      TIME_ZONE,
+    );
+
+    expect(rows.map((row) => row.isTimeShown)).toEqual([false, true, true]);
+  });
+
   it('starts a day at local midnight', () => {
     const times = ['2027-01-10T18:00:00Z', '2027-01-11T04:59:00Z', '2027-01-11T05:00:00Z'];
 

@@ -12,6 +12,8 @@ export interface RowPosition {
   isFirstOfDay: boolean;
   isFirstOfGroup: boolean;
   isLastOfGroup: boolean;
+  /** True for the last stored message, and for one that a pause follows. */
+  isTimeShown: boolean;
 }
 
 /** A pending message keeps its `id` when it is stored, so its row is not remounted. */
@@ -35,10 +37,14 @@ export function buildThreadRows(messages: Message[], entries: OutboxEntry[], tim
     return { content, id, createdAt, date: getWallClock(createdAt, timeZone).date, groupKey: getGroupKey(content) };
   });
 
-  function isGroupedWithPrevious(index: number): boolean {
+  function isSoonAfterPrevious(index: number): boolean {
     const [previous, item] = [items[index - 1], items[index]];
-    if (!previous || !item || previous.groupKey !== item.groupKey || previous.date !== item.date) return false;
+    if (!previous || !item || previous.date !== item.date) return false;
     return Date.parse(item.createdAt) - Date.parse(previous.createdAt) <= MAX_GROUP_INTERVAL_MS;
+  }
+
+  function isGroupedWithPrevious(index: number): boolean {
+    return isSoonAfterPrevious(index) && items[index - 1]?.groupKey === items[index]?.groupKey;
   }
 
   return items.map(({ content, id, createdAt, date }, index) => ({
@@ -49,5 +55,6 @@ export function buildThreadRows(messages: Message[], entries: OutboxEntry[], tim
     isFirstOfDay: date > (items[index - 1]?.date ?? ''),
     isFirstOfGroup: !isGroupedWithPrevious(index),
     isLastOfGroup: !isGroupedWithPrevious(index + 1),
+    isTimeShown: index === messages.length - 1 || !isSoonAfterPrevious(index + 1),
   }));
 }

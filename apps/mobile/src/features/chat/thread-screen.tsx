@@ -6,7 +6,7 @@ import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Divider, Row } from '../../ui/layout';
 import { getUsableData, QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
@@ -62,7 +62,7 @@ function ThreadView({ thread }: { thread: Thread }): ReactNode {
         }
         isScrollable={false}
       >
-        {thread.kind === 'match' && thread.refId !== null && <ThreadMatchCard matchId={thread.refId} />}
+        {thread.kind === 'match' && thread.refId !== null ? <ThreadMatchCard matchId={thread.refId} /> : <Divider />}
         <MessageList thread={thread} listRef={listRef} />
         <ThreadFooter thread={thread} onQueued={handleQueuedMessage} />
       </Screen>
