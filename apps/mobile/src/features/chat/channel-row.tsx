@@ -2,9 +2,9 @@ import type { ChannelSummary } from '@streetball/core/contract/chat';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { usePlatform } from '../../platform/platform';
-import { Avatar } from '../../ui/avatar';
+import { AvatarLink } from '../../ui/avatar';
 import { CountBadge } from '../../ui/count-badge';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { formatDay, formatTime, getDayOffset } from '../../ui/time';
@@ -39,38 +39,40 @@ export function ChannelRow({ channel, now }: { channel: ChannelSummary; now: Dat
   ];
 
   return (
-    <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={() => router.push(`/chats/${id}`)}>
-      <Row gap={12} style={{ paddingVertical: 12 }}>
-        <Avatar id={counterpart.id} name={counterpart.name} kind={counterpart.kind} size={50} />
-        <Column flex={1} gap={2}>
-          <Row>
-            <Row flex={1}>
-              <Text variant="bodyStrong" size={16} numberOfLines={1}>
-                {counterpart.name}
-              </Text>
-              {kind !== 'dm' && (
-                <Row>
-                  <Tag label={KIND_TAGS[kind]} />
-                </Row>
-              )}
-            </Row>
-            <Text variant="caption" size={12} color={isUnread ? 'accentText' : 'textMuted'}>
-              {timeText}
+    <Row gap={12}>
+      <AvatarLink id={counterpart.id} name={counterpart.name} kind={counterpart.kind} size={50} />
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => router.push(`/chats/${id}`)}
+        style={{ flex: 1, minHeight: 74, justifyContent: 'center', gap: 2, paddingVertical: 12 }}
+      >
+        <Row>
+          <Row flex={1}>
+            <Text variant="bodyStrong" size={16} numberOfLines={1}>
+              {counterpart.name}
             </Text>
+            {kind !== 'dm' && (
+              <Row>
+                <Tag label={KIND_TAGS[kind]} />
+              </Row>
+            )}
           </Row>
-          <Row>
-            <Text
-              size={14}
-              color={lastEntry?.refusalCode ? 'danger' : previewColor}
-              numberOfLines={1}
-              style={{ flex: 1 }}
-            >
-              {previewText.replace(/\s+/g, ' ')}
-            </Text>
-            <CountBadge count={unreadCount} />
-          </Row>
-        </Column>
-      </Row>
-    </Touchable>
+          <Text variant="caption" size={12} color={isUnread ? 'accentText' : 'textMuted'}>
+            {timeText}
+          </Text>
+        </Row>
+        <Row>
+          <Text
+            size={14}
+            color={lastEntry?.refusalCode ? 'danger' : previewColor}
+            numberOfLines={1}
+            style={{ flex: 1 }}
+          >
+            {previewText.replace(/\s+/g, ' ')}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </Row>
+      </Touchable>
+    </Row>
   );
 }

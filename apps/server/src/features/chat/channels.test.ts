@@ -4,8 +4,10 @@ import {
   createTeamChannel,
   createTestMessage,
   listThreadTexts,
+  runMessageNotificationJobs,
   sendMessageFrame,
 } from '../../../test/factories/chat';
+import { listTestNotifications } from '../../../test/factories/notifications';
 import { createTestPlayer } from '../../../test/factories/players';
 import { it } from '../../../test/fixtures';
 import { connectSocket } from '../../../test/test-socket';
@@ -96,6 +98,16 @@ describe('addSystemMessage', () => {
 });
 
 describe('removeMessage', () => {
+  it('deletes the notification that quotes the message', async ({ server }) => {
+    const { sender, recipient, channelId } = await createDirectChannel(server);
+    const message = await createTestMessage(server, sender, channelId);
+    await runMessageNotificationJobs(server);
+
+    await runTransaction(server.context, (transaction) => removeMessage(transaction, message.id));
+
+    expect(await listTestNotifications(recipient)).toEqual([]);
+  });
+
   it('replaces the message on connected devices', async ({ server }) => {
     const { sender, recipient, channelId } = await createDirectChannel(server);
     const message = await createTestMessage(server, sender, channelId);
