@@ -1,5 +1,8 @@
+import { expect } from '@playwright/test';
+import { DAY_MS } from '@streetball/core/rules/durations';
 import { createTestNotification } from '@streetball/server/test/factories/notifications';
 import { createTestPlayer } from '@streetball/server/test/factories/players';
+import { createTestRun } from '@streetball/server/test/factories/runs';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
 async function openInbox({ openApp, signInAs, server }: ScenarioContext, pushPermission: string) {
@@ -28,4 +31,17 @@ export const scenarios: Scenario[] = [
   },
   { name: 'settings', route: 'settings/notifications', open: (context) => openSettings(context, 'granted') },
   { name: 'settings-push-denied', route: 'settings/notifications', open: (context) => openSettings(context, 'denied') },
+  {
+    name: 'push-prompt',
+    route: 'runs/[runId]',
+    async open({ openApp, server, signInAs, getCourtId }) {
+      const startsAt = new Date(server.clock.getNow().getTime() + DAY_MS).toISOString();
+      const run = await createTestRun(await signInAs('MikaB'), await getCourtId('The Cage'), { startsAt });
+      const device = { pushPermission: 'undetermined' };
+      const page = await openApp(await createTestPlayer(server), { path: `/runs/${run.id}`, device });
+      await page.getByRole('button', { name: 'Join run', exact: true }).click();
+      await expect(page.getByRole('button', { name: 'Not now' })).toBeVisible();
+      return page;
+    },
+  },
 ];

@@ -71,7 +71,7 @@ test('after a switch of accounts, the phone receives only the pushes of the seco
   const page = await openApp(firstPlayer, { path: '/settings' });
   const pushToken = await waitForPushToken(server, firstPlayer);
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
   await signInWithCode(page, server, secondPlayer.email);
   await waitForPushToken(server, secondPlayer);
 
