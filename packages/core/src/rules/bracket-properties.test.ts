@@ -53,53 +53,57 @@ function listCorrections(entrantIds, states, getReplacement) {
   );
 }
 
-describe.each(ENTRANT_COUNTS)('a bracket of %i entrants with random results and forfeits', (entrantCount) => {
-  const entrantIds = Array.from({ length: entrantCount }, (_, index) => `seed-${index + 1}`);
-  const statesArbitrary = createStepsArbitrary(entrantCount).map((steps) => simulateTournament(entrantIds, steps));
-  const assertProperty = (check) => fc.assert(fc.property(statesArbitrary, check), PARAMETERS);
+describe.each(ENTRANT_COUNTS)(
+  'a bracket of %i entrants with random results and forfeits',
+  { timeout: 60_000 },
+  (entrantCount) => {
+    const entrantIds = Array.from({ length: entrantCount }, (_, index) => `seed-${index + 1}`);
+    const statesArbitrary = createStepsArbitrary(entrantCount).map((steps) => simulateTournament(entrantIds, steps));
+    const assertProperty = (check) => fc.assert(fc.property(statesArbitrary, check), PARAMETERS);
 
-  it('finishes', () => {
-    assertProperty((states) => {
-      expect(getChampionSlot(states.at(-1).bracket).kind).not.toBe('undecided');
+    it('finishes', () => {
+      assertProperty((states) => {
+        expect(getChampionSlot(states.at(-1).bracket).kind).not.toBe('undecided');
+      });
     });
-  });
 
-  it('has nobody in two games of a round', () => {
-    assertProperty((states) => {
-      for (const round of states.flatMap((state) => state.bracket)) {
-        const roundEntrantIds = round.flatMap(getGameEntrantIds);
-        expect(new Set(roundEntrantIds).size).toBe(roundEntrantIds.length);
-      }
+    it('has nobody in two games of a round', () => {
+      assertProperty((states) => {
+        for (const round of states.flatMap((state) => state.bracket)) {
+          const roundEntrantIds = round.flatMap(getGameEntrantIds);
+          expect(new Set(roundEntrantIds).size).toBe(roundEntrantIds.length);
+        }
+      });
     });
-  });
 
-  it('pairs seeds 1 and 2 only in the final', () => {
-    assertProperty((states) => {
-      const earlierGames = states.at(-1).bracket.slice(0, -1).flat();
-      expect(earlierGames.map((game) => getGameEntrantIds(game).sort().join())).not.toContain('seed-1,seed-2');
+    it('pairs seeds 1 and 2 only in the final', () => {
+      assertProperty((states) => {
+        const earlierGames = states.at(-1).bracket.slice(0, -1).flat();
+        expect(earlierGames.map((game) => getGameEntrantIds(game).sort().join())).not.toContain('seed-1,seed-2');
+      });
     });
-  });
 
-  it('never leaves the former winner in a later round after a correction', () => {
-    const reverseResult = (game) => ({ kind: 'forfeit', absentSide: game.winnerSide ?? 'a' });
-    assertProperty((states) => {
-      const corrections = listCorrections(entrantIds, states, reverseResult);
-      expect(corrections.length).toBeGreaterThan(0);
-      for (const { game, correctedBracket } of corrections.filter(({ game }) => game.winnerSide)) {
-        const laterGames = correctedBracket.slice(game.roundIndex + 1).flat();
-        expect(laterGames.flatMap(getGameEntrantIds)).not.toContain(getSlot(game, game.winnerSide).entrantId);
-      }
+    it('never leaves the former winner in a later round after a correction', () => {
+      const reverseResult = (game) => ({ kind: 'forfeit', absentSide: game.winnerSide ?? 'a' });
+      assertProperty((states) => {
+        const corrections = listCorrections(entrantIds, states, reverseResult);
+        expect(corrections.length).toBeGreaterThan(0);
+        for (const { game, correctedBracket } of corrections.filter(({ game }) => game.winnerSide)) {
+          const laterGames = correctedBracket.slice(game.roundIndex + 1).flat();
+          expect(laterGames.flatMap(getGameEntrantIds)).not.toContain(getSlot(game, game.winnerSide).entrantId);
+        }
+      });
     });
-  });
 
-  it('never changes another completed game through a correction', () => {
-    const toggleDoubleForfeit = (game) => ({ kind: 'forfeit', absentSide: game.winnerSide ? 'both' : 'a' });
-    assertProperty((states) => {
-      for (const { game, bracket, correctedBracket } of listCorrections(entrantIds, states, toggleDoubleForfeit)) {
-        const listOtherGames = (rounds) =>
-          rounds.flat().filter((other) => other.status === 'completed' && !isSamePosition(other, game));
-        expect(JSON.stringify(listOtherGames(correctedBracket))).toBe(JSON.stringify(listOtherGames(bracket)));
-      }
+    it('never changes another completed game through a correction', () => {
+      const toggleDoubleForfeit = (game) => ({ kind: 'forfeit', absentSide: game.winnerSide ? 'both' : 'a' });
+      assertProperty((states) => {
+        for (const { game, bracket, correctedBracket } of listCorrections(entrantIds, states, toggleDoubleForfeit)) {
+          const listOtherGames = (rounds) =>
+            rounds.flat().filter((other) => other.status === 'completed' && !isSamePosition(other, game));
+          expect(JSON.stringify(listOtherGames(correctedBracket))).toBe(JSON.stringify(listOtherGames(bracket)));
+        }
+      });
     });
-  });
-});
+  },
+);

@@ -54,7 +54,8 @@ export function DeleteAccountScreen(): ReactNode {
   const confirmDeletion = (): void =>
     showConfirmation({
       title: `Delete ${displayName}?`,
-      message: 'Your account, rating and messages are erased right away. Nobody can bring them back.',
+      message:
+        'Your profile and messages are erased right away, and you leave every leaderboard. This can’t be undone.',
       confirmLabel: 'Delete forever',
       cancelLabel: 'Keep my account',
       isDestructive: true,

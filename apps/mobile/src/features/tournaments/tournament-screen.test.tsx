@@ -51,6 +51,12 @@ async function pressButtons(...names) {
   for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+async function saveSemiFinalScore() {
+  await pressButtons('Enter score · Ben vs Cam');
+  for (const digit of ['2', '1', '9']) fireEvent.press(await screen.findByLabelText(digit));
+  await pressButtons('Save score');
+}
+
 describe('TournamentScreen', () => {
   it('says why entry is disabled', async () => {
     await renderTournament({ registrationRefusalReason: 'tournament_full' });
@@ -86,7 +92,7 @@ describe('TournamentScreen', () => {
   it('sends the score of the next game', async () => {
     const { api } = await renderTournament({ ...LIVE, isOrganiser: true });
 
-    await pressButtons('Enter score · Ben vs Cam', '2', '1', '9', 'Save score');
+    await saveSemiFinalScore();
 
     await waitFor(() => expect(api.getInputs('recordGameResult')).toMatchObject([SEMI_FINAL_RESULT]));
   });
@@ -95,7 +101,7 @@ describe('TournamentScreen', () => {
     const recordGameResult = () => Promise.reject(new ApiError('internal_error', 'failed'));
     await renderTournament({ ...LIVE, isOrganiser: true }, { recordGameResult });
 
-    await pressButtons('Enter score · Ben vs Cam', '2', '1', '9', 'Save score');
+    await saveSemiFinalScore();
 
     await screen.findByText('Something went wrong on our side. Try again.');
     expect(screen.getByRole('radio', { name: 'Ben: 21' })).toBeOnTheScreen();
