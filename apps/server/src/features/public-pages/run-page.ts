@@ -15,6 +15,8 @@ export async function buildRunPage(context: QueryContext, runId: string): Promis
     opensApp: true,
     values: {
       run,
+      // The time goes on a line of its own, below the date.
+      heading: run.startText.replace(/, (?=\d+:)/, '\n'),
       isActive: run.status === 'open' || run.status === 'full',
       courtFacts: listCourtFacts(court),
       directionsUrl: buildDirectionsUrl(court),

@@ -15,7 +15,8 @@ body {
   overflow-wrap: anywhere;
 }
 h1 {
-  font: 800 clamp(2.75rem, 14vw, 4.5rem) / 0.98 var(--display-font);
+  font: 800 clamp(2.25rem, 13vw, 4.5rem) / 0.98 var(--display-font);
+  white-space: pre-line;
   text-transform: uppercase;
 }
 h1,
