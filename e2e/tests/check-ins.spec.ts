@@ -11,7 +11,7 @@ test("a check-in appears on another player's map", async ({ server, openApp }) =
 
   await courtPage.getByRole('button', { name: 'Check in' }).click();
 
-  await expect(mapPage.getByText('1 playing').first()).toBeVisible();
+  await expect(mapPage.getByRole('button', { name: 'Riverside Park, live, 1 playing' })).toBeVisible();
 });
 
 test('a check-in from 1 km away is refused with the reason', async ({ server, openApp }) => {

@@ -52,8 +52,9 @@ export function CheckInButton({ court, presence }: CheckInButtonProps): ReactNod
 
   function startCheckIn(): void {
     setIsLocating(true);
-    requestPosition('Your location confirms that you’re at the court, and the court’s page then lists you as playing.', ({ lat, lng }) =>
-      checkIn.mutate({ courtId: court.id, lat, lng }),
+    requestPosition(
+      'Your location confirms that you’re at the court, and the court’s page then lists you as playing.',
+      ({ lat, lng }) => checkIn.mutate({ courtId: court.id, lat, lng }),
     )
       .catch(showErrorToast)
       .finally(() => setIsLocating(false));

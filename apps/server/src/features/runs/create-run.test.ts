@@ -45,6 +45,12 @@ describe('createRun', () => {
     await expect(createHostedRun(server, overrides)).rejects.toMatchObject({ code });
   });
 
+  it('masks a slur in the note', async ({ server }) => {
+    const { run } = await createHostedRun(server, { note: 'No retards' });
+
+    expect(run.note).toBe('No *******');
+  });
+
   it('makes one run from concurrent retries', async ({ server }) => {
     const host = await createTestPlayer(server);
     const court = await createTestCourt(host);

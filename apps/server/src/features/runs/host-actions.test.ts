@@ -38,6 +38,12 @@ describe('updateRun', () => {
     expect(await updateTestRun(host, runId, changes)).toMatchObject(changes);
   });
 
+  it('masks a slur in the note', async ({ server }) => {
+    const { host, runId } = await createHostedRun(server);
+
+    expect(await updateTestRun(host, runId, { note: 'No retards' })).toMatchObject({ note: 'No *******' });
+  });
+
   it('changes the note of a live run', async ({ server }) => {
     const { host, runId } = await createHostedRun(server);
     server.clock.setTime('2027-01-10T20:30:00Z');

@@ -43,6 +43,14 @@ describe('postRunAnnouncement', () => {
     expect((await viewer.call('getRun', { runId })).announcements).toEqual([]);
   });
 
+  it('masks a slur', async ({ server }) => {
+    const { host, runId } = await createHostedRun(server);
+
+    expect((await postAnnouncement(host, runId, { text: 'No retards' })).announcements).toMatchObject([
+      { text: 'No *******' },
+    ]);
+  });
+
   it('refuses text of whitespace only', async ({ server }) => {
     const { host, runId } = await createHostedRun(server);
 
