@@ -31,17 +31,15 @@ function describeDay(averages: number[]): string {
 
 interface BusyHoursChartProps {
   court: CourtSummary;
-  busyHours: BusyHours | null;
+  busyHours: BusyHours;
 }
 
-/** Renders nothing until the court has enough data. */
 export function BusyHoursChart({ court, busyHours }: BusyHoursChartProps): ReactNode {
   const { colors } = useTheme();
   const { date, time } = getWallClock(useNow(), court.timeZone);
   const currentWeekday = new Date(date).getUTCDay();
   const [weekday, setWeekday] = useState(currentWeekday);
-  const averages = busyHours?.[weekday];
-  if (!busyHours || !averages) return null;
+  const averages = busyHours[weekday] ?? [];
 
   const currentHour = weekday === currentWeekday ? Number(time.slice(0, 2)) : null;
   // Every weekday has the same scale and hours, so that days can be compared.
