@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'benchmark/**'];
 const CONFIG_FILES = ['**/*.{js,cjs}', '**/vitest.config.ts'];
 
 // Node and Chromium have these, so neither the tests nor the type checker notice that Hermes does not.
