@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-// The app draws its own focus border, as it does on a phone.
-const BROWSER_STYLES = 'input, textarea { outline: none } * { scrollbar-width: none }';
+// As on a phone: no focus outline, no scroll bars, and a multiline input that grows with its text.
+const BROWSER_STYLES =
+  'input, textarea { outline: none } textarea { field-sizing: content } * { scrollbar-width: none }';
 
 /** Limits the preview to the width of a large phone. */
 export function PhoneFrame({ children }: PropsWithChildren): ReactNode {

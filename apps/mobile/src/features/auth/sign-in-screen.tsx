@@ -9,7 +9,7 @@ import { useSession } from './session-provider';
 export function SignInScreen(): ReactNode {
   const { session } = useSession();
   const { next } = useLocalSearchParams<{ next?: string }>();
-  const [email, setEmail] = useState(session.status === 'signedOut' ? (session.expiredEmail ?? '') : '');
+  const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   if (session.status === 'signedIn') return <Redirect href={next && /^\/\w/.test(next) ? next : '/'} withAnchor />;
@@ -17,7 +17,8 @@ export function SignInScreen(): ReactNode {
   if (isCodeSent) return <CodeStep email={email} onLeave={() => setIsCodeSent(false)} />;
   return (
     <EmailStep
-      initialEmail={email}
+      key={session.expiredEmail}
+      initialEmail={email || (session.expiredEmail ?? '')}
       isSessionExpired={session.expiredEmail !== undefined}
       onCodeSent={(recipient) => {
         setEmail(recipient);

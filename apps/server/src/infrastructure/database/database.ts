@@ -1,10 +1,14 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { createPreparingPool } from './prepared-statements';
 import type { DB } from './schema';
 
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 8000;
+
+/** Every statement here is short, so JIT compilation and parallel workers cost more than they save. */
+export const CONNECTION_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const types = new pg.TypeOverrides();
@@ -19,6 +23,7 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: CONNECTION_OPTIONS,
     types: createTypeParsers(),
   });
   // An unhandled error event terminates the process. The pool emits it for idle clients, a client for itself.
@@ -28,7 +33,10 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
 }
 
 /** Opens a database for the duration of `operation`. For commands that run without a server. */
