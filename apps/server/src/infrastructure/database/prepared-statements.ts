@@ -34,7 +34,7 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
     }
     // The other overload of `query` is for cursors, which this server does not configure.
     return {
-      query: runQuery as PostgresPoolClient['query'],
+      query: runQuery as unknown as PostgresPoolClient['query'],
       release: (destroy) => client.release(destroy || hasStalePlan),
     };
   }
