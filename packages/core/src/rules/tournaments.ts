@@ -6,7 +6,7 @@ export type TournamentSize = (typeof TOURNAMENT_SIZES)[number];
 
 export const TOURNAMENT_NAME_MIN_LENGTH = 3;
 export const TOURNAMENT_NAME_MAX_LENGTH = 40;
-export const MIN_TOURNAMENT_LEAD_TIME_MS = 15 * MINUTE_MS;
+const MIN_TOURNAMENT_LEAD_TIME_MS = 15 * MINUTE_MS;
 export const MAX_TOURNAMENT_LEAD_TIME_MS = 60 * DAY_MS;
 
 /** An unfinished tournament leaves the map this long after its start. Its organiser can still finish it. */
