@@ -4,7 +4,7 @@ import ReconnectingWebSocket from 'partysocket/ws';
 const HEARTBEAT_INTERVAL_MS = 25_000;
 
 /** `disconnected` is raised locally, whenever the socket closes. */
-export type ConnectionEvent = ServerFrame | { type: 'disconnected' };
+type ConnectionEvent = ServerFrame | { type: 'disconnected' };
 
 export interface RealtimeConnection {
   isAuthenticated: () => boolean;

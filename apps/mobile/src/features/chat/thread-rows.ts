@@ -5,7 +5,7 @@ import type { OutboxEntry } from './outbox';
 
 const MAX_GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
-export type RowContent = { kind: 'message'; message: Message } | { kind: 'outbox'; entry: OutboxEntry };
+type RowContent = { kind: 'message'; message: Message } | { kind: 'outbox'; entry: OutboxEntry };
 
 export interface RowPosition {
   /** A day separator precedes the row. */

@@ -14,7 +14,7 @@ interface EventListenerOptions {
   onReconnect: () => void;
 }
 
-export interface EventListener {
+interface EventListener {
   start: () => Promise<void>;
   stop: () => Promise<void>;
 }

@@ -11,10 +11,9 @@ import { createEventListener } from './event-listener';
 
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 
-export interface RealtimeServer {
+interface RealtimeServer {
   start: () => Promise<void>;
   stop: () => Promise<void>;
-  getConnectionCount: () => number;
 }
 
 export function createRealtimeServer(
@@ -49,6 +48,5 @@ export function createRealtimeServer(
       for (const socket of socketServer.clients) socket.close(SERVICE_RESTART_CLOSE_CODE);
       await listener.stop();
     },
-    getConnectionCount: () => connections.size,
   };
 }
