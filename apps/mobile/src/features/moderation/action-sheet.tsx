@@ -19,6 +19,7 @@ export const ReportIdContext = createContext<string | undefined>(undefined);
 
 export const NOTE_FIELD_PROPS = {
   label: 'Note (optional)',
+  placeholder: 'Why you’re doing this',
   hint: 'Only moderators see it, in the audit log.',
   maxLength: MODERATION_NOTE_MAX_LENGTH,
 };

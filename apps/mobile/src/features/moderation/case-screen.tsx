@@ -5,18 +5,21 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/use-api-query';
 import { QueryScreen } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { ReportIdContext } from './action-sheet';
 import { CaseSections } from './case-sections';
 import { TargetCard } from './target-card';
 
 export function CaseScreen(): ReactNode {
-  const { targetType, targetId } = useLocalSearchParams<ReportTarget>();
+  const { targetType, targetId, reportId } = useLocalSearchParams<ReportTarget & { reportId?: string }>();
   const query = useApiQuery('getModerationCase', { targetType, targetId }, { topics: ['account:moderation'] });
   return (
     <QueryScreen title="Moderate" query={query}>
       {(moderationCase) => (
         <Screen title={`Moderate ${TARGET_NOUNS[moderationCase.target.type]}`} gap={20} onRefresh={query.refetch}>
           <TargetCard target={moderationCase.target} />
-          <CaseSections moderationCase={moderationCase} reportsTitle="Reports" />
+          <ReportIdContext value={reportId}>
+            <CaseSections moderationCase={moderationCase} reportsTitle="Reports" />
+          </ReportIdContext>
         </Screen>
       )}
     </QueryScreen>

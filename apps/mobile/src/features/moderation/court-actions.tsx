@@ -5,12 +5,16 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { use, useState, type ReactNode } from 'react';
+import { usePlatform } from '../../platform/platform';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { RadioList } from '../../ui/radio-list';
 import { ActionRow, ReportIdContext } from './action-sheet';
 
+const METERS_PER_FOOT = 0.3048;
+
 function MergeAction({ court }: { court: ModeratedCourt }): ReactNode {
+  const isMetric = usePlatform().distanceUnit === 'kilometers';
   const [destinationCourtId, setDestinationCourtId] = useState<string>();
   const label = 'Merge into another court';
   if (court.mergeCandidates.length === 0) {
@@ -18,7 +22,7 @@ function MergeAction({ court }: { court: ModeratedCourt }): ReactNode {
       <ListRow
         title={label}
         titleColor="textMuted"
-        subtitle="There’s no other court within 1 km"
+        subtitle="There’s no other court close enough"
         icon={ArrowsMergeIcon}
       />
     );
@@ -39,7 +43,9 @@ function MergeAction({ court }: { court: ModeratedCourt }): ReactNode {
         options={court.mergeCandidates.map(({ id, name, distanceMeters }) => ({
           value: id,
           title: name,
-          description: `${distanceMeters} m away`,
+          description: isMetric
+            ? `${distanceMeters} m away`
+            : `${Math.round(distanceMeters / METERS_PER_FOOT)} ft away`,
         }))}
         value={destinationCourtId}
         onChange={setDestinationCourtId}

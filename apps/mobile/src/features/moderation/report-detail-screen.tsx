@@ -51,7 +51,7 @@ function DismissButton(): ReactNode {
           routeName="dismissReport"
           input={{}}
           title="Dismiss this report?"
-          consequence="Nothing changes, and the reporter is told that no rule was broken."
+          consequence="Nothing changes, and the reporter is told that no further action is needed."
           confirmLabel="Dismiss"
           successText="Report dismissed"
           onClose={() => setIsOpen(false)}

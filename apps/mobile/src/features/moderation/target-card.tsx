@@ -2,10 +2,11 @@ import type { ModeratedCourt, ModeratedMatch, ModerationCase } from '@streetball
 import type { PlayerSummary } from '@streetball/core/contract/users';
 import { router } from 'expo-router';
 import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { joinDetails } from '../../ui/format';
 import { ListCard, ListRow } from '../../ui/list-row';
+import { ReportIdContext } from './action-sheet';
 import { describeScore } from './match-actions';
 import { openCase } from './open-case';
 import { useDayAndTimeText } from './record-rows';
@@ -21,19 +22,20 @@ const MATCH_STATUS_TEXTS: Record<ModeratedMatch['status'], string> = {
 
 /** Leads to the case of a player who is behind the target. */
 function PartyRow({ player, subtitle }: { player: PlayerSummary; subtitle: string }): ReactNode {
+  const reportId = use(ReportIdContext);
   return (
     <ListRow
       title={player.displayName}
       subtitle={subtitle}
       leading={<Avatar id={player.id} name={player.displayName} size={36} />}
-      onPress={() => openCase('user', player.id)}
+      onPress={() => openCase('user', player.id, reportId)}
     />
   );
 }
 
-function describeClaim(match: ModeratedMatch, side: 'a' | 'b'): string {
+function describeClaim(match: ModeratedMatch, side: 'a' | 'b'): string | null {
   const { claim } = match.sides[side];
-  if (claim === null) return 'No score submitted';
+  if (claim === null) return null;
   return claim === 'not_played' ? 'Says they didn’t play' : `Says ${describeScore(match, claim)}`;
 }
 

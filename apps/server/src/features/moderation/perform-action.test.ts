@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { createTestCourt } from '../../../test/factories/courts';
-import { createReportedMessage, createTestModerator, performTestAction } from '../../../test/factories/moderation';
+import {
+  createModeratedResult,
+  createReportedMessage,
+  createTestModerator,
+  createTestReport,
+  performTestAction,
+} from '../../../test/factories/moderation';
 import { createTestPlayer } from '../../../test/factories/players';
 import { it } from '../../../test/fixtures';
 import { runTransaction } from '../../infrastructure/database/transaction';
@@ -74,6 +80,15 @@ describe('reportId', () => {
     const { sender, moderator, reportId } = await createReportedMessage(server);
 
     await performTestAction(moderator, 'suspendPlayer', { playerId: sender.id, reportId });
+
+    expect((await moderator.call('getReport', { reportId })).report.status).toBe('actioned');
+  });
+
+  it("resolves a match's report by an action on one of its players", async ({ server }) => {
+    const { playerA, playerB, moderator, matchId } = await createModeratedResult(server);
+    const reportId = await createTestReport(playerB, 'match', matchId);
+
+    await performTestAction(moderator, 'suspendPlayer', { playerId: playerA.id, reportId });
 
     expect((await moderator.call('getReport', { reportId })).report.status).toBe('actioned');
   });

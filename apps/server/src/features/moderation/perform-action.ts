@@ -11,7 +11,7 @@ import type { Viewer } from '../../infrastructure/session';
 import { publishModerationChange } from '../reports/publish-moderation-change';
 import { getReportSummary } from './get-case';
 import { resolveAnsweredReports } from './report-outcomes';
-import { getSubjectId, getTarget, hasConflictOfInterest, type Target } from './targets';
+import { getSubjectId, getTarget, hasConflictOfInterest, listPartyIds, type Target } from './targets';
 
 export interface ModerationAction extends ReportTarget {
   type: ModerationActionType;
@@ -26,9 +26,9 @@ async function isRetry(database: Database, viewer: Viewer, id: string, action: M
   throw new ApiError('id_conflict', `id ${id} belongs to a different moderation action`);
 }
 
-/** A report is answered by an action on its target or, for a message, on the sender. */
+/** A report is answered by an action on its target, or on a player who answers for that target. */
 async function assertReportConcerns(database: Database, report: ReportSummary, target: Target): Promise<void> {
-  if (report.targetId === target.id || getSubjectId(await getTarget(database, report)) === target.id) return;
+  if (report.targetId === target.id || listPartyIds(await getTarget(database, report)).includes(target.id)) return;
   throw new ApiError('invalid_input', `reportId ${report.id} does not concern the ${target.type} ${target.id}`);
 }
 

@@ -7,7 +7,7 @@ import { resolveReports, type ResolvedReport } from '../reports/resolve-reports'
 
 /** The outcome of an action on an account is not specific, because it could disclose the player's age. */
 const OUTCOME_TEXTS: Partial<Record<ModerationActionType, string>> = {
-  dismiss_report: 'found nothing that breaks the community rules',
+  dismiss_report: 'found nothing that needs further action',
   remove_message: 'removed the message',
   edit_court: 'corrected its details',
   hide_court: 'took it off the map',

@@ -53,6 +53,22 @@ export function getSubjectId(target: Target): string | null {
   return target.type === 'message' ? target.sender.id : null;
 }
 
+/** The players who answer for `target`. An action on one of them resolves a report about it. */
+export function listPartyIds(target: Target): string[] {
+  switch (target.type) {
+    case 'user':
+      return [target.id];
+    case 'message':
+      return [target.sender.id];
+    case 'court':
+      return target.contributor ? [target.contributor.id] : [];
+    case 'team':
+      return [target.captain.id];
+    case 'match':
+      return [...target.sides.a.players, ...target.sides.b.players].map((player) => player.id);
+  }
+}
+
 export async function hasConflictOfInterest(database: Database, moderatorId: string, target: Target): Promise<boolean> {
   if (target.type === 'team') return target.captain.id === moderatorId;
   if (target.type !== 'match') return getSubjectId(target) === moderatorId;
