@@ -40,7 +40,7 @@ export const scenarios: Scenario[] = [
     route: PROFILE_ROUTE,
     async open({ server, openApp, signInAs }) {
       const { id } = await createTestPlayer(server, {
-        displayName: `Wm ${crypto.randomUUID().slice(0, 4)} WWWMMMWWWMMM`,
+        displayName: 'MaximumWindmillMamba',
       });
       return openApp(await signInAs('Lil Theo'), { path: `/players/${id}` });
     },
@@ -67,7 +67,7 @@ export const scenarios: Scenario[] = [
     name: 'profile-suspended',
     route: PROFILE_ROUTE,
     async open({ server, openApp, signInAs }) {
-      const { id } = await createTestPlayer(server);
+      const { id } = await createTestPlayer(server, { displayName: 'Loudmouth' });
       await performTestAction(await signInAs('Ref Rae'), 'suspendPlayer', { playerId: id });
       return openApp(await signInAs('JayRock'), { path: `/players/${id}` });
     },

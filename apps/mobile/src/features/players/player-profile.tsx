@@ -3,6 +3,7 @@ import { DELETED_PLAYER_NAME } from '@streetball/core/rules/display-name';
 import { getSkillLabel } from '@streetball/core/rules/skill';
 import { router } from 'expo-router';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
@@ -16,6 +17,7 @@ import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { RADII } from '../../ui/theme';
 import { IconTile } from '../../ui/tile';
+import { useProfile } from '../auth/account-provider';
 import { MyScheduleSection } from '../profile/my-schedule-section';
 import { RatingCard } from '../ratings/rating-card';
 import { StatisticsCard } from '../ratings/statistics-card';
@@ -23,6 +25,7 @@ import { TitleList } from '../tournaments/title-list';
 import { RecentMatchesSection } from './recent-matches-section';
 
 const AVATAR_SIZE = 80;
+const MAX_LARGE_NAME_LENGTH = 12;
 
 function PlayerHeader({ player }: { player: ActivePlayerPage }): ReactNode {
   const { id, displayName, skillLevel, homeCourt } = player;
@@ -30,7 +33,7 @@ function PlayerHeader({ player }: { player: ActivePlayerPage }): ReactNode {
     <Row gap={16}>
       <Avatar id={id} name={displayName} size={AVATAR_SIZE} />
       <Column flex={1}>
-        <Text variant="heading" size={36}>
+        <Text variant="heading" size={displayName.length > MAX_LARGE_NAME_LENGTH ? 26 : 36}>
           {displayName}
         </Text>
         <Text variant="caption">{joinDetails(getSkillLabel(skillLevel), homeCourt && `Home: ${homeCourt.name}`)}</Text>
@@ -64,7 +67,7 @@ function InactivePlayer({ page }: { page: Exclude<PlayerPage, ActivePlayerPage> 
       ? { title: DELETED_PLAYER_NAME, message: 'This account was deleted. Its matches still count for the opponents.' }
       : { title: page.displayName, message: 'This account is suspended, so its profile is hidden.' };
   return (
-    <EmptyState {...texts}>
+    <EmptyState icon={UserIcon} {...texts}>
       <Button label="Go back" variant="secondary" onPress={navigateBack} />
     </EmptyState>
   );
@@ -72,6 +75,7 @@ function InactivePlayer({ page }: { page: Exclude<PlayerPage, ActivePlayerPage> 
 
 /** The content of a profile, for a Screen. */
 export function PlayerProfile({ page }: { page: PlayerPage }): ReactNode {
+  const { isUnderSixteen } = useProfile();
   if (page.status !== 'active') return <InactivePlayer page={page} />;
   const { rating, runCount, crowns, titles, schedule } = page;
   return (
@@ -85,7 +89,7 @@ export function PlayerProfile({ page }: { page: PlayerPage }): ReactNode {
             { value: crowns.length, label: crowns.length === 1 ? 'crown' : 'crowns' },
           ]}
         />
-        <RatingCard overview={rating} />
+        {!(page.isSelf && isUnderSixteen) && <RatingCard overview={rating} />}
       </Column>
       {schedule && <MyScheduleSection schedule={schedule} />}
       <RecentMatchesSection player={page} />

@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 import { createTestCourt } from '../../../test/factories/courts';
 import {
+  createModeratedMatch,
   createReportedMessage,
   createTestModerator,
   createTestReport,
@@ -9,6 +10,7 @@ import {
 } from '../../../test/factories/moderation';
 import { createTestPlayer, createTestPlayers, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
 import { it } from '../../../test/fixtures';
+import { changeModeratorRole } from './change-moderator-role';
 
 async function listReportIds(moderator, status = 'open') {
   return (await moderator.call('listReports', { status })).reports.map(({ id }) => id);
@@ -51,6 +53,14 @@ describe('listReports', () => {
     await createTestReport(await createTestPlayer(server), 'user', moderator.id);
 
     expect(await listReportIds(moderator)).toEqual([]);
+  });
+
+  it('hides a report about a match from a moderator who plays in it', async ({ server }) => {
+    const { playerA, playerB, matchId } = await createModeratedMatch(server);
+    await changeModeratorRole(server.database, { email: playerA.email, isModerator: true, now: server.clock.getNow() });
+    await createTestReport(playerB, 'match', matchId);
+
+    expect(await listReportIds(playerA)).toEqual([]);
   });
 });
 

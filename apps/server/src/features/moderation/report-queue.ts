@@ -17,7 +17,7 @@ interface ReportQuery {
   limit: number;
 }
 
-/** Newest first by default. A moderator never sees a report about themselves, which would disclose its reporter. */
+/** Newest first by default. A report about the viewer or their match is omitted, since it discloses its reporter. */
 export async function findReports(
   database: Database,
   viewer: Viewer,
@@ -30,6 +30,7 @@ export async function findReports(
     .select(sql<string>`(select display_name from users where users.id = reports.reporter_id)`.as('reporterName'))
     .where(filter)
     .where('subjectId', 'is distinct from', viewer.id)
+    .where(sql<boolean>`not exists (select from match_players where match_id = target_id and user_id = ${viewer.id})`)
     .orderBy(order)
     .limit(limit)
     .execute();
