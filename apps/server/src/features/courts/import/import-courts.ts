@@ -28,12 +28,16 @@ function sortByRowNumber<Row extends { rowNumber: number }>(rows: Row[]): Row[] 
   return rows.toSorted((first, second) => first.rowNumber - second.rowNumber);
 }
 
-/** Reads the whole file before the first write. Each batch commits separately, so a rerun resumes an import. */
-export async function importCourts(context: QueryContext, path: string, options: ImportOptions): Promise<ImportResult> {
+/** The parsed document is unreachable once this returns, which bounds the memory of the later stages. */
+async function convertFile(path: string, options: ImportOptions): Promise<ImportResult> {
   const file = await readCourtFile(path, options);
   const attribution = (options.attribution ?? (file.isOpenStreetMap ? OPENSTREETMAP_ATTRIBUTION : '')) || null;
+  return { ...partitionRows(Array.from(file.rows, (row) => convertRow(row, file))), attribution };
+}
 
-  const converted = partitionRows(file.rows.map((row) => convertRow(row, file)));
+/** Reads the whole file before the first write. Each batch commits separately, so a rerun resumes an import. */
+export async function importCourts(context: QueryContext, path: string, options: ImportOptions): Promise<ImportResult> {
+  const { attribution, ...converted } = await convertFile(path, options);
   const located = skipMirroredRows(converted.courtRows);
   const merged = mergeRows(located.courtRows);
 

@@ -58,8 +58,11 @@ export function parseCsv(fileText: string, columnKeys: ColumnKeys): SourceTable 
   // After a quoting error, the boundaries of all later rows are unknown.
   if (errors[0]) throw new OperatorError(`row ${(errors[0].row ?? 0) + 1} is not valid CSV: ${errors[0].message}.`);
 
-  const rows = data
-    .map((cells, index) => buildRow(columnNames, cells, index + 1))
-    .filter((row) => row.rowNumber > headerIndex + 1 && row.values.size > 0);
-  return { format: 'csv', columnNames, rows };
+  function* iterateRows(): Iterable<SourceRow> {
+    for (const [index, cells] of data.entries()) {
+      const row = buildRow(columnNames, cells, index + 1);
+      if (index > headerIndex && row.values.size > 0) yield row;
+    }
+  }
+  return { format: 'csv', columnNames, iterateRows };
 }

@@ -36,13 +36,19 @@ function readGeometry(feature: unknown): Pick<SourceRow, 'centroid' | 'defect'> 
 }
 
 function buildTable(format: 'records' | 'geojson', items: unknown[]): SourceTable {
+  const records = items.map((item) => (format === 'geojson' && isObject(item) ? item.properties : item));
   const columnNames = new Set<string>();
-  const rows = items.map((item, index) => {
-    const entries = getEntries(format === 'geojson' && isObject(item) ? item.properties : item);
-    for (const [columnName] of entries) columnNames.add(columnName);
-    return { rowNumber: index + 1, values: buildRowValues(entries), ...(format === 'geojson' && readGeometry(item)) };
-  });
-  return { format, columnNames: [...columnNames], rows };
+  for (const record of records) {
+    for (const [columnName] of getEntries(record)) columnNames.add(columnName);
+  }
+
+  function* iterateRows(): Iterable<SourceRow> {
+    for (const [index, item] of items.entries()) {
+      const values = buildRowValues(getEntries(records[index]));
+      yield { rowNumber: index + 1, values, ...(format === 'geojson' && readGeometry(item)) };
+    }
+  }
+  return { format, columnNames: [...columnNames], iterateRows };
 }
 
 export function parseJson(text: string): SourceTable {

@@ -14,7 +14,7 @@ export interface CourtFileOptions extends ColumnOptions {
 }
 
 export interface CourtFile {
-  rows: SourceRow[];
+  rows: Iterable<SourceRow>;
   columnKeys: ColumnKeys;
   hasSportColumn: boolean;
   isOpenStreetMap: boolean;
@@ -42,6 +42,13 @@ function parseTable(text: string, extension: string, columnKeys: ColumnKeys): So
   throw new OperatorError(`the extension must be .geojson, .json, .csv, .tsv or .txt, received "${extension}".`);
 }
 
+function assertTableHasRecords(table: SourceTable): void {
+  for (const row of table.iterateRows()) {
+    if (row.values.size > 0 || row.centroid) return;
+  }
+  throw new OperatorError('the file has no records.');
+}
+
 function hasOpenStreetMapTags({ format, columnNames }: SourceTable): boolean {
   if (format === 'geojson' && columnNames.includes('sport')) return true;
   return OPENSTREETMAP_COLUMN_NAMES.some((columnName) => columnNames.includes(columnName));
@@ -59,16 +66,15 @@ export async function readCourtFile(path: string, options: CourtFileOptions): Pr
   const columnKeys = resolveColumnKeys(options);
   try {
     const table = parseTable(await readText(path, options.encoding), extname(path).toLowerCase(), columnKeys);
-    const { format, columnNames, rows } = table;
+    const { format, columnNames } = table;
     if (format !== 'geojson' && columnNames.length > 0) {
       assertColumnExists(columnNames, columnKeys, 'lat');
       assertColumnExists(columnNames, columnKeys, 'lng');
     }
-    if (rows.every((row) => row.values.size === 0 && !row.centroid))
-      throw new OperatorError('the file has no records.');
+    assertTableHasRecords(table);
     if (isNameColumnRequired(table, columnKeys, options)) assertColumnExists(columnNames, columnKeys, 'name');
     const hasSportColumn = hasColumn(columnNames, columnKeys.sport);
-    return { rows, columnKeys, hasSportColumn, isOpenStreetMap: hasOpenStreetMapTags(table) };
+    return { rows: table.iterateRows(), columnKeys, hasSportColumn, isOpenStreetMap: hasOpenStreetMapTags(table) };
   } catch (error) {
     // Errors of the file system and of an unknown encoding have a `code`, and their message names the cause.
     if (!(error instanceof OperatorError || (error instanceof Error && 'code' in error))) throw error;

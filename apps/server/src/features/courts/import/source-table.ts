@@ -17,7 +17,8 @@ export interface SourceRow {
 export interface SourceTable {
   format: 'csv' | 'records' | 'geojson';
   columnNames: string[];
-  rows: SourceRow[];
+  /** Builds one row at a time, because all rows together take several times the memory of the file. */
+  iterateRows: () => Iterable<SourceRow>;
 }
 
 const MISSING_VALUE_PATTERN = /^(|null|nan|none|unknown|#?n\/?a|\\N|[-–—?.]+)$/i;
