@@ -1,5 +1,21 @@
+import Constants from 'expo-constants';
 import type { ErrorReporter } from '../error-reporter';
+import { createRollbarReporter } from './rollbar-reporter';
+import { reportUncaughtErrors } from './uncaught-errors';
 
+const DEFAULT_ENDPOINT = 'https://api.rollbar.com/api/1/item/';
+
+/** Without EXPO_PUBLIC_ROLLBAR_ACCESS_TOKEN, errors go to the device log and nothing leaves the phone. */
 export function createNativeErrorReporter(): ErrorReporter {
-  return { setUserId: () => undefined, reportError: console.error, reportFailedCall: console.warn };
+  const accessToken = process.env.EXPO_PUBLIC_ROLLBAR_ACCESS_TOKEN as string | undefined;
+  if (!accessToken) return { setUserId: () => undefined, reportError: console.error, reportFailedCall: console.warn };
+
+  const reporter = createRollbarReporter({
+    accessToken,
+    endpoint: (process.env.EXPO_PUBLIC_ROLLBAR_ENDPOINT as string | undefined) ?? DEFAULT_ENDPOINT,
+    environment: (process.env.EXPO_PUBLIC_ROLLBAR_ENVIRONMENT as string | undefined) ?? 'production',
+    appVersion: Constants.expoConfig?.version,
+  });
+  reportUncaughtErrors(reporter);
+  return reporter;
 }
