@@ -36,6 +36,10 @@ describe('the OpenAPI document', () => {
     });
   });
 
+  it('states the rate limit of a route', async ({ server }) => {
+    expect((await fetchPaths(server))['/courts'].post['x-rate-limit']).toEqual({ maxCount: 50, windowMs: 86_400_000 });
+  });
+
   it.for([
     ['/auth/codes', []],
     ['/courts', [{ session: [] }]],

@@ -33,6 +33,7 @@ function buildOperation(operationId: string, route: RouteDefinition): object {
     operationId,
     summary: route.summary,
     security: route.access === 'public' ? [] : [{ session: [] }],
+    'x-rate-limit': route.rateLimit,
     parameters: urlEntries.map(([name, schema]) => ({
       name,
       in: pathParameterNames.includes(name) ? 'path' : 'query',
