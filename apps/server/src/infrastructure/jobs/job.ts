@@ -8,6 +8,8 @@ export interface JobDefinition<Payload> {
   name: string;
   payloadSchema: v.GenericSchema<Payload>;
   maxAttemptCount: number;
+  /** A lower value runs first. Defaults to 0. */
+  priority?: number;
 }
 
 export interface JobHandler {
@@ -41,6 +43,9 @@ export async function enqueueJob<Payload>(
   payload: Payload,
 ): Promise<void> {
   await sql`
-    select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttemptCount})
+    select graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json,
+      max_attempts => ${job.maxAttemptCount}, priority => ${job.priority ?? 0}
+    )
   `.execute(database);
 }
