@@ -36,7 +36,7 @@ async function findKnownFingerprints(database: Database, courts: ImportedCourt[]
   const rows = await database
     .selectFrom('courtImportFingerprints')
     .select('fingerprint')
-    .where('fingerprint', 'in', courts.map(calculateFingerprint))
+    .where('fingerprint', '=', sql<string>`any(${courts.map(calculateFingerprint)})`)
     .execute();
   return new Set(rows.map((row) => row.fingerprint));
 }
