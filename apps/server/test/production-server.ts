@@ -5,9 +5,7 @@ import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, onTestFinished } from 'vitest';
-import { ExpoPushMock } from './expo-push-mock';
-import { startRollbarMock } from './rollbar-mock';
-import { startSmtpMock } from './smtp-mock';
+import { startServiceMocks } from './service-mocks';
 import { createTemporaryDirectory } from './temporary-files';
 import { createTestClient } from './test-client';
 import { resetTestDatabase } from './test-database';
@@ -41,31 +39,10 @@ export async function spawnProductionServer(env: Record<string, string>, nodeOpt
 /** Starts the built server on an empty database, with SMTP, Expo push and Rollbar pointed at mocks on loopback. */
 export async function startProductionServer({ env = {}, smtpOptions = {}, nodeOptions = [] } = {}) {
   const databaseUrl = await resetTestDatabase();
-  const smtp = await startSmtpMock(smtpOptions);
-  const rollbar = await startRollbarMock();
-  const expo = new ExpoPushMock();
-  await expo.start();
-  onTestFinished(() => expo.stop());
-
-  const postgresVariables = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
-  const variables = {
-    ...Object.fromEntries(postgresVariables),
-    DATABASE_URL: databaseUrl,
-    HASH_SECRET: 'a-test-secret-of-at-least-32-characters',
-    PUBLIC_URL: 'https://streetball.example',
-    CONTACT_EMAIL: 'support@streetball.example',
-    SMTP_URL: smtp.url,
-    NODE_EXTRA_CA_CERTS: smtp.certificatePath,
-    MAIL_FROM: 'Streetball <codes@streetball.example>',
-    HOST: '127.0.0.1',
-    PORT: '0',
-    LOG_LEVEL: 'debug',
-    ROLLBAR_ACCESS_TOKEN: 'rollbar-token',
-    ROLLBAR_ENDPOINT: rollbar.url,
-    EXPO_BASE_URL: expo.url,
-    ...env,
-  };
-  const serverProcess = await spawnProductionServer(variables, nodeOptions);
+  const { smtp, rollbar, expo, variables, stop } = await startServiceMocks(smtpOptions);
+  onTestFinished(stop);
+  const environment = { ...variables, DATABASE_URL: databaseUrl, LOG_LEVEL: 'debug', ...env };
+  const serverProcess = await spawnProductionServer(environment, nodeOptions);
   const { url } = await serverProcess.waitForLogEntry('listening');
   const anonymous = createTestClient(url, null);
 

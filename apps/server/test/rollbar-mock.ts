@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { onTestFinished } from 'vitest';
 
-/** Rollbar's item endpoint on loopback. It stops with the current test. */
+/** Rollbar's item endpoint on loopback. */
 export async function startRollbarMock() {
   const items = [];
   const server = createServer(async (request, response) => {
@@ -13,9 +12,12 @@ export async function startRollbarMock() {
     response.end(JSON.stringify({ err: 0, result: { id: null, uuid: data.uuid } }));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
-    server.closeAllConnections();
-    server.close();
-  });
-  return { url: `http://127.0.0.1:${server.address().port}/api/1/item/`, items };
+  return {
+    url: `http://127.0.0.1:${server.address().port}/api/1/item/`,
+    items,
+    async stop() {
+      server.closeAllConnections();
+      await once(server.close(), 'close');
+    },
+  };
 }

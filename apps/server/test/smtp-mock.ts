@@ -1,15 +1,13 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { SMTPServer } from 'smtp-server';
-import { onTestFinished } from 'vitest';
-import { createTemporaryDirectory } from './temporary-files';
 
-async function createCertificate() {
-  const directory = await createTemporaryDirectory();
+async function createCertificate(directory: string) {
   const command = 'req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out certificate.pem -days 1 -subj /CN=127.0.0.1';
   await promisify(execFile)('openssl', [...command.split(' '), '-addext', 'subjectAltName=IP:127.0.0.1'], {
     cwd: directory,
@@ -18,9 +16,10 @@ async function createCertificate() {
   return { certificatePath, key: await readFile(join(directory, 'key.pem')), cert: await readFile(certificatePath) };
 }
 
-/** An SMTP server on loopback with STARTTLS, a self-signed certificate and a login. It stops with the current test. */
+/** An SMTP server on loopback with STARTTLS, a self-signed certificate and a login. */
 export async function startSmtpMock(options = {}) {
-  const { certificatePath, key, cert } = await createCertificate();
+  const directory = await mkdtemp(join(tmpdir(), 'streetball-smtp-'));
+  const { certificatePath, key, cert } = await createCertificate(directory);
   const messages = [];
   const server = new SMTPServer({
     key,
@@ -38,12 +37,15 @@ export async function startSmtpMock(options = {}) {
   // A client that rejects the certificate resets the connection.
   server.on('error', () => undefined);
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
 
   return {
     url: `smtp://streetball:p%40ss@127.0.0.1:${server.server.address().port}`,
     certificatePath,
     messages,
     getLatestCode: () => messages.at(-1).source.match(/^Subject: (\d{6})/m)[1],
+    async stop() {
+      await new Promise((resolve) => server.close(resolve));
+      await rm(directory, { recursive: true });
+    },
   };
 }

@@ -94,6 +94,17 @@ describe('malformed input gives no server error', () => {
     );
   });
 
+  it.for(['email', 'code'])('in the %s field of the deletion form', async (field, { server }) => {
+    const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+    const form = new URLSearchParams({ email: 'jay@example.com', code: '123456', [field]: PLACEHOLDER }).toString();
+
+    await assertForMalformedValues([[]], async (_, valueJson) => {
+      for (const path of ['/delete-account', '/delete-account/confirm']) {
+        await expectNoServerError(server, path, { method: 'POST', headers, body: replaceInUrl(form, valueJson) });
+      }
+    });
+  });
+
   it.for(['authenticate', 'subscribe', 'sendMessage'])('in a field of a %s frame', async (type, { server }) => {
     const { sender, channelId } = await createDirectChannel(server);
     const authenticateFrame = { type: 'authenticate', token: sender.token };

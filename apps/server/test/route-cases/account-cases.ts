@@ -24,6 +24,8 @@ export const ACCOUNT_CASES = {
   getProfile: allowEveryone(arrangeInput()),
   updateProfile: allowEveryone(arrangeInput({ displayName: 'JayRock', skillLevel: 4 })),
   updateLocation: allowEveryone(arrangeInput({ lat: 39.9, lng: -75.1 })),
+  exportData: allowEveryone(arrangeInput()),
+  deleteAccount: allowEveryone(arrangeInput()),
 
   searchPlayers: allowEveryone(arrangeInput({ query: 'player' })),
   getPlayer: allowEveryone(arrangePlayerTarget),
