@@ -4,6 +4,7 @@ import { sendMessageFrame } from '../test/factories/chat';
 import { createTestCourt } from '../test/factories/courts';
 import { registerTestDevice } from '../test/factories/notifications';
 import { createTestRun } from '../test/factories/runs';
+import { fetchPage } from '../test/fetch-page';
 import { buildProductionServer, spawnProductionServer, startProductionServer } from '../test/production-server';
 import { connectSocket } from '../test/test-socket';
 
@@ -47,6 +48,12 @@ describe('the built server', () => {
 
     await expect(request).rejects.toMatchObject({ code: 'mail_unavailable' });
     expect(server.smtp.messages).toEqual([]);
+  });
+
+  it('renders a public page from its bundled templates', async () => {
+    const server = await startProductionServer();
+
+    expect((await fetchPage(server, '/rules')).heading).toBe('Community rules');
   });
 
   it('delivers a push to Expo', async () => {

@@ -99,7 +99,7 @@ describe('malformed input gives no server error', () => {
     const form = new URLSearchParams({ email: 'jay@example.com', code: '123456', [field]: PLACEHOLDER }).toString();
 
     await assertForMalformedValues([[]], async (_, valueJson) => {
-      for (const path of ['/delete-account', '/delete-account/confirm']) {
+      for (const path of ['/delete-account', '/delete-account/confirmation']) {
         await expectNoServerError(server, path, { method: 'POST', headers, body: replaceInUrl(form, valueJson) });
       }
     });
