@@ -61,7 +61,6 @@ export const scenarios: Scenario[] = [
     route,
     async open(context) {
       const page = await openOffer(context, 'Rook', 'Rook');
-      await page.getByRole('button', { name: 'More' }).click();
       await page.getByRole('button', { name: 'Withdraw offer' }).click();
       await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
       await expect(page.getByText('This offer was withdrawn')).toBeVisible();

@@ -85,7 +85,7 @@ export function CreateOfferForm({ title, options, initialFormat, initialTeamId }
   return (
     <Screen kind="form" title={title} gap={20} footer={footer}>
       {opponent ? (
-        <Field label={`${format} against`} hint="Only they see this challenge. They accept by picking a time.">
+        <Field label={`${format} against`} hint="Only they see it. They accept by picking a time.">
           <Card>
             <CompetitorRow isLinked={false} competitor={opponent} subtitle={formatRecord(opponent)} />
           </Card>

@@ -33,7 +33,7 @@ export const OfferCard = memo(function OfferCard({
   const formatDistance = useFormatDistance();
   const { court, outlook, requiredAction } = offer;
   const competitor = isPosterSide(offer) && offer.opponent ? offer.opponent : offer.poster;
-  const details = isCourtShown ? joinDetails(offer.format, court.name, formatDistance(court)) : `${offer.format} offer`;
+  const details = isCourtShown ? joinDetails(offer.format, court.name) : `${offer.format} offer`;
   return (
     <Card gap={10} onPress={() => router.push(`/offers/${offer.id}`)}>
       <CompetitorRow isLinked={false} competitor={competitor} subtitle={details} />
@@ -45,7 +45,8 @@ export const OfferCard = memo(function OfferCard({
           align="right"
           style={{ flexShrink: 0, maxWidth: '45%' }}
         >
-          {describeInvolvement(offer) ?? (outlook && OUTLOOK_TEXTS[outlook])}
+          {describeInvolvement(offer) ??
+            joinDetails(isCourtShown && formatDistance(court), outlook && OUTLOOK_TEXTS[outlook])}
         </Text>
       </Row>
     </Card>

@@ -7,11 +7,13 @@ import { EmptyState } from '../../ui/empty-state';
 import { formatCount } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
 import { CompetitorLink } from './competitor-link';
 import { OfferLayout, type OfferViewProps } from './offer-layout';
 import { OwnLineupSection } from './own-lineup-section';
 import { RatingStakes } from './rating-stakes';
 import { RequestCard } from './request-card';
+import { WithdrawOfferButton } from './withdraw-offer-button';
 
 function OfferResponses({ offer }: { offer: Offer }): ReactNode {
   const { opponent, requests } = offer;
@@ -51,7 +53,13 @@ function OfferResponses({ offer }: { offer: Offer }): ReactNode {
   return (
     <Section
       title={formatCount(requests.length, 'request')}
-      detail={requests.length > 1 ? 'Accept one, the rest are declined' : undefined}
+      action={
+        requests.length > 1 && (
+          <Text variant="caption" align="right" style={{ flex: 1 }}>
+            Accept one, the rest are declined
+          </Text>
+        )
+      }
       gap={10}
     >
       {requests.map((request) => (
@@ -67,8 +75,16 @@ export function PostedOfferView({ offer, onRefresh }: OfferViewProps): ReactNode
     <OwnLineupSection lineup={offer.lineup} target={{ offerId: offer.id }} />
   );
   const isLineupUrgent = offer.requiredAction === 'complete_lineup';
+  const withdrawButton = offer.viewerRole === 'poster' && <WithdrawOfferButton offer={offer} />;
+  // Requests get the whole screen, so withdrawal then moves from the footer to the end of the page.
+  const hasRequests = offer.requests.length > 0;
   return (
-    <OfferLayout offer={offer} onRefresh={onRefresh}>
+    <OfferLayout
+      offer={offer}
+      onRefresh={onRefresh}
+      footer={!hasRequests && withdrawButton}
+      lastItem={hasRequests && withdrawButton}
+    >
       {isLineupUrgent && lineupSection}
       <OfferResponses offer={offer} />
       {!isLineupUrgent && lineupSection}

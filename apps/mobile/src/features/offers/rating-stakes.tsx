@@ -14,11 +14,11 @@ export function RatingStakes({ rating, opponentRating }: { rating: number; oppon
       variant="caption"
       aria-label={`A win gains ${win.min} to ${win.max}. A loss costs ${loss.min} to ${loss.max}.`}
     >
-      Win{' '}
+      Win&nbsp;
       <Text variant="captionStrong" color="success">
         +{formatRange(win)}
       </Text>{' '}
-      · Loss{' '}
+      · Loss&nbsp;
       <Text variant="captionStrong" color="danger">
         −{formatRange(loss)}
       </Text>

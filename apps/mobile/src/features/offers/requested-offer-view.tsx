@@ -35,7 +35,7 @@ export function RequestedOfferView({
         tone="accent"
         icon={ClockIcon}
         title={`Request sent for ${formatDayAndTime(request.startsAt, offer.court.timeZone, now)}`}
-        message={`${offer.poster.name} picks one opponent. We’ll tell you either way.`}
+        message={`${offer.poster.name} decides. We’ll tell you either way.`}
       >
         {request.message !== '' && <Text size={14}>“{request.message}”</Text>}
       </Notice>

@@ -1,10 +1,12 @@
 import type { RankedOverview } from '@streetball/core/contract/ranked';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { MatchActionBanner } from '../matches/match-action-banner';
 import { OfferActionBanner } from '../offers/offer-action-banner';
 
-const COLLAPSED_BANNER_COUNT = 2;
+/** Beyond this count, only the first banner shows, so that the lists stay on the screen. */
+const MAX_UNCOLLAPSED_COUNT = 2;
 
 /** Matches come first, because their deadlines change ratings. */
 export function ActionBanners({ overview: { matches, myOffers } }: { overview: RankedOverview }): ReactNode {
@@ -17,17 +19,16 @@ export function ActionBanners({ overview: { matches, myOffers } }: { overview: R
       .filter((offer) => offer.requiredAction)
       .map((offer) => <OfferActionBanner key={offer.id} offer={offer} />),
   ];
-  const hiddenCount = banners.length - COLLAPSED_BANNER_COUNT;
-  if (isExpanded || hiddenCount <= 0) return banners;
+  if (isExpanded || banners.length <= MAX_UNCOLLAPSED_COUNT) return banners;
   return (
-    <>
-      {banners.slice(0, COLLAPSED_BANNER_COUNT)}
+    <Column style={{ marginBottom: -10 }}>
+      {banners[0]}
       <Button
-        label={`${hiddenCount} more waiting on you`}
+        label={`${banners.length - 1} more waiting on you`}
         variant="link"
         size="small"
         onPress={() => setIsExpanded(true)}
       />
-    </>
+    </Column>
   );
 }

@@ -36,11 +36,7 @@ function InviteesField({ invitees, error, onChange }: InviteesFieldProps): React
   }
 
   return (
-    <Field
-      label="Roster"
-      error={error}
-      hint={`You can invite more later. 3v3 opens up once ${LINEUP_SIZE} of you are in.`}
-    >
+    <Field label="Roster" error={error} hint={`3v3 opens up once ${LINEUP_SIZE} of you are in.`}>
       <ListCard>
         {roster.map(({ id, displayName }) => (
           <ListRow

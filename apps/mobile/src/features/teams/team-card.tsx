@@ -24,15 +24,14 @@ function TeamStatusTag({ team }: { team: TeamListItem }): ReactNode {
 export function TeamCard({ team, children }: PropsWithChildren<{ team: TeamListItem }>): ReactNode {
   const formatDistance = useFormatDistance();
   const { homeCourt } = team;
-  const details = joinDetails(formatRecord(team), homeCourt?.name, homeCourt && formatDistance(homeCourt));
   return (
     <Card gap={12}>
       <Touchable style={{ gap: 10 }} onPress={() => router.push(`/teams/${team.id}`)}>
-        <CompetitorRow isLinked={false} competitor={team} subtitle={details} />
+        <CompetitorRow isLinked={false} competitor={team} subtitle={joinDetails(formatRecord(team), homeCourt?.name)} />
         <Row>
           <AvatarStack players={team.members} />
           <Text variant="caption" style={{ flex: 1 }}>
-            {formatCount(team.memberCount, 'player')}
+            {joinDetails(formatCount(team.memberCount, 'player'), homeCourt && formatDistance(homeCourt))}
           </Text>
           <TeamStatusTag team={team} />
         </Row>

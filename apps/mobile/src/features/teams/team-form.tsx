@@ -65,7 +65,7 @@ export function TeamFields({ form, initialCourt }: TeamFieldsProps): ReactNode {
         <ListCard>
           <SwitchRow
             title="Recruiting"
-            subtitle="Players near your home court can ask to join"
+            subtitle="Players near your court can ask to join"
             value={form.watch('isRecruiting')}
             onChange={(isRecruiting) => form.setValue('isRecruiting', isRecruiting, CHANGE_OPTIONS)}
           />

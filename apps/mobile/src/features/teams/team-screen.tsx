@@ -78,7 +78,7 @@ function TeamDetail({ team, onRefresh }: { team: TeamPage; onRefresh: () => Prom
     <Screen
       title={TITLE}
       gap={20}
-      backdrop={<CourtBackdrop color={colors.textMuted} opacity={0.14} />}
+      backdrop={<CourtBackdrop color={colors.textMuted} opacity={0.14} size={240} />}
       actions={actions}
       footer={hasTeamFooter(team) && <TeamFooter team={team} />}
       onRefresh={onRefresh}
@@ -86,7 +86,7 @@ function TeamDetail({ team, onRefresh }: { team: TeamPage; onRefresh: () => Prom
       <TeamHeading team={team} />
       <Column gap={10}>
         <TeamNotice team={team} />
-        <RatingCard overview={team} />
+        <RatingCard overview={{ ...team, isProvisional: team.isProvisional && !team.isArchived }} />
       </Column>
       {!team.isArchived && <RosterSections team={team} />}
       <TitleList titles={team.titles} />
