@@ -1,10 +1,7 @@
-import { calculateRatingRanges, type RatingDeltaRange } from '@streetball/core/rules/rating';
+import { calculateRatingRanges } from '@streetball/core/rules/rating';
 import type { ReactNode } from 'react';
 import { Text } from '../../ui/text';
-
-function formatRange({ min, max }: RatingDeltaRange): string {
-  return min === max ? String(min) : `${min}–${max}`;
-}
+import { formatRange } from '../ratings/rating-texts';
 
 /** What a win and a loss would change, from the narrowest margin to the widest. */
 export function RatingStakes({ rating, opponentRating }: { rating: number; opponentRating: number }): ReactNode {
