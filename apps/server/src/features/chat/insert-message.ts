@@ -1,7 +1,7 @@
 import type { MessageDraft } from '@streetball/core/contract/chat';
 import { MESSAGE_RATE_LIMIT } from '@streetball/core/rules/chat';
 import { sql } from 'kysely';
-import type { ServerContext } from '../../infrastructure/context';
+import type { Database } from '../../infrastructure/database/database';
 import type { Viewer } from '../../infrastructure/session';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
 import { buildDirectMessageRefusedSql } from './direct-message-rules';
@@ -24,33 +24,33 @@ export interface InsertResult {
  * of the server, and one statement holds the lock on the channel row for no network round trip.
  */
 export async function insertMessage(
-  { pool, database }: ServerContext,
+  database: Database,
   sender: Viewer,
   { id, channelId, text }: MessageDraft,
   now: Date,
 ): Promise<InsertResult> {
   const rateWindowStart = new Date(now.getTime() - MESSAGE_RATE_LIMIT.windowMs);
   const expiredBurstStart = new Date(now.getTime() - BURST_DURATION_MS);
-  const query = sql`
+  const { rows } = await sql<InsertResult>`
     with checks as materialized (
       select
-        exists (select from messages where id = ${id}) as "isDuplicate",
+        exists (select from messages where id = ${id}) as is_duplicate,
         (
           select display_name from channel_members join users on users.id = channel_members.user_id
           where channel_id = ${channelId} and user_id = ${sender.id} and users.deleted_at is null
           for key share of users
-        ) as "senderName",
-        ${buildDirectMessageRefusedSql(channelId, sender, now)} as "isDirectMessageRefused",
+        ) as sender_name,
+        ${buildDirectMessageRefusedSql(channelId, sender, now)} as is_direct_message_refused,
         (
           select created_at from messages where sender_id = ${sender.id} and created_at > ${rateWindowStart}
           order by created_at desc offset ${sql.lit(MESSAGE_RATE_LIMIT.maxCount - 1)} limit 1
-        ) as "rateLimitStartedAt"
+        ) as rate_limit_started_at
     ),
     numbered_channel as (
       update channels set last_sequence_number = last_sequence_number + 1, last_activity_at = ${now}
       from checks
-      where channels.id = ${channelId} and "senderName" is not null
-        and not "isDuplicate" and not "isDirectMessageRefused" and "rateLimitStartedAt" is null
+      where channels.id = ${channelId} and sender_name is not null
+        and not is_duplicate and not is_direct_message_refused and rate_limit_started_at is null
       returning channels.id, last_sequence_number
     ),
     inserted_message as (
@@ -68,8 +68,8 @@ export async function insertMessage(
     )
     select
       checks.*,
-      (select sequence_number from inserted_message) as "sequenceNumber",
-      array(select user_id from channel_members where channel_id = ${channelId}) as "memberIds",
+      (select sequence_number from inserted_message) as sequence_number,
+      array(select user_id from channel_members where channel_id = ${channelId}) as member_ids,
       (
         select count(graphile_worker.add_job(
           ${messageNotificationJob.name},
@@ -77,16 +77,9 @@ export async function insertMessage(
           run_at => now() + make_interval(secs => ${NOTIFICATION_DELAY_SECONDS}),
           max_attempts => ${messageNotificationJob.maxAttemptCount}
         )) from new_bursts
-      ) as "jobCount"
+      ) as job_count
     from checks
-  `.compile(database);
-
-  // A named statement is planned once per connection. Kysely cannot name a statement, so the driver runs it.
-  const { rows } = await pool.query<InsertResult>({
-    name: 'insert_message',
-    text: query.sql,
-    values: [...query.parameters],
-  });
+  `.execute(database);
   // `checks` has exactly one row.
   return rows[0] as InsertResult;
 }
