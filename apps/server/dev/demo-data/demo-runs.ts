@@ -30,6 +30,24 @@ function buildDemoRuns(demo: DemoContext): DemoRun[] {
   return [
     {
       court: 'Riverside Park',
+      startsAt: getDemoTime(demo, -5, 19),
+      players: ['JayRock', 'TJay', 'Lefty', 'Priya', 'Marisol', 'Glide'],
+      playerCap: 10,
+    },
+    {
+      court: 'The Cage',
+      startsAt: getDemoTime(demo, -3, 18),
+      players: ['DreDay', 'JayRock', 'MikaB', 'Big Sol', 'Kobi O', 'Buckets'],
+      playerCap: 6,
+    },
+    {
+      court: 'Lincoln Rec Center',
+      startsAt: getDemoTime(demo, -2, 10),
+      players: ['Coach Lou', 'JayRock', 'Ace', 'NiaHoops', 'Zee', 'Moe', 'Rook'],
+      playerCap: 15,
+    },
+    {
+      court: 'Riverside Park',
       startsAt: getTimeFromNow(-40 * MINUTE_MS),
       players: ['Zee', 'Moe', 'Priya', 'Glide', 'Marisol', 'Rook', 'Buckets', 'Lil Theo'],
       playerCap: 12,
@@ -109,7 +127,7 @@ export async function createDemoRuns(demo: DemoContext): Promise<void> {
     const [host, ...joiners] = run.players;
     const [skillMin, skillMax] = skillRange ?? [1, 5];
     const id = randomUUID();
-    clock.setTime(new Date(now.getTime() - 3 * HOUR_MS));
+    clock.setTime(new Date(Math.min(now.getTime(), startsAt.getTime()) - 3 * HOUR_MS));
     await createRun(context, players[host], {
       id,
       courtId: courtIds[court],

@@ -10,6 +10,9 @@ import { useSheets } from '../../ui/sheets-provider';
 import { showErrorToast } from '../../ui/toast';
 import { useLocation } from '../location/location-provider';
 
+/** Wider than its neighbours in the row, so that the label fits on one line at 320 points. */
+const BUTTON_FLEX = 1.3;
+
 const FOOT_METERS = 0.3048;
 const MILE_METERS = 1609.344;
 
@@ -26,7 +29,6 @@ interface CheckInButtonProps {
   presence: CourtPresence;
 }
 
-/** Takes an equal share of its row. */
 export function CheckInButton({ court, presence }: CheckInButtonProps): ReactNode {
   const { haptics, distanceUnit } = usePlatform();
   const { requestPosition } = useLocation();
@@ -65,7 +67,7 @@ export function CheckInButton({ court, presence }: CheckInButtonProps): ReactNod
       <Button
         label="Check out"
         variant="secondary"
-        flex={1}
+        flex={BUTTON_FLEX}
         isLoading={checkOut.isPending}
         onPress={() => checkOut.mutate({})}
       />
@@ -75,7 +77,7 @@ export function CheckInButton({ court, presence }: CheckInButtonProps): ReactNod
     <Button
       label="Check in"
       icon={MapPinIcon}
-      flex={1}
+      flex={BUTTON_FLEX}
       isLoading={isLocating || checkIn.isPending}
       onPress={startCheckIn}
     />

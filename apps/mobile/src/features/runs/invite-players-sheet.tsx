@@ -20,6 +20,7 @@ function InviteAction({ run, player }: { run: Run; player: PublicPlayer }): Reac
     <Button
       label="Invite"
       accessibilityLabel={`Invite ${player.displayName}`}
+      variant="secondary"
       size="small"
       isLoading={invitePlayer.isPending}
       onPress={() => invitePlayer.mutate({ runId: run.id, playerId: player.id })}
@@ -36,12 +37,7 @@ export function InvitePlayersSheet({ run, onClose }: { run: Run; onClose: () => 
       renderAction={(player) => <InviteAction run={run} player={player} />}
       onClose={onClose}
     >
-      <Button
-        label="Share the link"
-        icon={ExportIcon}
-        variant="secondary"
-        onPress={() => shareLink(buildRunLink(run))}
-      />
+      <Button label="Share the link" icon={ExportIcon} onPress={() => shareLink(buildRunLink(run))} />
     </PlayerPickerSheet>
   );
 }
