@@ -1,5 +1,5 @@
 import { idSchema } from '@streetball/core/contract/fields';
-import type { NotificationCategory } from '@streetball/core/rules/notifications';
+import { isBroadcastCategory, type NotificationCategory } from '@streetball/core/rules/notifications';
 import { SESSION_IDLE_TIMEOUT_MS } from '@streetball/core/rules/sign-in';
 import { subMilliseconds } from 'date-fns';
 import { sql } from 'kysely';
@@ -17,6 +17,9 @@ export const sendPushesJob: JobDefinition<{ deliveryIds: string[] }> = {
   // With the worker's exponential backoff, the last attempt is about 3.5 hours after the first.
   maxAttemptCount: 10,
 };
+
+// A broadcast can fill hundreds of jobs, so every other job runs first.
+const sendBroadcastPushesJob = { ...sendPushesJob, priority: 1 };
 
 /** Creates a delivery for each signed-in device of each recipient who has `category` turned on. */
 export async function queuePushes(
@@ -39,8 +42,9 @@ export async function queuePushes(
     returning id
   `.execute(transaction.database);
 
+  const job = isBroadcastCategory(category) ? sendBroadcastPushesJob : sendPushesJob;
   for (let index = 0; index < rows.length; index += DELIVERIES_PER_JOB) {
     const deliveryIds = rows.slice(index, index + DELIVERIES_PER_JOB).map(({ id }) => id);
-    await enqueueJob(transaction, sendPushesJob, { deliveryIds });
+    await enqueueJob(transaction, job, { deliveryIds });
   }
 }

@@ -21,6 +21,17 @@ describe('sendPushes', () => {
     expect(server.pushSender.messages).toMatchObject([{ badgeCount: 2 }]);
   });
 
+  it('sends a message before a broadcast that was queued earlier', async ({ server }) => {
+    const player = await createTestPlayer(server);
+    await registerTestDevice(player);
+    await createTestNotification(server, [player], { category: 'nearbyRuns' });
+    await createTestNotification(server, [player], { category: 'messages' });
+
+    await server.runJobs();
+
+    expect(server.pushSender.messages).toMatchObject([{ channelId: 'messages' }, { channelId: 'nearbyRuns' }]);
+  });
+
   it('skips a notification that was read before the job ran', async ({ server }) => {
     const player = await createTestPlayer(server);
     await registerTestDevice(player);
