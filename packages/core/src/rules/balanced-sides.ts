@@ -5,7 +5,7 @@ const TARGET_SIDE_SIZE = 5;
 /** A rating difference of 200 predicts about three wins in four, which is taken as one skill level. */
 const RATING_POINTS_PER_SKILL_LEVEL = 200;
 
-export interface SidePlayer {
+interface SidePlayer {
   skillLevel: number;
   rating: number;
   /** The player's side in the current split. */

@@ -9,7 +9,7 @@ const MIN_ACTIVE_PLAYER_COUNT = 3;
 const WEEKDAY_COUNT = 7;
 const HOUR_COUNT = 24;
 
-export interface HourlyCount {
+interface HourlyCount {
   /** YYYY-MM-DD in the court's time zone. */
   localDate: string;
   localHour: number;

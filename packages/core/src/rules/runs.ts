@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import type { SkillRange } from './skill';
 
-export const MIN_RUN_LEAD_TIME_MS = 15 * MINUTE_MS;
+const MIN_RUN_LEAD_TIME_MS = 15 * MINUTE_MS;
 export const MAX_RUN_LEAD_TIME_MS = 14 * DAY_MS;
 export const RUN_DURATION_MS = 3 * HOUR_MS;
 export const MIN_PLAYER_CAP = 2;
@@ -23,7 +23,7 @@ export const JOIN_REFUSAL_REASONS = [
   'skill_out_of_range',
   'run_full',
 ] as const;
-export type JoinRefusalReason = (typeof JOIN_REFUSAL_REASONS)[number];
+type JoinRefusalReason = (typeof JOIN_REFUSAL_REASONS)[number];
 
 export interface RunState extends SkillRange {
   startsAt: Date;
@@ -32,7 +32,7 @@ export interface RunState extends SkillRange {
   playerCount: number;
 }
 
-export interface JoinCandidate {
+interface JoinCandidate {
   skillLevel: number;
   isHost: boolean;
   /** The host removed the player, or one has blocked the other. */

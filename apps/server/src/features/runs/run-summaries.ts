@@ -10,7 +10,7 @@ import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries'
 
 const MAX_RUN_COUNT = 200;
 
-export type RunFilter = (where: ExpressionBuilder<DB, 'runs' | 'courts'>) => Expression<SqlBool>;
+type RunFilter = (where: ExpressionBuilder<DB, 'runs' | 'courts'>) => Expression<SqlBool>;
 
 /** True for a row of `runs` that is live or upcoming. */
 export function buildRunActiveSql(now: Date): RawBuilder<boolean> {
