@@ -6,7 +6,6 @@ import { listTestNotifications } from '../../../test/factories/notifications';
 import { createTestPlayer, createTestPlayers } from '../../../test/factories/players';
 import { it } from '../../../test/fixtures';
 import { createQueryContext } from '../../infrastructure/context';
-import { getCourtLeaderboard } from './court-leaderboard';
 import { findHeldCrowns } from './crowns';
 
 async function playInSequence(server, courtId, pairs) {
@@ -134,8 +133,9 @@ describe('the crown', () => {
   });
 });
 
-describe('the court page leaderboard', () => {
-  it("has the top 20 and the viewer's row outside it", async ({ server }) => {
+describe('a court leaderboard of 23 players', () => {
+  /** Ben loses to each of 22 players. */
+  async function createCrowdedCourt(server) {
     const { playerB, courtId } = await createOpponents(server);
     const winners = await createTestPlayers(server, 22);
     await playInSequence(
@@ -143,9 +143,22 @@ describe('the court page leaderboard', () => {
       courtId,
       winners.map((winner) => [winner, playerB]),
     );
+    return { playerB, courtId };
+  }
 
-    const leaderboard = await getCourtLeaderboard(createQueryContext(server.context), playerB.viewer, courtId);
+  it("has the top 20 and the viewer's row outside it on the court page", async ({ server }) => {
+    const { playerB, courtId } = await createCrowdedCourt(server);
+
+    const { leaderboard } = await playerB.call('getCourtPage', { courtId });
 
     expect(leaderboard).toMatchObject({ standings: { length: 20 }, viewerStanding: { rank: 23 }, nextCursor: 20 });
+  });
+
+  it('continues after a cursor', async ({ server }) => {
+    const { playerB, courtId } = await createCrowdedCourt(server);
+
+    const page = await playerB.call('getCourtLeaderboard', { courtId, cursor: 20 });
+
+    expect(page).toMatchObject({ standings: [{ rank: 21 }, { rank: 22 }, { rank: 23 }], nextCursor: null });
   });
 });

@@ -95,6 +95,7 @@ describe('getRatingOverview', () => {
     const { playerA, playerB, courtId } = await createOpponents(server);
     await playTestMatch(server, playerB, playerA, courtId);
     server.clock.advanceTime(29 * DAY_MS);
+    // Keeps the sessions from expiring after 30 idle days.
     await Promise.all([playerA, playerB].map((player) => player.call('getProfile')));
     server.clock.advanceTime(2 * DAY_MS);
     await playTestMatch(server, playerA, playerB, courtId);
