@@ -33,7 +33,7 @@ export const PLAYER_REPORT_REASONS = [
   'other',
 ] as const;
 
-export type PlayerReportReason = (typeof PLAYER_REPORT_REASONS)[number];
+type PlayerReportReason = (typeof PLAYER_REPORT_REASONS)[number];
 
 /** Only the server raises a report for these reasons. */
 export const SYSTEM_REPORT_REASONS = ['unresolved_dispute', 'repeated_opponents'] as const;

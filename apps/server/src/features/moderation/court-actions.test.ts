@@ -61,12 +61,19 @@ describe('hideCourt', () => {
     expect((await moderator.call('getMapArea', TEST_POSITION)).courts).toEqual([]);
   });
 
-  it('cancels a run and tells its host', async ({ server }) => {
+  it('cancels a run', async ({ server }) => {
     const { host, court, runId } = await createHostedRun(server);
 
     await actOnCourt(server, 'hideCourt', court);
 
     expect(await host.call('getRun', { runId })).toMatchObject({ status: 'cancelled' });
+  });
+
+  it('tells the host of a cancelled run', async ({ server }) => {
+    const { host, court } = await createHostedRun(server);
+
+    await actOnCourt(server, 'hideCourt', court);
+
     expect(await listTestNotifications(host)).toMatchObject([{ title: 'Run cancelled: court removed' }]);
   });
 

@@ -13,7 +13,7 @@ import { getReportSummary } from './get-case';
 import { resolveAnsweredReports } from './report-outcomes';
 import { getSubjectId, getTarget, hasConflictOfInterest, listPartyIds, type Target } from './targets';
 
-export interface ModerationAction extends ReportTarget {
+interface ModerationAction extends ReportTarget {
   type: ModerationActionType;
   /** Makes the change. It may resolve to a summary for the audit log, which must hold no personal data. */
   apply: (transaction: TransactionContext) => Promise<string | undefined> | Promise<void>;

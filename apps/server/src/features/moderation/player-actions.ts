@@ -18,7 +18,7 @@ import { performAction } from './perform-action';
 
 type PlayerActionInput = RouteParsedInput<'suspendPlayer'>;
 
-export interface LockedUser {
+interface LockedUser {
   id: string;
   timeZone: string;
   suspendedAt: Date | null;
