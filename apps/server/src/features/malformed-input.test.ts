@@ -46,7 +46,7 @@ function sendToRoute(server, name: string, token: string, input: object, valueJs
 }
 
 describe('malformed input gives no server error', () => {
-  const routeNames = Object.keys(ROUTE_CASES).filter((name) => Object.keys(ROUTES[name].input.entries).length > 0);
+  const routeNames = Object.keys(ROUTES).filter((name) => Object.keys(ROUTES[name].input.entries).length > 0);
 
   it.for(routeNames)('in a field of %s', async (name, { server }) => {
     const { owner, input } = await ROUTE_CASES[name].arrange(server);

@@ -55,13 +55,12 @@ export const COURT_CASES = {
   removeRunPlayer: allowOwnerOnly('forbidden', arrangeHostedRun()),
   postRunAnnouncement: allowOwnerOnly('forbidden', arrangeHostedRun({ id: randomUUID(), text: 'Use the side gate' })),
   balanceRunSides: allowOwnerOnly('forbidden', arrangeHostedRun()),
-  getRunInvitationOptions: allowOwnerOnly('forbidden', arrangeHostedRun()),
   inviteRunPlayer: allowOwnerOnly('forbidden', async (server) => {
     const { host, runId } = await createHostedRun(server);
     return { owner: host, input: { runId, playerId: (await createTestPlayer(server)).id } };
   }),
-  joinRun: allowUnlessBlocked('removed_from_run', arrangeVisitedRun),
-  joinRunWaitlist: allowUnlessBlocked('removed_from_run', arrangeVisitedRun),
+  joinRun: allowUnlessBlocked('join_not_allowed', arrangeVisitedRun),
+  joinRunWaitlist: allowUnlessBlocked('join_not_allowed', arrangeVisitedRun),
   leaveRun: allowEveryone(arrangeVisitedRun),
   leaveRunWaitlist: allowEveryone(arrangeVisitedRun),
   declineRunInvitation: allowEveryone(arrangeVisitedRun),
