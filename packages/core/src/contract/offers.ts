@@ -10,7 +10,7 @@ import type { RouteTable } from './route-definition';
 import { lineupSchema } from './teams';
 
 /** The team and lineup of a 3v3 side. Null in 1v1. */
-export const teamLineupSchema = v.nullable(v.object({ teamId: idSchema, playerIds: lineupSchema }));
+const teamLineupSchema = v.nullable(v.object({ teamId: idSchema, playerIds: lineupSchema }));
 
 export type TeamLineup = v.InferOutput<typeof teamLineupSchema>;
 

@@ -5,7 +5,7 @@ import { tokenizeText } from '../rules/text';
 import { createLineSchema, emptySchema, idSchema } from './fields';
 import type { RouteTable } from './route-definition';
 
-export const teamSummarySchema = v.object({ id: idSchema, name: v.string() });
+const teamSummarySchema = v.object({ id: idSchema, name: v.string() });
 
 export type TeamSummary = v.InferOutput<typeof teamSummarySchema>;
 

@@ -9,7 +9,7 @@ import { findRosters, type Roster } from '../teams/roster-queries';
 import { getTeamIds, type OfferSide } from './offer-sides';
 
 /** What decides whether the viewer's sides can meet the other sides. */
-export interface PairingFacts {
+interface PairingFacts {
   rosters: Roster[];
   /** The users of the sides who are active, 16 or over, and not blocked by or blocking the viewer. */
   availableUserIds: string[];

@@ -48,11 +48,11 @@ export async function getJoinRefusalReason(
 ): Promise<TeamJoinRefusalReason | null> {
   const { database } = context;
   if (viewerStatus === 'active' || viewerStatus === 'requested') return null;
+  // An invitation outlives its captain, so the block with the present captain is checked for an invitee too.
+  if (await isBlockedBetween(database, viewer.id, roster.captainId)) return 'team_not_recruiting';
   if (viewerStatus === null) {
     const isOpenToRequest =
-      roster.isRecruiting &&
-      !(await isBlockedBetween(database, viewer.id, roster.captainId)) &&
-      (await countMembers(database, roster.id, ['requested'])) < MAX_JOIN_REQUEST_COUNT;
+      roster.isRecruiting && (await countMembers(database, roster.id, ['requested'])) < MAX_JOIN_REQUEST_COUNT;
     if (!isOpenToRequest) return 'team_not_recruiting';
     if (await isRosterFull(database, roster.id)) return 'roster_full';
   }

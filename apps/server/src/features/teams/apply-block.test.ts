@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { TEST_POSITION } from '../../../test/factories/courts';
 import { createTestPlayer } from '../../../test/factories/players';
-import { createRecruitingTeam } from '../../../test/factories/teams';
+import { createRecruitingTeam, createTestTeam } from '../../../test/factories/teams';
 import { it } from '../../../test/fixtures';
 
 describe.for(['captain', 'player'])('a block by the %s', (blockerRole) => {
@@ -44,4 +44,14 @@ describe.for(['captain', 'player'])('a block by the %s', (blockerRole) => {
 
     expect((await player.call('listRecruitingTeams', TEST_POSITION)).teams).toEqual([]);
   });
+});
+
+it('refuses an invitee whom the new captain has blocked', async ({ server }) => {
+  const { captain, members, teamId } = await createTestTeam(server, 2);
+  const invitee = await createTestPlayer(server);
+  await captain.call('inviteTeamMember', { teamId, playerId: invitee.id });
+  await members[1].call('blockPlayer', { playerId: invitee.id });
+  await captain.call('transferCaptaincy', { teamId, playerId: members[1].id });
+
+  await expect(invitee.call('joinTeam', { teamId })).rejects.toMatchObject({ code: 'team_not_recruiting' });
 });

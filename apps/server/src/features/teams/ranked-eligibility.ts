@@ -7,7 +7,7 @@ export function assertCaptain(roster: Roster, userId: string): void {
   if (roster.captainId !== userId) throw new ApiError('forbidden', `Only the captain may act for team ${roster.id}`);
 }
 
-export function assertRankedRoster(roster: Roster): void {
+function assertRankedRoster(roster: Roster): void {
   const reason = getRosterRefusalReason(roster.members);
   if (!reason) return;
   const requirement =
@@ -27,12 +27,6 @@ export function assertLineup(roster: Roster, playerIds: string[]): void {
 
 export function hasSharedMember(roster: Roster, otherRoster: Roster): boolean {
   return roster.members.some((member) => isMember(otherRoster, member.id));
-}
-
-export function assertDisjointRosters(roster: Roster, otherRoster: Roster): void {
-  if (hasSharedMember(roster, otherRoster)) {
-    throw new ApiError('rosters_overlap', `Teams ${roster.id} and ${otherRoster.id} share an active member`);
-  }
 }
 
 /** Locks the team, and requires that `captainId` is its captain and that its roster may play ranked. */

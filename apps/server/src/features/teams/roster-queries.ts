@@ -3,7 +3,7 @@ import type { PlayerSummary } from '@streetball/core/contract/users';
 import type { QueryContext } from '../../infrastructure/context';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 
-export interface RosterMember extends PlayerSummary {
+interface RosterMember extends PlayerSummary {
   /** Never part of a response. */
   isUnderSixteen: boolean;
 }
