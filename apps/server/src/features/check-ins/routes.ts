@@ -14,9 +14,9 @@ export const checkInsFeature: Feature = {
     handleCommandRoute('checkOut', ({ context, viewer }) => checkOut(context, viewer)),
   ],
   scheduledTasks: [
-    { name: 'delete_expired_check_ins', schedule: EVERY_MINUTE, run: deleteExpiredCheckIns },
-    { name: 'record_hourly_counts', schedule: EVERY_FIVE_MINUTES, run: recordHourlyCounts },
-    { name: 'send_home_court_alerts', schedule: EVERY_FIVE_MINUTES, run: sendHomeCourtAlerts },
-    { name: 'delete_old_hourly_counts', schedule: EVERY_HOUR, run: deleteOldHourlyCounts },
+    { name: 'deleteExpiredCheckIns', schedule: EVERY_MINUTE, run: deleteExpiredCheckIns },
+    { name: 'recordHourlyCounts', schedule: EVERY_FIVE_MINUTES, run: recordHourlyCounts },
+    { name: 'sendHomeCourtAlerts', schedule: EVERY_FIVE_MINUTES, run: sendHomeCourtAlerts },
+    { name: 'deleteOldHourlyCounts', schedule: EVERY_HOUR, run: deleteOldHourlyCounts },
   ],
 };

@@ -12,7 +12,7 @@ import { buildCategoryEnabledSql } from './preferences';
 const DELIVERIES_PER_JOB = 100;
 
 export const sendPushesJob: JobDefinition<{ deliveryIds: string[] }> = {
-  name: 'send_pushes',
+  name: 'sendPushes',
   payloadSchema: v.object({ deliveryIds: v.array(idSchema) }),
   // With the worker's exponential backoff, the last attempt is about 3.5 hours after the first.
   maxAttemptCount: 10,

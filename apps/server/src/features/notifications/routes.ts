@@ -34,7 +34,7 @@ export const notificationsFeature: Feature = {
   ],
   jobs: [handleJob(sendPushesJob, sendPushes)],
   scheduledTasks: [
-    { name: 'check_push_receipts', schedule: '*/5 * * * *', run: checkPushReceipts },
-    { name: 'remove_old_notifications', schedule: EVERY_HOUR, run: removeOldNotifications },
+    { name: 'checkPushReceipts', schedule: '*/5 * * * *', run: checkPushReceipts },
+    { name: 'removeOldNotifications', schedule: EVERY_HOUR, run: removeOldNotifications },
   ],
 };

@@ -17,7 +17,7 @@ import { buildRunActiveSql } from './run-summaries';
 const USER_COORDINATES = { lat: 'users.lastLat', lng: 'users.lastLng' };
 
 export const BROADCAST_RUN_JOB: JobDefinition<{ runId: string }> = {
-  name: 'broadcast_run',
+  name: 'broadcastRun',
   payloadSchema: v.object({ runId: idSchema }),
   maxAttemptCount: 8,
 };

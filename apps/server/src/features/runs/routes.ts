@@ -43,9 +43,9 @@ export const runsFeature: Feature = {
   ],
   jobs: [handleJob(BROADCAST_RUN_JOB, broadcastRun)],
   scheduledTasks: [
-    { name: 'create_due_run_occurrences', schedule: EVERY_MINUTE, run: createDueOccurrences },
-    { name: 'invite_previous_run_players', schedule: EVERY_MINUTE, run: invitePreviousPlayers },
-    { name: 'send_run_reminders', schedule: EVERY_MINUTE, run: sendRunReminders },
+    { name: 'createDueRunOccurrences', schedule: EVERY_MINUTE, run: createDueOccurrences },
+    { name: 'invitePreviousRunPlayers', schedule: EVERY_MINUTE, run: invitePreviousPlayers },
+    { name: 'sendRunReminders', schedule: EVERY_MINUTE, run: sendRunReminders },
   ],
   topicAuthorizers: { run: allowEveryPlayer },
 };
