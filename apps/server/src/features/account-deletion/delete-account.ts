@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@streetball/core/rules/durations';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction } from '../../infrastructure/database/transaction';
+import { processRows } from '../../infrastructure/jobs/process-rows';
 import { RETENTION_TABLE } from './retention-table';
 
 const REPETITION_WINDOW_MS = 5 * MINUTE_MS;
@@ -21,5 +22,5 @@ export async function repeatRecentDeletions(context: ServerContext): Promise<voi
     .select('id')
     .where('deletedAt', '>', new Date(context.clock.getNow().getTime() - REPETITION_WINDOW_MS))
     .execute();
-  for (const user of users) await deleteAccount(context, user.id);
+  await processRows(context, users, ({ id }) => deleteAccount(context, id));
 }

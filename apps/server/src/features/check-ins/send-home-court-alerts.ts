@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@streetball/core/rules/durations';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
+import { processRows } from '../../infrastructure/jobs/process-rows';
 import { createNotifications } from '../notifications/create-notifications';
 import { buildCategoryEnabledSql } from '../notifications/preferences';
 import { buildPresenceSql } from './presence-sql';
@@ -48,6 +49,5 @@ export async function sendHomeCourtAlerts(context: ServerContext): Promise<void>
     .groupBy('courts.id')
     .having((having) => having.fn.countAll(), '>=', BUSY_COURT_PLAYER_COUNT)
     .execute();
-  for (const court of busyCourts)
-    await runTransaction(context, (transaction) => sendHomeCourtAlert(transaction, court));
+  await processRows(context, busyCourts, (court) => runTransaction(context, (transaction) => sendHomeCourtAlert(transaction, court)));
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/job';
+import { processRows } from '../../infrastructure/jobs/process-rows';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
 import { BROADCAST_RUN_JOB } from './broadcast-run';
 import { publishRunChange } from './publish-run-change';
@@ -72,5 +73,5 @@ export async function invitePreviousPlayers(context: ServerContext): Promise<voi
     .select('id')
     .where('invitationsDueAt', '<=', context.clock.getNow())
     .execute();
-  for (const { id } of dueRuns) await runTransaction(context, (transaction) => inviteToOccurrence(transaction, id));
+  await processRows(context, dueRuns, ({ id }) => runTransaction(context, (transaction) => inviteToOccurrence(transaction, id)));
 }

@@ -4,6 +4,7 @@ import { calculateOccurrenceStart } from '@streetball/core/rules/weekly-runs';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
+import { processRows } from '../../infrastructure/jobs/process-rows';
 import { findCourt } from '../courts/court-queries';
 import { insertRun, type RunTemplate } from './insert-run';
 
@@ -79,5 +80,5 @@ export async function createDueOccurrences(context: ServerContext): Promise<void
     .where('nextStartsAt', '<=', getSchedulingHorizon(context.clock.getNow()))
     .where('suspendedAt', 'is', null)
     .execute();
-  for (const { id } of dueSeries) await runTransaction(context, (transaction) => extendRunSeries(transaction, id));
+  await processRows(context, dueSeries, ({ id }) => runTransaction(context, (transaction) => extendRunSeries(transaction, id)));
 }

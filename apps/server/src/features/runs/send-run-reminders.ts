@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
+import { processRows } from '../../infrastructure/jobs/process-rows';
 import { sendRunNotification } from './run-notifications';
 import { findRunPlayerIds } from './run-players';
 
@@ -27,5 +28,5 @@ export async function sendRunReminders(context: ServerContext): Promise<void> {
     .select('id')
     .where('reminderDueAt', '<=', context.clock.getNow())
     .execute();
-  for (const { id } of dueRuns) await runTransaction(context, (transaction) => sendRunReminder(transaction, id));
+  await processRows(context, dueRuns, ({ id }) => runTransaction(context, (transaction) => sendRunReminder(transaction, id)));
 }

@@ -2,6 +2,7 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import { MIN_ENTRANT_COUNT } from '@streetball/core/rules/bracket';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
+import { processRows } from '../../infrastructure/jobs/process-rows';
 import type { Viewer } from '../../infrastructure/session';
 import { refreshTeamEntry } from './apply-roster-change';
 import { markCancelled } from './cancel-tournament';
@@ -61,9 +62,9 @@ export async function startDueTournaments(context: ServerContext): Promise<void>
     .where('startsAt', '<=', context.clock.getNow())
     .orderBy('startsAt')
     .execute();
-  for (const { id } of dueTournaments) {
-    await runTransaction(context, (transaction) =>
+  await processRows(context, dueTournaments, ({ id }) =>
+    runTransaction(context, (transaction) =>
       changeTournament(transaction, id, (tournament) => startOrCancel(transaction, tournament)),
-    );
-  }
+    ),
+  );
 }
