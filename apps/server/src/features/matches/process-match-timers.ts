@@ -2,6 +2,7 @@ import { isMatchUnstarted } from '@streetball/core/rules/matches';
 import { getOppositeSide, SIDES } from '@streetball/core/rules/score';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
+import { processRows } from '../../infrastructure/jobs/process-rows';
 import { createSystemReport } from '../reports/create-report';
 import { lockMatch } from './match-lock';
 import {
@@ -77,12 +78,5 @@ export async function processMatchTimers(context: ServerContext): Promise<void> 
     .limit(MAX_MATCH_COUNT_PER_RUN)
     .execute();
 
-  for (const { id } of dueMatches) {
-    try {
-      await runTransaction(context, (transaction) => processMatch(transaction, id));
-    } catch (error) {
-      // One failing match must not hold up the others. It stays due, so the next run retries it.
-      context.logger.error({ error, matchId: id }, 'match timer failed');
-    }
-  }
+  await processRows(context, dueMatches, ({ id }) => runTransaction(context, (transaction) => processMatch(transaction, id)));
 }

@@ -41,6 +41,6 @@ export const matchesFeature: Feature = {
       return {};
     }),
   ],
-  scheduledTasks: [{ name: 'process_match_timers', schedule: EVERY_MINUTE, run: processMatchTimers }],
+  scheduledTasks: [{ name: 'processMatchTimers', schedule: EVERY_MINUTE, run: processMatchTimers }],
   topicAuthorizers: { match: allowEveryPlayer },
 };
