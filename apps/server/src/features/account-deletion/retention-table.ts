@@ -28,7 +28,27 @@ interface RetentionEntry {
  * is missing here, and when a deletion leaves the id in a column that is not retained.
  */
 export const RETENTION_TABLE: RetentionEntry[] = [
-  // Rosters come first: teams are locked before anything else, and their offers pass to the next captain.
+  // Check-ins, runs, teams, offers, matches and tournaments are locked in that order everywhere, to prevent deadlocks.
+  {
+    removeUser: removeUserFromCheckIns,
+    erasedColumns: ['check_ins.user_id', 'home_court_alerts.user_id'],
+    retainedColumns: {},
+  },
+  {
+    removeUser: removeUserFromRuns,
+    erasedColumns: [
+      'run_players.user_id',
+      'run_removals.user_id',
+      'run_waitlist_entries.user_id',
+      'run_invitations.user_id',
+      'run_invitations.inviter_id',
+    ],
+    retainedColumns: {
+      'runs.host_id': 'The history of the other players. Notes and announcements are erased.',
+      'run_series.host_id': 'The series is cancelled, and its runs reference it.',
+    },
+  },
+  // Rosters precede offers, so that a team's offers pass to its next captain.
   {
     removeUser: removeUserFromRosters,
     erasedColumns: ['team_members.user_id'],
@@ -64,25 +84,6 @@ export const RETENTION_TABLE: RetentionEntry[] = [
       'tournament_entries.entrant_id': 'A seeded bracket is derived from its entries.',
       'tournament_entries.player_id': 'A seeded bracket is derived from its entries.',
     },
-  },
-  {
-    removeUser: removeUserFromRuns,
-    erasedColumns: [
-      'run_players.user_id',
-      'run_removals.user_id',
-      'run_waitlist_entries.user_id',
-      'run_invitations.user_id',
-      'run_invitations.inviter_id',
-    ],
-    retainedColumns: {
-      'runs.host_id': 'The history of the other players. Notes and announcements are erased.',
-      'run_series.host_id': 'The series is cancelled, and its runs reference it.',
-    },
-  },
-  {
-    removeUser: removeUserFromCheckIns,
-    erasedColumns: ['check_ins.user_id', 'home_court_alerts.user_id'],
-    retainedColumns: {},
   },
   // Sessions are found by the email, so they go before the profile.
   { removeUser: removeUserFromAuth, erasedColumns: ['sessions.user_id'], retainedColumns: {} },
