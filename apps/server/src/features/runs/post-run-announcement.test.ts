@@ -21,6 +21,15 @@ describe('postRunAnnouncement', () => {
     expect(await listTestNotifications(player)).toMatchObject([{ body: 'Far court today' }]);
   });
 
+  it('does not notify a joined player who has blocked the host', async ({ server }) => {
+    const { host, runId, player } = await createFullRun(server);
+    await player.call('blockPlayer', { playerId: host.id });
+
+    await postAnnouncement(host, runId);
+
+    expect(await listTestNotifications(player)).toEqual([]);
+  });
+
   it('shows a joined player the newest first', async ({ server }) => {
     const { host, runId, player } = await createFullRun(server);
     await postAnnouncement(host, runId, { text: 'First' });

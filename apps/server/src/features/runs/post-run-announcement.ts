@@ -3,12 +3,25 @@ import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import type { Run } from '@streetball/core/contract/runs';
 import { MAX_ANNOUNCEMENT_COUNT } from '@streetball/core/rules/runs';
 import type { ServerContext } from '../../infrastructure/context';
+import type { Database } from '../../infrastructure/database/database';
 import { maskSlurs } from '../../infrastructure/profanity';
 import type { Viewer } from '../../infrastructure/session';
+import { buildBlockedBetweenSql } from '../blocks/block-queries';
 import { findRunAnnouncements } from './run-announcements';
 import { assertRunActive, assertRunHost, changeRun } from './run-lock';
 import { sendRunNotification } from './run-notifications';
-import { findRunPlayerIds } from './run-players';
+
+/** A player who blocks the host stays in the run, and must not receive the host's text as a push. */
+async function findRecipientIds(database: Database, runId: string, hostId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('runPlayers')
+    .select('userId')
+    .where('runId', '=', runId)
+    .where('userId', '!=', hostId)
+    .where((where) => where.not(buildBlockedBetweenSql('runPlayers.userId', hostId)))
+    .execute();
+  return rows.map((row) => row.userId);
+}
 
 export function postRunAnnouncement(
   context: ServerContext,
@@ -35,7 +48,7 @@ export function postRunAnnouncement(
     if (!insertedRow) throw new ApiError('id_conflict', `id ${id} belongs to an announcement of another run`);
 
     await sendRunNotification(transaction, runId, {
-      recipientIds: await findRunPlayerIds(database, runId, { excludedId: viewer.id }),
+      recipientIds: await findRecipientIds(database, runId, viewer.id),
       title: `${viewer.displayName} · Run at ${run.court.name}`,
       body: text,
       actorId: viewer.id,
