@@ -8,9 +8,11 @@ const RECENT_FORM_LENGTH = 5;
 
 export const COMPETITOR_KINDS = { '1v1': 'player', '3v3': 'team' } as const;
 
-/** The players or the teams, as a table with the columns id, name and home_court_id. */
+/** The players or the teams, as a table with the columns id, name and the home_court_id that others may see. */
 export const COMPETITOR_TABLES = {
-  '1v1': sql`(select id, display_name as name, home_court_id from users)`,
+  '1v1': sql`(
+    select id, display_name as name, case when not is_presence_hidden then home_court_id end as home_court_id from users
+  )`,
   '3v3': sql`(select id, name, home_court_id from teams)`,
 };
 

@@ -35,6 +35,17 @@ describe('getLeaderboard', () => {
     expect(new Set(entries.map((entry) => entry.id)).size).toBe(52);
   });
 
+  it('omits the home court of a player who hides their presence', async ({ server }) => {
+    const { playerA, playerB, courtId } = await createOpponents(server);
+    await playTestMatch(server, playerA, playerB, courtId);
+    await playerA.call('updateProfile', { homeCourtId: courtId, isPresenceHidden: true });
+    await playerB.call('updateProfile', { homeCourtId: courtId });
+
+    const { entries } = await playerB.call('getLeaderboard', { format });
+
+    expect(entries.map((entry) => entry.homeCourtName)).toEqual([null, expect.any(String)]);
+  });
+
   it("returns the viewer's own entry", async ({ server }) => {
     const { playerA, playerB, courtId } = await createOpponents(server);
     await playTestMatch(server, playerA, playerB, courtId);
