@@ -24,7 +24,7 @@ export const VOID_REASON_TEXTS: Record<VoidReason, string> = {
   no_submission: 'Nobody entered a score within 72 hours.',
   not_played: 'The match wasn’t played.',
   unresolved_dispute: 'The scores still didn’t match after 7 days.',
-  moderator: 'A moderator reviewed the dispute and voided the match.',
+  moderator: 'A moderator voided the match.',
   reversed: 'A moderator reversed the result, with its rating change and court points.',
 };
 
