@@ -49,5 +49,7 @@ export async function sendHomeCourtAlerts(context: ServerContext): Promise<void>
     .groupBy('courts.id')
     .having((having) => having.fn.countAll(), '>=', BUSY_COURT_PLAYER_COUNT)
     .execute();
-  await processRows(context, busyCourts, (court) => runTransaction(context, (transaction) => sendHomeCourtAlert(transaction, court)));
+  await processRows(context, busyCourts, (court) =>
+    runTransaction(context, (transaction) => sendHomeCourtAlert(transaction, court)),
+  );
 }

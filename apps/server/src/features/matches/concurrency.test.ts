@@ -34,7 +34,9 @@ function listRatings(matches) {
 
 /** The scheduler logs a failed match instead of rejecting. */
 function listTimerFailures(...servers) {
-  return servers.flatMap((server) => server.logLines.filter((line) => line.includes('scheduled task failed for a row')));
+  return servers.flatMap((server) =>
+    server.logLines.filter((line) => line.includes('scheduled task failed for a row')),
+  );
 }
 
 describe('concurrent confirmation', () => {

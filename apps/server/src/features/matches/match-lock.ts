@@ -52,7 +52,8 @@ export function publishMatchChange(transaction: TransactionContext, match: Match
     transaction.publishChange(`${competitor.kind}:${competitor.id}`);
   if (match.format === '3v3') {
     // A player's page lists their 3v3 matches, and the Teams tab shows each team's rating.
-    for (const { id } of Object.values(match.sides).flatMap((side) => side.players)) transaction.publishChange(`player:${id}`);
+    for (const { id } of Object.values(match.sides).flatMap((side) => side.players))
+      transaction.publishChange(`player:${id}`);
     transaction.publishAccountChange(getParticipantIds(match), 'account:teams');
   }
   transaction.publishAccountChange(getParticipantIds(match), 'account:ranked');

@@ -78,5 +78,7 @@ export async function processMatchTimers(context: ServerContext): Promise<void> 
     .limit(MAX_MATCH_COUNT_PER_RUN)
     .execute();
 
-  await processRows(context, dueMatches, ({ id }) => runTransaction(context, (transaction) => processMatch(transaction, id)));
+  await processRows(context, dueMatches, ({ id }) =>
+    runTransaction(context, (transaction) => processMatch(transaction, id)),
+  );
 }

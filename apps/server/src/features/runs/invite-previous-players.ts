@@ -73,5 +73,7 @@ export async function invitePreviousPlayers(context: ServerContext): Promise<voi
     .select('id')
     .where('invitationsDueAt', '<=', context.clock.getNow())
     .execute();
-  await processRows(context, dueRuns, ({ id }) => runTransaction(context, (transaction) => inviteToOccurrence(transaction, id)));
+  await processRows(context, dueRuns, ({ id }) =>
+    runTransaction(context, (transaction) => inviteToOccurrence(transaction, id)),
+  );
 }

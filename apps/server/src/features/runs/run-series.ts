@@ -80,5 +80,7 @@ export async function createDueOccurrences(context: ServerContext): Promise<void
     .where('nextStartsAt', '<=', getSchedulingHorizon(context.clock.getNow()))
     .where('suspendedAt', 'is', null)
     .execute();
-  await processRows(context, dueSeries, ({ id }) => runTransaction(context, (transaction) => extendRunSeries(transaction, id)));
+  await processRows(context, dueSeries, ({ id }) =>
+    runTransaction(context, (transaction) => extendRunSeries(transaction, id)),
+  );
 }

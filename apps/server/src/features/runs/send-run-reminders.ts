@@ -28,5 +28,7 @@ export async function sendRunReminders(context: ServerContext): Promise<void> {
     .select('id')
     .where('reminderDueAt', '<=', context.clock.getNow())
     .execute();
-  await processRows(context, dueRuns, ({ id }) => runTransaction(context, (transaction) => sendRunReminder(transaction, id)));
+  await processRows(context, dueRuns, ({ id }) =>
+    runTransaction(context, (transaction) => sendRunReminder(transaction, id)),
+  );
 }
