@@ -3,6 +3,16 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'com.example.streetball';
 const ACCENT_COLOR = '#FF6B1F';
 const SHARED_PATHS = ['/runs/', '/courts/', '/tournaments/', '/teams/', '/matches/', '/players/'];
+// Expo's template and the manifests of libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE', // expo-network: the IP address
+  'READ_EXTERNAL_STORAGE', // expo-file-system: shared storage
+  'WRITE_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED', // expo-notifications: scheduled notifications
+  'SYSTEM_ALERT_WINDOW', // the template: development overlays
+  'USE_BIOMETRIC', // expo-secure-store: requireAuthentication
+  'USE_FINGERPRINT',
+];
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const mapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
@@ -32,9 +42,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: ACCENT_COLOR },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     intentFilters: linkHost
       ? [
           {
