@@ -1,11 +1,12 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Row } from './layout';
+import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { SCREEN_MARGIN, useTheme } from './theme';
 import { ToastHost } from './toast';
@@ -17,29 +18,34 @@ type SheetProps = PropsWithChildren<{
   isTall?: boolean;
   /** Turn it off when the content scrolls by itself. */
   isScrollable?: boolean;
+  /** Shows the sheet above any other. Its content must not open a sheet or the system share sheet. */
+  isOverlay?: boolean;
 }>;
 
 /** A modal sheet, open while mounted. iOS presents one modal at a time, so do not open another from a sibling. */
-export function Sheet({ title, onClose, isTall = false, isScrollable = true, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  isTall = false,
+  isScrollable = true,
+  isOverlay = false,
+  children,
+}: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const contentStyle = { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetWindow title={title} onClose={onClose} isOverlay={isOverlay}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.scrim }}>
         <KeyboardAvoidingView
           behavior="padding"
           style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 12 }}
         >
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View style={[styles.panel, { flexGrow: isTall ? 1 : 0, backgroundColor: colors.surface }]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, { flexGrow: isTall ? 1 : 0, backgroundColor: colors.surface }]}
+          >
             <Row justify="space-between" style={{ padding: SCREEN_MARGIN, paddingBottom: 8 }}>
               <Text variant="heading">{title}</Text>
               <IconButton label="Close" icon={XIcon} onPress={onClose} />
@@ -60,7 +66,7 @@ export function Sheet({ title, onClose, isTall = false, isScrollable = true, chi
         {/* An Android modal is a separate window that covers the root's toasts. */}
         {Platform.OS === 'android' && <ToastHost />}
       </GestureHandlerRootView>
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -1,4 +1,5 @@
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useRequiredContext } from '../required-context';
 import { Button } from './button';
 import type { IconComponent } from './icon';
@@ -35,16 +36,20 @@ type OpenSheet = { title: string; actions: SheetAction[] } | Confirmation;
 
 const SheetsContext = createContext<Sheets | null>(null);
 
-/** One modal shows both kinds of sheet, so that an action can lead straight to its confirmation. */
+/** One overlay shows both kinds of sheet, so that an action can lead straight to its confirmation. */
 export function SheetsProvider({ children }: PropsWithChildren): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const sheets = useMemo<Sheets>(
-    () => ({
-      showActions: (title, actions) => setSheet({ title, actions: actions.filter((action) => action !== false) }),
-      showConfirmation: setSheet,
-    }),
-    [],
-  );
+  const sheets = useMemo<Sheets>(() => {
+    function openSheet(content: OpenSheet): void {
+      // An overlay does not take the focus from a text field.
+      Keyboard.dismiss();
+      setSheet(content);
+    }
+    return {
+      showActions: (title, actions) => openSheet({ title, actions: actions.filter((action) => action !== false) }),
+      showConfirmation: openSheet,
+    };
+  }, []);
 
   function closeSheet(afterClose?: () => void): void {
     setSheet(null);
@@ -55,7 +60,7 @@ export function SheetsProvider({ children }: PropsWithChildren): ReactNode {
     <SheetsContext value={sheets}>
       {children}
       {sheet && (
-        <Sheet title={sheet.title} onClose={() => closeSheet()}>
+        <Sheet isOverlay title={sheet.title} onClose={() => closeSheet()}>
           {'actions' in sheet ? (
             <List>
               {sheet.actions.map(({ label, description, icon, isDestructive, onPress }) => (
