@@ -13,7 +13,7 @@ export interface ConnectivityAdapter {
 export interface LocationAdapter {
   getPermission: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
-  /** Resolves to null when location services are off or no fix arrives in time. */
+  /** Resolves to null when location services are off or fail, or no fix arrives in time. */
   getPosition: (accuracy: 'approximate' | 'precise') => Promise<Coordinates | null>;
 }
 

@@ -1,7 +1,6 @@
 import type { ApiError } from '@streetball/core/contract/api-error';
 import { SIGN_IN_CODE_LENGTH } from '@streetball/core/rules/sign-in';
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { getErrorText } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useRouteForm } from '../../api/use-route-form';
@@ -12,6 +11,7 @@ import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
 import { TEXT_STYLES } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useHardwareBack } from '../../ui/use-hardware-back';
 import { useSession } from './session-provider';
 import { SignInLayout } from './sign-in-layout';
 
@@ -59,13 +59,7 @@ export function CodeStep({ email, onLeave }: { email: string; onLeave: () => voi
     if (code.length === SIGN_IN_CODE_LENGTH && !signIn.isPending) submitForm();
   }
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onLeave();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onLeave]);
+  useHardwareBack(onLeave);
 
   const resendProps = {
     label: 'Send a new code',

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@streetball/core/rules/geography';
 import { focusManager } from '@tanstack/react-query';
+import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import {
   createContext,
   useCallback,
@@ -14,12 +15,14 @@ import { usePlatform } from '../../platform/platform';
 import { useRequiredContext } from '../../required-context';
 import { useSheets } from '../../ui/sheets-provider';
 import { showToast } from '../../ui/toast';
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 
 interface LocationState {
   /** Null until the first read has ended. */
   permission: PermissionStatus | null;
+  /** The latest fix. It outlasts a failed read, but not the permission. */
   position: Coordinates | null;
+  /** True while a read waits for a fix, which can take several seconds. */
+  isLocating: boolean;
 }
 
 interface LocationControls extends LocationState {
@@ -35,13 +38,18 @@ const LocationContext = createContext<LocationControls | null>(null);
 export function LocationProvider({ children }: PropsWithChildren): ReactNode {
   const { location, openSystemSettings } = usePlatform();
   const { showConfirmation } = useSheets();
-  const [state, setState] = useState<LocationState>({ permission: null, position: null });
+  const [state, setState] = useState<LocationState>({ permission: null, position: null, isLocating: false });
 
   const readPosition = useCallback(
     async (accuracy: 'approximate' | 'precise') => {
       const permission = await location.getPermission();
-      const position = permission === 'granted' ? await location.getPosition(accuracy) : null;
-      setState({ permission, position });
+      if (permission !== 'granted') {
+        setState({ permission, position: null, isLocating: false });
+        return null;
+      }
+      setState((current) => ({ ...current, permission, isLocating: true }));
+      const position = await location.getPosition(accuracy);
+      setState((current) => ({ ...current, position: position ?? current.position, isLocating: false }));
       return position;
     },
     [location],

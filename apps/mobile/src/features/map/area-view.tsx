@@ -23,6 +23,7 @@ import { buildActivityItems, buildCourtItems } from './nearby-items';
 import { NearbyList } from './nearby-list';
 import { NearbySheet } from './nearby-sheet';
 import { NearbyStatus } from './nearby-status';
+import { useLatePosition } from './use-late-position';
 import { useMapArea } from './use-map-area';
 
 const NEIGHBORHOOD_LNG_DELTA = 0.034;
@@ -61,6 +62,7 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
     moveToRegion({ lat, lng, lngDelta: NEIGHBORHOOD_LNG_DELTA });
   const openAddCourt = (): void =>
     router.push({ pathname: '/courts/new', params: { lat: region.lat, lng: region.lng } });
+  useLatePosition(region, moveToCenter);
 
   function toggleList(): void {
     setMapRegion(region);

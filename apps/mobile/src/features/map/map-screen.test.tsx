@@ -1,7 +1,8 @@
 import { getAreaTopic } from '@streetball/core/contract/topics';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocation, createFakePlatform, fakeMap } from '../../../test/fake-platform';
-import { buildCourtSummary, buildMapArea, buildProfile } from '../../../test/fixtures';
+import { buildCourtSummary, buildMapArea, buildProfile, TEST_POSITION } from '../../../test/fixtures';
 import { renderApp } from '../../../test/render-app';
 import { buildRun } from '../../../test/run-fixtures';
 
@@ -10,6 +11,18 @@ const areaWithRun = buildMapArea({ courts: [court], runs: [buildRun({ court })] 
 
 function renderMap(area = areaWithRun, options = {}) {
   return renderApp('/', { routes: { getMapArea: () => area, searchCourts: () => ({ courts: [court] }) }, ...options });
+}
+
+async function renderMapBeforeFix() {
+  let resolvePosition;
+  const location = {
+    ...createFakeLocation(),
+    getPosition: () => new Promise((resolve) => (resolvePosition = resolve)),
+  };
+  const profile = buildProfile({ homeCourt: buildCourtSummary({ lat: 51.5, lng: -0.12 }) });
+  const { api } = await renderMap(areaWithRun, { profile, platform: { location } });
+  await screen.findByText('Courts nearby');
+  return { api, deliverFix: () => act(async () => resolvePosition(TEST_POSITION)) };
 }
 
 describe('MapScreen', () => {
@@ -51,6 +64,41 @@ describe('MapScreen', () => {
     const { api } = await renderMap(areaWithRun, { profile, platform: { location: createFakeLocation('denied') } });
 
     await waitFor(() => expect(api.getInputs('getMapArea')[0]).toEqual({ lat: '51.5', lng: '-0.12' }));
+  });
+
+  it('opens on the home court while the first fix is slow', async () => {
+    const { api } = await renderMapBeforeFix();
+
+    expect(api.getInputs('getMapArea')[0]).toEqual({ lat: '51.5', lng: '-0.12' });
+  });
+
+  it('moves to a fix that arrives after the map has opened', async () => {
+    const { api, deliverFix } = await renderMapBeforeFix();
+
+    await deliverFix();
+
+    await waitFor(() => expect(Number(api.getInputs('getMapArea').at(-1).lat)).toBeCloseTo(TEST_POSITION.lat, 1));
+  });
+
+  it('stays where the player has panned when a late fix arrives', async () => {
+    const { deliverFix } = await renderMapBeforeFix();
+    fireEvent(screen.getByTestId('map'), 'regionChange', { lat: 48.85, lng: 2.35, lngDelta: 0.03 });
+
+    await deliverFix();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show list' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Show map' }));
+    expect(screen.getByTestId('map').props.initialRegion.lat).toBe(48.85);
+  });
+
+  it('keeps the map when no fix arrives after a resume', async () => {
+    const { platform } = await renderMap();
+    await screen.findByText('Courts nearby');
+    platform.location.getPosition = async () => null;
+
+    await act(async () => focusManager.setFocused(true));
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
   });
 
   it('offers search without location permission or a home court', async () => {

@@ -1,12 +1,14 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../ui/layout';
 import { FLOATING_SHADOW, SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { useHardwareBack } from '../../ui/use-hardware-back';
 import { renderNearbyItem, type NearbyItem } from './nearby-items';
 
 const HANDLE_ONLY_HEIGHT = 76;
 const SEARCH_BAR_CLEARANCE = 66;
+const RESTING_INDEX = 1;
 
 interface NearbySheetProps {
   restingHeight: number;
@@ -17,9 +19,14 @@ interface NearbySheetProps {
 export function NearbySheet({ restingHeight, header, items }: NearbySheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  useHardwareBack(() => sheetRef.current?.snapToIndex(RESTING_INDEX), isExpanded);
   return (
     <BottomSheet
-      index={1}
+      ref={sheetRef}
+      index={RESTING_INDEX}
+      onChange={(index) => setIsExpanded(index > RESTING_INDEX)}
       snapPoints={[HANDLE_ONLY_HEIGHT, restingHeight, '100%']}
       topInset={insets.top + SEARCH_BAR_CLEARANCE}
       enableDynamicSizing={false}

@@ -7,9 +7,10 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import type { DateTimePickerProps } from '../capabilities';
 
-// The system pickers take a Date in the device's zone. Noon and mid-January avoid every daylight-saving gap.
+// The system pickers take a Date in the device's zone. Noon and mid-January avoid every daylight-saving gap, and the
+// current year avoids past offsets, on which Hermes and the system can disagree.
 function parseValue({ mode, value }: DateTimePickerProps): Date {
-  return parseISO(mode === 'date' ? `${value}T12:00` : `2000-01-20T${value}`);
+  return parseISO(mode === 'date' ? `${value}T12:00` : `${new Date().getFullYear()}-01-20T${value}`);
 }
 
 function formatValue(mode: DateTimePickerProps['mode'], date: Date): string {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@streetball/core/rules/durations';
+import type { Coordinates } from '@streetball/core/rules/geography';
 import * as Location from 'expo-location';
 import type { LocationAdapter } from '../capabilities';
 import { mapPermission } from './permission';
@@ -7,26 +8,30 @@ import { mapPermission } from './permission';
 const POSITION_TIMEOUT_MS = 8000;
 
 const ACCURACY_OPTIONS = {
-  approximate: { accuracy: Location.Accuracy.Balanced, cache: { maxAge: 5 * MINUTE_MS } },
-  precise: { accuracy: Location.Accuracy.High, cache: { maxAge: MINUTE_MS / 2, requiredAccuracy: 100 } },
+  approximate: {
+    // Closing Android's accuracy dialog resumes the app, which reads the position and would reopen the dialog.
+    request: { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false },
+    cache: { maxAge: 5 * MINUTE_MS },
+  },
+  precise: { request: { accuracy: Location.Accuracy.High }, cache: { maxAge: MINUTE_MS / 2, requiredAccuracy: 100 } },
 };
 
-function getFreshPosition(accuracy: Location.Accuracy): Promise<Location.LocationObject | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy })
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
+async function readPosition(accuracyName: keyof typeof ACCURACY_OPTIONS): Promise<Coordinates | null> {
+  if (!(await Location.hasServicesEnabledAsync())) return null;
+  const { request, cache } = ACCURACY_OPTIONS[accuracyName];
+  const { coords } =
+    (await Location.getLastKnownPositionAsync(cache)) ?? (await Location.getCurrentPositionAsync(request));
+  return { lat: coords.latitude, lng: coords.longitude };
 }
 
 export const nativeLocation: LocationAdapter = {
   getPermission: async () => mapPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => mapPermission(await Location.requestForegroundPermissionsAsync()),
-  async getPosition(accuracyName) {
-    if (!(await Location.hasServicesEnabledAsync())) return null;
-    const { accuracy, cache } = ACCURACY_OPTIONS[accuracyName];
-    const position = (await Location.getLastKnownPositionAsync(cache)) ?? (await getFreshPosition(accuracy));
-    return position && { lat: position.coords.latitude, lng: position.coords.longitude };
-  },
+  getPosition: (accuracyName) =>
+    new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+      readPosition(accuracyName)
+        .then(resolve, () => resolve(null))
+        .finally(() => clearTimeout(timer));
+    }),
 };

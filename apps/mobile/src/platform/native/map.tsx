@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import SystemMap, { Marker, type Region } from 'react-native-maps';
@@ -23,30 +24,38 @@ function convertToSystemRegion({ lat, lng, lngDelta }: MapRegion): Region {
 function useTileFailure({ isOnline, onUnavailable }: MapViewProps, hasLoadedTiles: boolean): void {
   const reportTimeout = useEffectEvent(onUnavailable);
   const reportIfOffline = useEffectEvent(() => !isOnline && onUnavailable());
+  // A map on a covered screen loads no tiles, as when a link or a push opens the app.
+  const isAwaitingTiles = useIsFocused() && !hasLoadedTiles;
   useEffect(() => {
-    if (Platform.OS === 'ios') return void reportIfOffline();
-    if (hasLoadedTiles) return;
+    if (Platform.OS === 'ios') reportIfOffline();
+  }, []);
+  useEffect(() => {
+    if (Platform.OS === 'ios' || !isAwaitingTiles) return;
     const timer = setTimeout(() => reportTimeout(), TILE_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [hasLoadedTiles]);
+  }, [isAwaitingTiles]);
 }
 
-function MapView(props: MapViewProps): ReactNode {
+function MapInstance(props: MapViewProps): ReactNode {
   const { ref, initialRegion, userPosition, insets, onRegionChange, children } = props;
   const mapRef = useRef<SystemMap>(null);
+  const [initialSystemRegion] = useState(() => convertToSystemRegion(initialRegion));
+  const [targetRegion, setTargetRegion] = useState<MapRegion | null>(null);
   const [isReady, setIsReady] = useState(false);
   const [hasLoadedTiles, setHasLoadedTiles] = useState(false);
   const colorScheme = useColorScheme();
   useTileFailure(props, hasLoadedTiles);
-  useImperativeHandle(ref, () => ({
-    moveToRegion: (region) => mapRef.current?.animateToRegion(convertToSystemRegion(region), MOVE_DURATION_MS),
-  }));
+  useImperativeHandle(ref, () => ({ moveToRegion: setTargetRegion }));
+  // Google Maps ignores a move that it receives before it is ready.
+  useEffect(() => {
+    if (isReady && targetRegion) mapRef.current?.animateToRegion(convertToSystemRegion(targetRegion), MOVE_DURATION_MS);
+  }, [isReady, targetRegion]);
 
   return (
     <SystemMap
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={convertToSystemRegion(initialRegion)}
+      initialRegion={initialSystemRegion}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       customMapStyle={QUIET_MAP_STYLE}
       userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
@@ -68,6 +77,23 @@ function MapView(props: MapViewProps): ReactNode {
     >
       {children}
     </SystemMap>
+  );
+}
+
+/** Google Maps reads `userInterfaceStyle` only at creation, so a theme change recreates it at the current region. */
+function MapView(props: MapViewProps): ReactNode {
+  const colorScheme = useColorScheme();
+  const [currentRegion, setCurrentRegion] = useState(props.initialRegion);
+  return (
+    <MapInstance
+      key={Platform.OS === 'android' ? colorScheme : undefined}
+      {...props}
+      initialRegion={currentRegion}
+      onRegionChange={(region) => {
+        setCurrentRegion(region);
+        props.onRegionChange(region);
+      }}
+    />
   );
 }
 

@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Network from 'expo-network';
-import { Platform, Share, Text } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Platform, Share, Text, useColorScheme } from 'react-native';
 import { getApiUrl } from './api-url';
 import { nativeConnectivity } from './connectivity';
 import { NativeDateTimePicker } from './date-time-picker';
@@ -15,10 +16,14 @@ jest.mock('expo-network');
 jest.mock('react-native-view-shot', () => ({}));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { hostUri: '192.0.2.7:8081' } } }));
 jest.mock('react-native-maps', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   return {
     __esModule: true,
-    default: (props) => <View testID="system-map" {...props} />,
+    default: function SystemMap({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+      return <View testID="system-map" {...props} />;
+    },
     Marker: (props) => <View testID="system-marker" {...props} />,
   };
 });
@@ -31,8 +36,13 @@ jest.mock('@react-native-community/datetimepicker', () => {
   };
 });
 
+// The adapters render here without a navigator.
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+
+const mockAnimateToRegion = jest.fn();
 const isIos = Platform.OS === 'ios';
 
+beforeEach(() => useIsFocused.mockReturnValue(true));
 afterEach(() => jest.useRealTimers());
 
 describe('getApiUrl', () => {
@@ -56,6 +66,22 @@ describe('nativeLocation', () => {
     Location.hasServicesEnabledAsync.mockResolvedValue(false);
 
     expect(await nativeLocation.getPosition('approximate')).toBeNull();
+  });
+
+  it('has no position when the location provider fails', async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.getLastKnownPositionAsync.mockRejectedValue(new Error('Provider unavailable'));
+
+    expect(await nativeLocation.getPosition('approximate')).toBeNull();
+  });
+
+  it('opens no system dialog for an approximate position', async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.getLastKnownPositionAsync.mockResolvedValue(null);
+
+    await nativeLocation.getPosition('approximate');
+
+    expect(Location.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
   });
 
   it('has no position when no fix arrives within the timeout', async () => {
@@ -92,14 +118,17 @@ describe('nativeSharing', () => {
 });
 
 describe('nativeMap', () => {
+  const props = {
+    initialRegion: { lat: 40, lng: -75, lngDelta: 0.03 },
+    userPosition: null,
+    insets: { top: 0, bottom: 0 },
+    isOnline: true,
+    onRegionChange: jest.fn(),
+  };
+
   function renderMap(isOnline) {
     jest.useFakeTimers();
     const onUnavailable = jest.fn();
-    const props = {
-      initialRegion: { lat: 40, lng: -75, lngDelta: 0.03 },
-      userPosition: null,
-      insets: { top: 0, bottom: 0 },
-    };
     render(<nativeMap.MapView {...props} isOnline={isOnline} onUnavailable={onUnavailable} />);
     return onUnavailable;
   }
@@ -123,6 +152,37 @@ describe('nativeMap', () => {
     act(() => jest.advanceTimersByTime(12_000));
 
     expect(onUnavailable).not.toHaveBeenCalled();
+  });
+
+  it('does not report a map that loads no tiles on a covered screen', () => {
+    useIsFocused.mockReturnValue(false);
+    const onUnavailable = renderMap(true);
+
+    act(() => jest.advanceTimersByTime(12_000));
+
+    expect(onUnavailable).not.toHaveBeenCalled();
+  });
+
+  it('defers a move until the map is ready', () => {
+    const ref = { current: null };
+    render(<nativeMap.MapView {...props} ref={ref} />);
+    act(() => ref.current.moveToRegion({ lat: 51, lng: 0, lngDelta: 0.03 }));
+    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+
+    fireEvent(screen.getByTestId('system-map'), 'mapReady');
+
+    expect(mockAnimateToRegion.mock.lastCall[0]).toMatchObject({ latitude: 51, longitude: 0 });
+  });
+
+  it('recreates only the Android map at its current region after a theme change', () => {
+    render(<nativeMap.MapView {...props} />);
+    const region = { latitude: 51, longitude: 0, longitudeDelta: 0.03 };
+    fireEvent(screen.getByTestId('system-map'), 'regionChangeComplete', region);
+
+    useColorScheme.mockReturnValue('dark');
+    screen.rerender(<nativeMap.MapView {...props} />);
+
+    expect(screen.getByTestId('system-map').props.initialRegion.latitude).toBe(isIos ? 40 : 51);
   });
 
   it('stops rasterising a view marker after it is drawn', () => {

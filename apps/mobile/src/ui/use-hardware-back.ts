@@ -1,0 +1,17 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While the screen is focused, Android's back button or gesture calls `onBack` instead of navigating. */
+export function useHardwareBack(onBack: () => void, isEnabled = true): void {
+  const isActive = useIsFocused() && isEnabled;
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}
