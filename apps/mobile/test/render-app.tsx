@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { saveSession } from '../src/features/auth/stored-session';
@@ -32,5 +32,7 @@ export async function renderApp(path: string, { routes, profile = buildProfile()
       <ExpoRoot context={getMockContext('./src/app')} location={path} />
     </PlatformContext>,
   );
+  // Commits the updates that follow from reading the stored session and cache.
+  await act(async () => undefined);
   return { api, socketServer, platform, profile, unmount };
 }

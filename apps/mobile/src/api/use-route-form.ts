@@ -4,6 +4,9 @@ import { useForm, type DefaultValues, type FieldValues, type Resolver, type UseF
 
 type FormValues<Name extends RouteName> = RouteInput<Name> & FieldValues;
 
+/** For `setValue` on behalf of a control: the form becomes dirty and the field's error updates. */
+export const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
 /** A form whose values are the input of a route, validated by the schema that the server uses. */
 export function useRouteForm<Name extends RouteName>(
   name: Name,

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { getErrorText } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useRouteForm } from '../../api/use-route-form';
+import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
 import { QueryScreen } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
@@ -19,7 +19,6 @@ import { HoopCountField, IndoorField } from './court-detail-fields';
 import { useCourtPage } from './court-queries';
 
 const TITLE = 'Court details';
-const DIRTY = { shouldDirty: true };
 
 function EditCourtForm({ court }: { court: Court }): ReactNode {
   const [duplicateError, setDuplicateError] = useState<ApiError | null>(null);
@@ -74,13 +73,16 @@ function EditCourtForm({ court }: { court: Court }): ReactNode {
           placeholder="What players call it"
           hint="A court is named once. After that, only a moderator can rename it."
           autoCapitalize="words"
-          onChangeText={(text) => form.setValue('name', text === '' ? undefined : text, DIRTY)}
+          onChangeText={(text) => form.setValue('name', text === '' ? undefined : text, CHANGE_OPTIONS)}
         />
       )}
-      <HoopCountField value={values.hoopCount} onChange={(value) => form.setValue('hoopCount', value, DIRTY)} />
-      <IndoorField value={values.isIndoor} onChange={(value) => form.setValue('isIndoor', value, DIRTY)} />
-      <LightsField value={values.hasLights} onChange={(value) => form.setValue('hasLights', value, DIRTY)} />
-      <SurfaceField value={values.surface} onChange={(value) => form.setValue('surface', value, DIRTY)} />
+      <HoopCountField
+        value={values.hoopCount}
+        onChange={(value) => form.setValue('hoopCount', value, CHANGE_OPTIONS)}
+      />
+      <IndoorField value={values.isIndoor} onChange={(value) => form.setValue('isIndoor', value, CHANGE_OPTIONS)} />
+      <LightsField value={values.hasLights} onChange={(value) => form.setValue('hasLights', value, CHANGE_OPTIONS)} />
+      <SurfaceField value={values.surface} onChange={(value) => form.setValue('surface', value, CHANGE_OPTIONS)} />
       <FormTextField
         control={form.control}
         name="accessNotes"

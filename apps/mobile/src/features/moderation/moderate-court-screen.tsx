@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useApiQuery } from '../../api/use-api-query';
-import { useRouteForm } from '../../api/use-route-form';
+import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/list-row';
@@ -20,7 +20,6 @@ import { PinDropField } from '../courts/pin-drop-field';
 import { NOTE_FIELD_PROPS } from './action-sheet';
 
 const TITLE = 'Edit court';
-const DIRTY = { shouldDirty: true };
 
 function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportId?: string }): ReactNode {
   const [isPinShown, setIsPinShown] = useState(false);
@@ -68,16 +67,25 @@ function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportI
       {isPinShown && (
         <PinDropField
           initialCenter={{ lat: court.lat, lng: court.lng }}
-          onChange={(position) => form.setValue('position', position ?? undefined, DIRTY)}
+          onChange={(position) => form.setValue('position', position ?? undefined, CHANGE_OPTIONS)}
         />
       )}
       <HoopCountField
         value={details.hoopCount}
-        onChange={(value) => form.setValue('details.hoopCount', value, DIRTY)}
+        onChange={(value) => form.setValue('details.hoopCount', value, CHANGE_OPTIONS)}
       />
-      <IndoorField value={details.isIndoor} onChange={(value) => form.setValue('details.isIndoor', value, DIRTY)} />
-      <LightsField value={details.hasLights} onChange={(value) => form.setValue('details.hasLights', value, DIRTY)} />
-      <SurfaceField value={details.surface} onChange={(value) => form.setValue('details.surface', value, DIRTY)} />
+      <IndoorField
+        value={details.isIndoor}
+        onChange={(value) => form.setValue('details.isIndoor', value, CHANGE_OPTIONS)}
+      />
+      <LightsField
+        value={details.hasLights}
+        onChange={(value) => form.setValue('details.hasLights', value, CHANGE_OPTIONS)}
+      />
+      <SurfaceField
+        value={details.surface}
+        onChange={(value) => form.setValue('details.surface', value, CHANGE_OPTIONS)}
+      />
       <FormTextField control={form.control} name="details.accessNotes" label="Access notes" multiline />
       <FormTextField control={form.control} name="note" {...NOTE_FIELD_PROPS} />
     </Screen>

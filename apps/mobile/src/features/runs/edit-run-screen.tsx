@@ -5,7 +5,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
 import { getErrorText } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useRouteForm } from '../../api/use-route-form';
+import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
 import { DayPicker, TimeButton } from '../../ui/date-time-fields';
 import { Field } from '../../ui/field';
@@ -18,7 +18,7 @@ import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { HostFormScreen } from './host-form-screen';
-import { CHANGE_OPTIONS, NOTE_FIELD_PROPS } from './run-form';
+import { NOTE_FIELD_PROPS } from './run-form';
 import { useCacheRun } from './run-queries';
 import { describePlayerCap } from './run-text';
 

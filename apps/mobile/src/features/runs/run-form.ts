@@ -1,5 +1,3 @@
-export const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
-
 export const NOTE_FIELD_PROPS = {
   name: 'note',
   label: 'Note (optional)',

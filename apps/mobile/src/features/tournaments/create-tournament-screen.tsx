@@ -5,7 +5,7 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useRouteForm } from '../../api/use-route-form';
+import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -18,13 +18,7 @@ import { useProfile } from '../auth/account-provider';
 import { CourtField } from '../courts/court-field';
 import { InitialCourt } from '../courts/initial-court';
 import { AGE_REFUSAL_TEXT } from './registration-controls';
-import {
-  CHANGE_OPTIONS,
-  createFieldRefusalHandlers,
-  NAME_FIELD_PROPS,
-  SizeField,
-  StartField,
-} from './tournament-fields';
+import { createFieldRefusalHandlers, NAME_FIELD_PROPS, SizeField, StartField } from './tournament-fields';
 import { useCacheTournament } from './tournament-queries';
 
 const TITLE = 'New tournament';

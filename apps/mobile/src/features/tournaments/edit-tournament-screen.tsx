@@ -2,20 +2,14 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import type { ReactNode } from 'react';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useRouteForm } from '../../api/use-route-form';
+import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
 import { QueryScreen, UnavailableState } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { FormTextField } from '../../ui/text-field';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
-import {
-  CHANGE_OPTIONS,
-  createFieldRefusalHandlers,
-  NAME_FIELD_PROPS,
-  SizeField,
-  StartField,
-} from './tournament-fields';
+import { createFieldRefusalHandlers, NAME_FIELD_PROPS, SizeField, StartField } from './tournament-fields';
 import { useCacheTournament, useRouteTournament } from './tournament-queries';
 
 const TITLE = 'Edit tournament';

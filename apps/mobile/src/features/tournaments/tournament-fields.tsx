@@ -5,14 +5,13 @@ import type { Format } from '@streetball/core/rules/rating';
 import { MAX_TOURNAMENT_LEAD_TIME_MS, TOURNAMENT_SIZES, type TournamentSize } from '@streetball/core/rules/tournaments';
 import type { ReactNode } from 'react';
 import { getErrorText } from '../../api/error-texts/error-texts';
+import { CHANGE_OPTIONS } from '../../api/use-route-form';
 import { DayPicker, TimeButton } from '../../ui/date-time-fields';
 import { Field } from '../../ui/field';
 import { Row } from '../../ui/layout';
 import { OptionTile } from '../../ui/option-tile';
 import { formatCalendarDate } from '../../ui/time';
 import { getWallClock } from '../../ui/wall-clock';
-
-export const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export const NAME_FIELD_PROPS = {
   name: 'name',
