@@ -51,9 +51,12 @@ function MapView({ ref, initialRegion, userPosition, insets, children, ...props 
         data-testid="map"
         style={{ position: 'absolute', inset: 0, overflow: 'hidden', touchAction: 'none', userSelect: 'none' }}
         onWheel={({ deltaY }) => setRegion((current) => zoomRegion(current, deltaY))}
-        onPointerMove={({ buttons, movementX, movementY }) =>
-          buttons === 1 && setRegion((current) => panRegion(current, movementX, movementY))
-        }
+        onPointerMove={({ buttons, movementX, movementY, currentTarget, pointerId }) => {
+          if (buttons !== 1) return;
+          // Captured on the first move and not on the press, so that a tap still reaches a marker.
+          currentTarget.setPointerCapture(pointerId);
+          setRegion((current) => panRegion(current, movementX, movementY));
+        }}
       >
         {size.width > 0 && (
           <ProjectionContext value={projectPosition}>

@@ -1,4 +1,5 @@
 import type { AccountTopic, Topic } from '@streetball/core/contract/topics';
+import pg from 'pg';
 import type { QueryContext, ServerContext } from '../context';
 import { createAccountChange, createTopicChange, type Publication } from '../realtime/publication';
 
@@ -11,7 +12,10 @@ export interface TransactionContext extends QueryContext {
   publishAccountChange: (userIds: string[], topic: AccountTopic) => void;
 }
 
-export async function runTransaction<Result>(
+const DEADLOCK_ERROR_CODE = '40P01';
+const MAX_ATTEMPT_COUNT = 3;
+
+async function attemptTransaction<Result>(
   context: ServerContext,
   operation: (transaction: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
@@ -27,4 +31,23 @@ export async function runTransaction<Result>(
   );
   await context.eventPublisher.publish(publications);
   return result;
+}
+
+/**
+ * An operation that spans many rows, such as a deletion, has no fixed lock order, so the victim of a deadlock runs
+ * again. `operation` must therefore have no effect outside the transaction.
+ */
+export async function runTransaction<Result>(
+  context: ServerContext,
+  operation: (transaction: TransactionContext) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await attemptTransaction(context, operation);
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_ERROR_CODE;
+      if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      context.logger.warn({ error }, 'transaction retried after a deadlock');
+    }
+  }
 }
