@@ -9,7 +9,7 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState, type ReactNode } from 'react';
 import { getErrorText } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useRouteForm } from '../../api/use-route-form';
+import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Card } from '../../ui/card';
 import { Field } from '../../ui/field';
@@ -26,8 +26,6 @@ import { SlotsField } from './slots-field';
 import { SubmitFooter } from './submit-footer';
 import { TeamLineupFields } from './team-lineup-fields';
 import { useSideSelection } from './use-side-selection';
-
-const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 const FORMAT_OPTIONS: { value: Format; label: string }[] = [
   { value: '1v1', label: '1v1 solo' },

@@ -5,13 +5,12 @@ import { teamDetailsSchema, type TeamDetails } from '@streetball/core/contract/t
 import { useState, type ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { getErrorText } from '../../api/error-texts/error-texts';
+import { CHANGE_OPTIONS } from '../../api/use-route-form';
 import { Column } from '../../ui/layout';
 import { ListCard } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/switch-row';
 import { FormTextField } from '../../ui/text-field';
 import { CourtField } from '../courts/court-field';
-
-const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface TeamForm {
   form: UseFormReturn<TeamDetails>;

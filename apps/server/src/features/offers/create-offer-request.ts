@@ -3,7 +3,9 @@ import type { Offer } from '@streetball/core/contract/offer-schemas';
 import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import { MAX_PENDING_REQUEST_COUNT } from '@streetball/core/rules/offers';
 import type { ServerContext } from '../../infrastructure/context';
+import { isConstraintViolation } from '../../infrastructure/database/database';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
+import { maskSlurs } from '../../infrastructure/profanity';
 import type { Viewer } from '../../infrastructure/session';
 import { expirePassedRequests } from './expire-offers';
 import { createOfferNotifications, getSideName, notifyNamedPlayers } from './offer-events';
@@ -13,7 +15,6 @@ import { getPosterSide, type OfferSide } from './offer-sides';
 import { assertPairing } from './pairing';
 import { assertProposedStart } from './start-time';
 import { validateViewerSide } from './viewer-side';
-import { isConstraintViolation } from '../../infrastructure/database/database';
 
 function rethrowRequestConflict(error: unknown): never {
   if (isConstraintViolation(error, 'offer_requests_competitor_unique')) {
@@ -38,7 +39,7 @@ async function notifyPoster(transaction: TransactionContext, offer: OfferRecord,
 export function createOfferRequest(
   context: ServerContext,
   viewer: Viewer,
-  { id, offerId, lineup, message, ...input }: RouteParsedInput<'createOfferRequest'>,
+  { id, offerId, lineup, ...input }: RouteParsedInput<'createOfferRequest'>,
 ): Promise<Offer> {
   return changeOffer(context, viewer, { offerId, teamId: lineup?.teamId }, async (transaction, offer) => {
     const { database, now } = transaction;
@@ -65,6 +66,7 @@ export function createOfferRequest(
       );
     }
     const { teamId: requesterTeamId, playerIds } = requester;
+    const message = maskSlurs(input.message);
     await database
       .insertInto('offerRequests')
       .values({

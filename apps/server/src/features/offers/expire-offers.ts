@@ -1,6 +1,7 @@
 import { getOfferStatus, getRequestStatus } from '@streetball/core/rules/offers';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
+import { processRows } from '../../infrastructure/jobs/process-rows';
 import { closeOffer, setRequestStatus } from './close-offer';
 import { createOfferNotifications, publishOfferChange } from './offer-events';
 import { findPendingRequests, lockOpenOffers, type OfferRecord } from './offer-records';
@@ -56,5 +57,7 @@ export async function expireOffers(context: ServerContext): Promise<void> {
     )
     .limit(MAX_BATCH_SIZE)
     .execute();
-  for (const { id } of dueOffers) await runTransaction(context, (transaction) => applyDeadlines(transaction, id));
+  await processRows(context, dueOffers, ({ id }) =>
+    runTransaction(context, (transaction) => applyDeadlines(transaction, id)),
+  );
 }

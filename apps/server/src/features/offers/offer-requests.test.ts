@@ -35,6 +35,14 @@ describe('createOfferRequest', () => {
     });
   });
 
+  it('masks a slur in the message', async ({ server }) => {
+    const { poster, offerId } = await createPostedOffer(server);
+
+    await createTestRequest(await createTestPlayer(server), offerId, { message: 'No retards' });
+
+    expect((await poster.call('getOffer', { offerId })).requests).toMatchObject([{ message: 'No *******' }]);
+  });
+
   it('refuses the poster', async ({ server }) => {
     const { poster, offerId } = await createPostedOffer(server);
 

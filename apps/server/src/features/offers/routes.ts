@@ -37,6 +37,6 @@ export const offersFeature: Feature = {
       withdrawFromOfferLineup(context, viewer, input),
     ),
   ],
-  scheduledTasks: [{ name: 'expire_offers', schedule: EVERY_MINUTE, run: expireOffers }],
+  scheduledTasks: [{ name: 'expireOffers', schedule: EVERY_MINUTE, run: expireOffers }],
   topicAuthorizers: { offer: authorizeOfferTopic },
 };
