@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
-import type { Runner } from 'graphile-worker';
 import { authenticateToken } from './features/auth/sessions';
 import { FEATURES } from './features/features';
 import { createContext, type ServerContext, type ServerDependencies } from './infrastructure/context';
 import { assertDatabaseMigrated } from './infrastructure/database/migrate';
 import { drainRequests, startListening, type ListenAddress } from './infrastructure/http/http-lifecycle';
 import { createHttpServer } from './infrastructure/http/http-server';
+import { superviseJobWorker, type JobSupervisor } from './infrastructure/jobs/job-supervisor';
 import { startJobWorker } from './infrastructure/jobs/job-worker';
 import { createRealtimeServer } from './infrastructure/realtime/realtime-server';
 
@@ -23,8 +23,7 @@ export function createServer(dependencies: ServerDependencies): Server {
   const context = createContext(dependencies);
   const http = createHttpServer(context, FEATURES, authenticateToken);
   const realtime = createRealtimeServer(context, FEATURES, authenticateToken, http.server);
-  let jobWorker: Runner | undefined;
-  let isStopping = false;
+  let jobSupervisor: JobSupervisor | undefined;
 
   return {
     context,
@@ -35,15 +34,10 @@ export function createServer(dependencies: ServerDependencies): Server {
       return startListening(http, address);
     },
     async startJobWorker(options) {
-      jobWorker = await startJobWorker(context, FEATURES, options);
-      // An instance without its worker would look healthy and send no push, so this rejection ends the process.
-      void jobWorker.promise.then(() => {
-        if (!isStopping) throw new Error('The job worker stopped unexpectedly');
-      });
+      jobSupervisor = await superviseJobWorker(context, () => startJobWorker(context, FEATURES, options));
     },
     async stop() {
-      isStopping = true;
-      await Promise.all([realtime.stop(), drainRequests(http), jobWorker?.stop()]);
+      await Promise.all([realtime.stop(), drainRequests(http), jobSupervisor?.stop()]);
       await context.pool.end();
     },
   };

@@ -2,6 +2,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { ServerConfig } from './config/server-config';
+import { SERVER_TIMEOUTS } from './database/connection-timeouts';
 import { createDatabase, createPool, type Database } from './database/database';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mail/mailer';
@@ -33,7 +34,11 @@ export interface QueryContext {
 
 export function createContext(dependencies: ServerDependencies): ServerContext {
   const { config, logger } = dependencies;
-  const pool = createPool(config.databaseUrl, (error) => logger.warn({ error }, 'database connection failed'));
+  const pool = createPool(
+    config.databaseUrl,
+    (error) => logger.warn({ error }, 'database connection failed'),
+    SERVER_TIMEOUTS,
+  );
   return {
     ...dependencies,
     pool,

@@ -70,7 +70,7 @@ export async function listThreadTexts(player: TestPlayer, channelId: string) {
 export async function runMessageNotificationJobs(server: TestServer) {
   await sql`
     select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
-    from graphile_worker.jobs where task_identifier = 'notify_message'
+    from graphile_worker.jobs where task_identifier = 'notifyMessage'
   `.execute(server.database);
   await server.runJobs();
 }

@@ -22,7 +22,7 @@ const payloadSchema = v.object({ messageId: v.string(), recipientId: v.string() 
 type Payload = v.InferOutput<typeof payloadSchema>;
 
 export const messageNotificationJob: JobDefinition<Payload> = {
-  name: 'notify_message',
+  name: 'notifyMessage',
   payloadSchema,
   maxAttemptCount: 5,
 };

@@ -19,8 +19,13 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
-export function createPool(databaseUrl: string, onConnectionError: (error: Error) => void = console.error): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void = console.error,
+  timeouts: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
+    ...timeouts,
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     options: CONNECTION_OPTIONS,

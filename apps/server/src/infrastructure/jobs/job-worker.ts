@@ -48,7 +48,7 @@ export function buildWorkerOptions(context: ServerContext, features: Feature[]):
     logger: createWorkerLogger(context),
     taskList: buildTaskList(context, features),
     // A stopping worker waits for the result of a job to be stored only when results are batched. A job whose
-    // result is lost stays locked for four hours and then runs again.
+    // result is lost runs again after its lock times out.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }

@@ -1,10 +1,13 @@
 import { Expo, type ExpoPushMessage } from 'expo-server-sdk';
 import { RateLimiterMemory, RateLimiterQueue } from 'rate-limiter-flexible';
+import { Agent } from 'undici';
 import { buildExpoMessage, mapExpoReceipt, mapExpoTicket } from './expo-messages';
 import type { PushFailure, PushReceipt, PushSender, PushTicket } from './push-sender';
 
 // Expo's limit per project. Each instance counts alone, so several instances can still receive a 429 and retry.
 const MAX_MESSAGES_PER_SECOND = 600;
+// With undici's default of 300 s, a stalled push service would occupy every job worker.
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The fields that the SDK adds to an error. A network error has none of them. */
 interface ExpoRequestError {
@@ -19,7 +22,10 @@ function mapRequestError({ statusCode, code }: ExpoRequestError): PushFailure {
 }
 
 export function createExpoPushSender(accessToken: string | undefined): PushSender {
-  const expo = new Expo({ accessToken });
+  const expo = new Expo({
+    accessToken,
+    httpAgent: new Agent({ headersTimeout: REQUEST_TIMEOUT_MS, bodyTimeout: REQUEST_TIMEOUT_MS }),
+  });
   const rateLimiter = new RateLimiterQueue(new RateLimiterMemory({ points: MAX_MESSAGES_PER_SECOND, duration: 1 }));
 
   async function sendChunk(chunk: ExpoPushMessage[]): Promise<PushTicket[]> {

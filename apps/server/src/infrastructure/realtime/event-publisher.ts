@@ -5,9 +5,11 @@ import { NOTIFY_CHANNEL, type Publication } from './publication';
 // PostgreSQL rejects a NOTIFY payload of 8,000 bytes or more.
 const MAX_PAYLOAD_BYTES = 7900;
 const MAX_ROUTING_KEY_COUNT = 50;
+const RETRY_DELAY_MS = 1000;
+const NOTIFY_STATEMENT = { name: 'notify', text: 'select pg_notify($1, payload) from unnest($2::text[]) as payload' };
 
 export interface EventPublisher {
-  /** Resolves after the NOTIFY. A failure is logged and not thrown, because the write has already committed. */
+  /** Resolves after the NOTIFY. A failure is retried in the background, because the write has already committed. */
   publish: (publications: Publication[]) => Promise<void>;
 }
 
@@ -41,22 +43,23 @@ export function createEventPublisher(pool: pg.Pool, logger: Logger): EventPublis
   let lastFlush = Promise.resolve();
 
   async function flushPendingItems(): Promise<void> {
-    const payloads = packPayloads(pendingItems);
+    const items = [...pendingItems];
     pendingItems.clear();
     try {
-      await pool.query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [NOTIFY_CHANNEL, payloads]);
+      await pool.query({ ...NOTIFY_STATEMENT, values: [NOTIFY_CHANNEL, packPayloads(items)] });
     } catch (error) {
       logger.error({ error }, 'NOTIFY failed');
+      // The listeners may still be connected, in which case no resync would replace these events.
+      if (!pool.ending) setTimeout(() => void enqueueItems(items), RETRY_DELAY_MS).unref();
     }
   }
 
-  return {
-    publish(publications) {
-      const items = publications.flatMap(serializePublication);
-      if (items.length === 0) return Promise.resolve();
-      if (pendingItems.size === 0) lastFlush = lastFlush.then(flushPendingItems);
-      for (const item of items) pendingItems.add(item);
-      return lastFlush;
-    },
-  };
+  function enqueueItems(items: string[]): Promise<void> {
+    if (items.length === 0) return Promise.resolve();
+    if (pendingItems.size === 0) lastFlush = lastFlush.then(flushPendingItems);
+    for (const item of items) pendingItems.add(item);
+    return lastFlush;
+  }
+
+  return { publish: (publications) => enqueueItems(publications.flatMap(serializePublication)) };
 }
