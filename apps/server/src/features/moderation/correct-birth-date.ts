@@ -37,8 +37,8 @@ async function withdrawFromRankedPlay(transaction: TransactionContext, userId: s
     await publishTeamChange(transaction, teamId);
   }
   await withdrawUserFromOffers(transaction, userId);
-  await withdrawUserFromTournaments(transaction, userId);
   await voidOpenMatchesOfPlayer(transaction, userId);
+  await withdrawUserFromTournaments(transaction, userId);
   // A court leaderboard would show everyone where the player plays.
   await removeUserFromRatings(transaction, userId);
 }

@@ -59,8 +59,8 @@ export async function suspendAccount(transaction: TransactionContext, userId: st
   await deleteCheckIn(transaction, userId);
   await withdrawUserFromRuns(transaction, userId);
   await withdrawUserFromOffers(transaction, userId);
-  await withdrawUserFromTournaments(transaction, userId);
   await voidUnstartedMatches(transaction, '1v1', userId);
+  await withdrawUserFromTournaments(transaction, userId);
   await retireCompetitor(transaction, '1v1', userId);
 }
 
