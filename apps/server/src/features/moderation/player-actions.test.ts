@@ -8,6 +8,7 @@ import {
   listAccountNotifications,
   performTestAction,
 } from '../../../test/factories/moderation';
+import { listTestNotifications } from '../../../test/factories/notifications';
 import { createRequestedOffer } from '../../../test/factories/offers';
 import { createTestPlayer, createTestPlayers, signInTestPlayer } from '../../../test/factories/players';
 import { createHostedRun } from '../../../test/factories/runs';
@@ -155,5 +156,13 @@ describe('resetDisplayName', () => {
     await actOnPlayer(server, 'resetDisplayName', player);
 
     expect((await player.call('getProfile')).displayName).toMatch(/^Player \d{12}$/);
+  });
+
+  it("deletes other players' notifications that show the old name", async ({ server }) => {
+    const { poster, requester } = await createRequestedOffer(server);
+
+    await actOnPlayer(server, 'resetDisplayName', requester);
+
+    expect(await listTestNotifications(poster)).toEqual([]);
   });
 });

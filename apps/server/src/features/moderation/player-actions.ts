@@ -7,6 +7,7 @@ import type { Viewer } from '../../infrastructure/session';
 import { revokeSessions } from '../auth/sessions';
 import { deleteCheckIn } from '../check-ins/check-out';
 import { voidUnstartedMatches } from '../matches/void-unstarted-matches';
+import { deleteActorNotifications } from '../notifications/delete-actor-notifications';
 import { withdrawUserFromOffers } from '../offers/remove-user';
 import { retireCompetitor } from '../ratings/rating-rows';
 import { relistEligiblePlayer } from '../ratings/relist-player';
@@ -86,6 +87,8 @@ export function reinstatePlayer(context: ServerContext, viewer: Viewer, input: P
 export function resetDisplayName(context: ServerContext, viewer: Viewer, input: PlayerActionInput): Promise<void> {
   return performPlayerAction(context, viewer, input, 'reset_display_name', async (transaction, user) => {
     await assignNeutralDisplayName(transaction, user.id);
+    // A notification stores the name in its text.
+    await deleteActorNotifications(transaction, user.id);
     await notifyAccount(transaction, user.id, {
       title: 'Your name was reset',
       body: 'It broke the community rules. Pick a new one in Settings.',
