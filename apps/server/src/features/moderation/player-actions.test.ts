@@ -86,6 +86,17 @@ describe('suspendPlayer', () => {
     expect(await listLeaderboardNames(playerB)).toEqual(['DreDay']);
   });
 
+  it('takes the player off a court leaderboard', async ({ server }) => {
+    const { playerA, playerB, court } = await createModeratedResult(server);
+
+    await actOnPlayer(server, 'suspendPlayer', playerA);
+
+    expect(await playerB.call('getCourtLeaderboard', { courtId: court.id })).toMatchObject({
+      crownHolder: null,
+      standings: [{ rank: 1, player: { id: playerB.id } }],
+    });
+  });
+
   it('tells each reporter of the player once', async ({ server }) => {
     const [player, reporter] = await createTestPlayers(server, 2);
     for (const reason of ['spam', 'cheating']) await createTestReport(reporter, 'user', player.id, { reason });
@@ -138,6 +149,16 @@ describe('reinstatePlayer', () => {
     await actOnPlayer(server, 'reinstatePlayer', playerA);
 
     expect(await listLeaderboardNames(playerB)).toEqual(['JayRock', 'DreDay']);
+  });
+
+  it('returns the crown to the player', async ({ server }) => {
+    const { playerA, playerB, court } = await createModeratedResult(server);
+    await actOnPlayer(server, 'suspendPlayer', playerA);
+
+    await actOnPlayer(server, 'reinstatePlayer', playerA);
+
+    const { crownHolder } = await playerB.call('getCourtLeaderboard', { courtId: court.id });
+    expect(crownHolder).toMatchObject({ player: { id: playerA.id } });
   });
 
   it('refuses a player who is not suspended', async ({ server }) => {

@@ -9,6 +9,7 @@ import { deleteCheckIn } from '../check-ins/check-out';
 import { voidUnstartedMatches } from '../matches/void-unstarted-matches';
 import { deleteActorNotifications } from '../notifications/delete-actor-notifications';
 import { withdrawUserFromOffers } from '../offers/remove-user';
+import { publishStandingChanges } from '../ratings/court-results';
 import { retireCompetitor } from '../ratings/rating-rows';
 import { relistEligiblePlayer } from '../ratings/relist-player';
 import { withdrawUserFromRuns } from '../runs/remove-user';
@@ -63,6 +64,7 @@ export async function suspendAccount(transaction: TransactionContext, userId: st
   await voidUnstartedMatches(transaction, '1v1', userId);
   await withdrawUserFromTournaments(transaction, userId);
   await retireCompetitor(transaction, '1v1', userId);
+  await publishStandingChanges(transaction, userId);
 }
 
 export function suspendPlayer(context: ServerContext, viewer: Viewer, input: PlayerActionInput): Promise<void> {
@@ -77,6 +79,7 @@ export function reinstatePlayer(context: ServerContext, viewer: Viewer, input: P
     if (!user.suspendedAt) throw new ApiError('target_state_changed', `Player ${user.id} is not suspended`);
     await setSuspension(transaction, user.id, false);
     await relistEligiblePlayer(transaction, user.id);
+    await publishStandingChanges(transaction, user.id);
     await notifyAccount(transaction, user.id, {
       title: 'Your account is active again',
       body: 'Your suspension is over. Please keep to the community rules.',

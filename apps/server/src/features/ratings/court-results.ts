@@ -1,5 +1,6 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
+import { getCourtWindowStart } from './court-standings';
 import { trackCrownChange } from './crowns';
 
 interface MatchCourtResults {
@@ -49,4 +50,16 @@ export async function moveCourtResults(
     .set({ courtId: targetCourtId })
     .where('courtId', '=', sourceCourtId)
     .execute();
+}
+
+/** Refreshes every court whose standings can hold the player. */
+export async function publishStandingChanges(transaction: TransactionContext, userId: string): Promise<void> {
+  const results = await transaction.database
+    .selectFrom('courtResults')
+    .select('courtId')
+    .distinct()
+    .where('userId', '=', userId)
+    .where('playedAt', '>=', getCourtWindowStart(transaction.now))
+    .execute();
+  for (const { courtId } of results) transaction.publishChange(`court:${courtId}`);
 }

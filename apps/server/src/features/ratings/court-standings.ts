@@ -14,8 +14,8 @@ export function getCourtWindowStart(now: Date): Date {
 }
 
 /**
- * The standings of one court, computed on read because results expire with time. `courtId` is a parameter or a column
- * of an outer query.
+ * The standings of one court, computed on read because results expire with time. A suspended player is omitted.
+ * `courtId` is a parameter or a column of an outer query.
  */
 export function buildStandingsSql(courtId: string | RawBuilder<unknown>, now: Date): RawBuilder<unknown> {
   return sql`(
@@ -34,6 +34,7 @@ export function buildStandingsSql(courtId: string | RawBuilder<unknown>, now: Da
     ) as results
     where recency <= ${COUNTED_RESULT_COUNT}
     group by user_id
+    having not exists (select from users where users.id = results.user_id and suspended_at is not null)
   )`;
 }
 

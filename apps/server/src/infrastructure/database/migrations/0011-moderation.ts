@@ -27,4 +27,7 @@ export const moderationSql = `
   create index moderation_actions_report_index on moderation_actions (report_id);
   create index moderation_actions_moderator_index on moderation_actions (moderator_id);
   create index moderation_actions_birth_date_index on moderation_actions (subject_id) where type = 'correct_birth_date';
+
+  -- Court standings omit suspended players.
+  create index users_suspended_index on users (id) where suspended_at is not null;
 `;
