@@ -105,6 +105,15 @@ describe('addCourt', () => {
 });
 
 describe('updateCourt', () => {
+  it('masks a slur in the access notes', async ({ server }) => {
+    const courtId = await importUnnamedCourt(server);
+    const player = await createTestPlayer(server);
+
+    const court = await player.call('updateCourt', { courtId, accessNotes: 'No retards' });
+
+    expect(court.accessNotes).toBe('No *******');
+  });
+
   it('fills in the unknown details of an imported court', async ({ server }) => {
     const courtId = await importUnnamedCourt(server);
     const player = await createTestPlayer(server);

@@ -3,7 +3,7 @@ import type { Court } from '@streetball/core/contract/courts';
 import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
-import { assertAcceptableName } from '../../infrastructure/profanity';
+import { assertAcceptableName, maskSlurs } from '../../infrastructure/profanity';
 import { getCourt } from './court-queries';
 import { assertCourtNotListed, lockCourtPosition } from './duplicate-check';
 import { publishCourtChange } from './publish-court-change';
@@ -19,9 +19,10 @@ export async function saveCourtDetails(
 ): Promise<void> {
   if (Object.keys(details).length === 0) return;
   const searchTerms = details.name === undefined ? undefined : buildSearchTerms(details.name);
+  const accessNotes = details.accessNotes && maskSlurs(details.accessNotes);
   await transaction.database
     .updateTable('courts')
-    .set({ ...details, searchTerms })
+    .set({ ...details, searchTerms, accessNotes })
     .where('id', '=', court.id)
     .execute();
   publishCourtChange(transaction, court);
