@@ -10,12 +10,23 @@ import { createTestCourt, getPositionNorth } from '../../../test/factories/court
 import { createTestPlayers, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
 import { createFullRun, createHostedRun, createTestRun, TEST_RUN_START } from '../../../test/factories/runs';
 import { it } from '../../../test/fixtures';
+import { connectSocket } from '../../../test/test-socket';
 import { createQueryContext } from '../../infrastructure/context';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { createMatch } from '../matches/create-match';
 import { findCourtPresences } from './court-presence';
 
 describe('who is playing', () => {
+  it('is refreshed when a checked-in player hides their presence', async ({ server }) => {
+    const { viewer, court } = await createCourtWithViewer(server);
+    const [player] = await createCheckedInPlayers(server, court, 1);
+    const socket = await connectSocket(server, viewer, [`court:${court.id}`]);
+
+    await player.call('updateProfile', { isPresenceHidden: true });
+
+    await expect.poll(() => socket.frames).toContainEqual({ type: 'changed', topic: `court:${court.id}` });
+  });
+
   it('names an adult who checked in', async ({ server }) => {
     const { viewer, court } = await createCourtWithViewer(server);
 

@@ -1,11 +1,22 @@
 import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import type { Profile } from '@streetball/core/contract/users';
 import type { ServerContext } from '../../infrastructure/context';
-import { runTransaction } from '../../infrastructure/database/transaction';
+import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
 import { getCourt } from '../courts/court-queries';
+import { publishCourtChange } from '../courts/publish-court-change';
 import { buildDisplayNameColumns, rethrowDisplayNameConflict } from './display-name';
 import { getProfile } from './get-profile';
+
+async function publishCheckInCourtChange(transaction: TransactionContext, userId: string): Promise<void> {
+  const court = await transaction.database
+    .selectFrom('checkIns')
+    .innerJoin('courts', 'courts.id', 'checkIns.courtId')
+    .select(['courts.id', 'lat', 'lng'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (court) publishCourtChange(transaction, court);
+}
 
 export function updateProfile(
   context: ServerContext,
@@ -28,6 +39,7 @@ export function updateProfile(
       .catch(rethrowDisplayNameConflict);
     transaction.publishAccountChange([viewer.id], 'account:profile');
     transaction.publishChange(`player:${viewer.id}`);
+    if (isPresenceHidden !== undefined) await publishCheckInCourtChange(transaction, viewer.id);
     return getProfile(transaction, viewer.id);
   });
 }
