@@ -9,7 +9,8 @@ const FEATURE_LEVELS = [
   ['ratings'],
   ['matches'],
   ['offers', 'tournaments'],
-  ['court-activity', 'players', 'ranked', 'rosters', 'moderation', 'public-pages'],
+  ['court-activity', 'players', 'ranked', 'rosters', 'public-pages'],
+  ['moderation'],
   ['account-deletion'],
 ];
 

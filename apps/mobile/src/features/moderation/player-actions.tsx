@@ -38,7 +38,7 @@ function SuspensionAction({ user }: { user: ModeratedUser }): ReactNode {
       icon={ProhibitIcon}
       isDestructive
       title={`Suspend ${user.displayName}?`}
-      consequence="They’re signed out everywhere at once and can’t sign in until reinstated. Their runs, offers, tournaments and upcoming 1v1 matches are cancelled."
+      consequence="They’re signed out everywhere at once and can’t sign in until reinstated. Their runs, offers, tournaments and upcoming 1v1 matches are cancelled, and they leave their teams."
       confirmLabel="Suspend"
       successText="Player suspended"
     />

@@ -9,9 +9,10 @@ import {
   performTestAction,
 } from '../../../test/factories/moderation';
 import { listTestNotifications } from '../../../test/factories/notifications';
-import { createRequestedOffer } from '../../../test/factories/offers';
+import { createAcceptedTeamOffer, createRequestedOffer } from '../../../test/factories/offers';
 import { createTestPlayer, createTestPlayers, signInTestPlayer } from '../../../test/factories/players';
 import { createHostedRun } from '../../../test/factories/runs';
+import { createTestTeam } from '../../../test/factories/teams';
 import { createOpenTournament } from '../../../test/factories/tournaments';
 import { it } from '../../../test/fixtures';
 import { connectSocket } from '../../../test/test-socket';
@@ -68,6 +69,25 @@ describe('suspendPlayer', () => {
     await actOnPlayer(server, 'suspendPlayer', playerA);
 
     expect(await playerB.call('getMatch', { matchId })).toMatchObject({ status: 'void' });
+  });
+
+  it('takes a captain off the roster and passes on the captaincy', async ({ server }) => {
+    const { teamId, members } = await createTestTeam(server, 2);
+    const [captain, teammate] = members;
+
+    await actOnPlayer(server, 'suspendPlayer', captain);
+
+    expect((await teammate.call('getTeamPage', { teamId })).members).toMatchObject([
+      { id: teammate.id, isCaptain: true },
+    ]);
+  });
+
+  it('voids the unstarted match of a team that is left with two players', async ({ server }) => {
+    const { team, rivalTeam, matchId } = await createAcceptedTeamOffer(server);
+
+    await actOnPlayer(server, 'suspendPlayer', team.members[1]);
+
+    expect(await rivalTeam.captain.call('getMatch', { matchId })).toMatchObject({ status: 'void' });
   });
 
   it("cancels the player's tournament", async ({ server }) => {

@@ -12,6 +12,7 @@ import { withdrawUserFromOffers } from '../offers/remove-user';
 import { publishStandingChanges } from '../ratings/court-results';
 import { retireCompetitor } from '../ratings/rating-rows';
 import { relistEligiblePlayer } from '../ratings/relist-player';
+import { removeUserFromRosters } from '../rosters/remove-user';
 import { withdrawUserFromRuns } from '../runs/remove-user';
 import { withdrawUserFromTournaments } from '../tournaments/remove-user';
 import { assignNeutralDisplayName, setSuspension } from '../users/account-standing';
@@ -54,12 +55,13 @@ export function performPlayerAction(
   });
 }
 
-/** Ends the sessions and everything that the player can no longer attend. Teams, chats and past results stay. */
+/** Ends the sessions and everything that the player can no longer attend. Direct chats and past results stay. */
 export async function suspendAccount(transaction: TransactionContext, userId: string): Promise<void> {
   await setSuspension(transaction, userId, true);
   await revokeSessions(transaction, 'userId', userId);
   await deleteCheckIn(transaction, userId);
   await withdrawUserFromRuns(transaction, userId);
+  await removeUserFromRosters(transaction, userId);
   await withdrawUserFromOffers(transaction, userId);
   await voidUnstartedMatches(transaction, '1v1', userId);
   await withdrawUserFromTournaments(transaction, userId);
