@@ -13,4 +13,5 @@ export const RETAINED_DATA_DESCRIPTIONS = [
   'Scores already submitted, which still settle',
   'Courts you added, without your name',
   'Anything copied into a report, for 90 days, visible only to moderators',
+  'If you’re suspended, a scrambled form of your email, which can’t sign up again for 90 days',
 ];

@@ -3,6 +3,7 @@ import { runTransaction } from '../../infrastructure/database/transaction';
 import { redeemCode } from '../auth/redeem-code';
 import { revokeSessions } from '../auth/sessions';
 import type { CodeClient } from '../auth/sign-in-limits';
+import { suspendEmail } from '../auth/suspended-emails';
 import { deleteAccount } from './delete-account';
 
 /** Works for a suspended account too. Returns false if no account has the email. */
@@ -10,10 +11,11 @@ export async function deleteAccountByCode(context: ServerContext, client: CodeCl
   await redeemCode(context, client, code, 'deleteAccount');
   const user = await context.database
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'suspendedAt'])
     .where('email', '=', client.email)
     .executeTakeFirst();
   if (user) {
+    if (user.suspendedAt) await suspendEmail(context, client.email);
     await deleteAccount(context, user.id);
     return true;
   }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@streetball/core/rules/durations';
 import { describe, expect } from 'vitest';
 import { findColumnsContaining } from '../../../test/column-search';
 import { createTestModerator, performTestAction } from '../../../test/factories/moderation';
@@ -81,4 +82,48 @@ describe('the public deletion page', () => {
       expect(response.status).toBe(400);
     },
   );
+});
+
+describe('the email of an account that was deleted on the page', () => {
+  async function deleteOnPage(server, { isSuspended }) {
+    const { id, email } = await createTestPlayer(server);
+    if (isSuspended) await performTestAction(await createTestModerator(server), 'suspendPlayer', { playerId: id });
+    await requestCode(server, email);
+    await submitCode(server, email);
+    return email;
+  }
+
+  async function signIn(server, email) {
+    await server.anonymous.call('requestSignInCode', { email });
+    return server.anonymous.call('signIn', { email, code: server.mailer.getLatestCode(email) });
+  }
+
+  it('can sign up again at once if the account was active', async ({ server }) => {
+    const email = await deleteOnPage(server, { isSuspended: false });
+
+    expect(await signIn(server, email)).toMatchObject({ profile: null });
+  });
+
+  it('is refused after 89 days if the account was suspended', async ({ server }) => {
+    const email = await deleteOnPage(server, { isSuspended: true });
+    server.clock.advanceTime(89 * DAY_MS);
+
+    await expect(signIn(server, email)).rejects.toMatchObject({ code: 'account_suspended' });
+  });
+
+  it('can sign up again after 90 days if the account was suspended', async ({ server }) => {
+    const email = await deleteOnPage(server, { isSuspended: true });
+    server.clock.advanceTime(90 * DAY_MS);
+
+    expect(await signIn(server, email)).toMatchObject({ profile: null });
+  });
+
+  it('leaves no hash after 90 days', async ({ server }) => {
+    await deleteOnPage(server, { isSuspended: true });
+    server.clock.advanceTime(90 * DAY_MS);
+
+    await server.runScheduledTasks();
+
+    expect(await server.database.selectFrom('suspendedEmails').selectAll().execute()).toEqual([]);
+  });
 });

@@ -20,6 +20,7 @@ async function removeExpiredSessions({ database, clock }: ServerContext): Promis
 
 async function removeExpiredCredentials(context: ServerContext): Promise<void> {
   await context.database.deleteFrom('signInCodes').where('expiresAt', '<=', context.clock.getNow()).execute();
+  await context.database.deleteFrom('suspendedEmails').where('expiresAt', '<=', context.clock.getNow()).execute();
   await removeExpiredSessions(context);
   await context.rateLimiter.removeExpiredCounters();
 }

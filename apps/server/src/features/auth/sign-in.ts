@@ -5,6 +5,7 @@ import { runTransaction } from '../../infrastructure/database/transaction';
 import { getProfile } from '../users/get-profile';
 import { redeemCode } from './redeem-code';
 import { createSession } from './sessions';
+import { isEmailSuspended } from './suspended-emails';
 
 export async function signIn(
   context: ServerContext,
@@ -18,6 +19,9 @@ export async function signIn(
       .select(['id', 'suspendedAt'])
       .where('email', '=', email)
       .executeTakeFirst();
+    if (!user && (await isEmailSuspended(transaction, context.config.hashSecret, email))) {
+      throw new ApiError('account_suspended', 'email belongs to an account that was deleted while suspended');
+    }
     if (!user) return { token: await createSession(transaction, { signUpEmail: email }), profile: null };
     if (user.suspendedAt) throw new ApiError('account_suspended', `User ${user.id} is suspended`);
     const token = await createSession(transaction, { userId: user.id });

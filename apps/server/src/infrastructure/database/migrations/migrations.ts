@@ -9,6 +9,7 @@ import { matchesAndRatingsSql } from './0008-matches-and-ratings';
 import { offersSql } from './0009-offers';
 import { tournamentsSql } from './0010-tournaments';
 import { moderationSql } from './0011-moderation';
+import { suspendedEmailsSql } from './0012-suspended-emails';
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const MIGRATION_SQL: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATION_SQL: Record<string, string> = {
   '0009-offers': offersSql,
   '0010-tournaments': tournamentsSql,
   '0011-moderation': moderationSql,
+  '0012-suspended-emails': suspendedEmailsSql,
 };
