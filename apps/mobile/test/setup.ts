@@ -1,6 +1,6 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
+import { toast } from 'sonner-native';
 
 // Only native code is mocked. The app's own dependencies are injected through the fake platform.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
@@ -24,10 +24,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The first render of a screen compiles its modules when Jest's cache is cold.
 configure({ asyncUtilTimeout: 30_000 });
 
-// The garbage collection timers of the query cache run for days and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
+// This runs before the library's own cleanup, which first yields and so lets the app's timers update it outside act.
+afterEach(async () => {
+  await cleanupAsync();
+  // The toast store is module state, which would outlive the test.
+  toast.dismiss();
 });
+
+// Libraries leave timeouts pending after unmount: cache garbage collection for days, and the socket's backoff delay.
+// Intervals stay referenced, so a leaked one still keeps Jest from exiting.
+const setReferencedTimeout = setTimeout;
+globalThis.setTimeout = (...parameters) => setReferencedTimeout(...parameters).unref();
