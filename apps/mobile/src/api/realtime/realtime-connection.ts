@@ -23,16 +23,9 @@ interface ConnectionOptions {
   onUnauthenticated: () => void;
 }
 
-export function createRealtimeConnection({
-  apiUrl,
-  WebSocket,
-  token,
-  onUnauthenticated,
-}: ConnectionOptions): RealtimeConnection {
-  const listeners = new Set<(event: ConnectionEvent) => void>();
-  const socket = new ReconnectingWebSocket(apiUrl.replace(/^http/, 'ws') + REALTIME_PATH, [], {
+function connectSocket({ apiUrl, WebSocket }: ConnectionOptions): ReconnectingWebSocket {
+  return new ReconnectingWebSocket(apiUrl.replace(/^http/, 'ws') + REALTIME_PATH, [], {
     WebSocket,
-    startClosed: true,
     maxEnqueuedMessages: 0,
     connectionTimeout: 10_000,
     // The random factor spreads the reconnections of all devices after a server restart.
@@ -40,16 +33,22 @@ export function createRealtimeConnection({
     maxReconnectionDelay: 15_000 + Math.random() * 10_000,
     reconnectionDelayGrowFactor: 1.6,
   });
+}
+
+export function createRealtimeConnection(options: ConnectionOptions): RealtimeConnection {
+  const { token, onUnauthenticated } = options;
+  const listeners = new Set<(event: ConnectionEvent) => void>();
+  let socket: ReconnectingWebSocket | undefined;
   let isAuthenticated = false;
   let hasReceivedFrame = false;
   let heartbeatTimer: ReturnType<typeof setInterval> | undefined;
 
   function sendFrame(frame: ClientFrame): void {
-    if (isAuthenticated) socket.send(JSON.stringify(frame));
+    if (isAuthenticated) socket?.send(JSON.stringify(frame));
   }
 
   function checkHeartbeat(): void {
-    if (!hasReceivedFrame) return socket.reconnect();
+    if (!hasReceivedFrame) return socket?.reconnect();
     hasReceivedFrame = false;
     sendFrame({ type: 'ping' });
   }
@@ -60,21 +59,23 @@ export function createRealtimeConnection({
     listeners.forEach((listener) => listener({ type: 'disconnected' }));
   }
 
-  socket.onopen = () => {
-    socket.send(JSON.stringify({ type: 'authenticate', token } satisfies ClientFrame));
+  function handleOpen(): void {
+    socket?.send(JSON.stringify({ type: 'authenticate', token } satisfies ClientFrame));
     clearInterval(heartbeatTimer);
     heartbeatTimer = setInterval(checkHeartbeat, HEARTBEAT_INTERVAL_MS);
-  };
-  socket.onmessage = ({ data }) => {
+  }
+
+  function handleMessage({ data }: { data: unknown }): void {
     const frame = JSON.parse(String(data)) as ServerFrame;
     hasReceivedFrame = true;
     if (frame.type === 'authenticated') isAuthenticated = true;
     listeners.forEach((listener) => listener(frame));
-  };
-  socket.onclose = ({ code }) => {
+  }
+
+  function handleClose({ code }: { code: number }): void {
     handleDisconnection();
     if (code === CLOSE_CODES.unauthenticated) onUnauthenticated();
-  };
+  }
 
   return {
     isAuthenticated: () => isAuthenticated,
@@ -83,9 +84,16 @@ export function createRealtimeConnection({
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    open: () => socket.reconnect(),
+    open() {
+      // reconnect() cannot interrupt a backoff delay that has begun, so the socket is replaced.
+      socket?.close();
+      socket = connectSocket(options);
+      socket.onopen = handleOpen;
+      socket.onmessage = handleMessage;
+      socket.onclose = handleClose;
+    },
     close() {
-      socket.close();
+      socket?.close();
       handleDisconnection();
     },
   };

@@ -27,7 +27,7 @@ async function connectClient() {
   connection.open();
   await jest.advanceTimersByTimeAsync(100);
   fetchData.mockClear();
-  return { server, subscriptions, releaseTopic, fetchData, onUnauthenticated };
+  return { server, connection, subscriptions, releaseTopic, fetchData, onUnauthenticated };
 }
 
 function listFrames(server: FakeSocketServer, type: string) {
@@ -76,6 +76,16 @@ describe('the realtime client', () => {
 
     expect(listFrames(server, 'subscribe').map((frame) => frame.topics)).toEqual([[TOPIC], [TOPIC]]);
     expect(fetchData).toHaveBeenCalledTimes(1);
+  });
+
+  it('connects at once when it is opened during a backoff delay', async () => {
+    const { server, connection } = await connectClient();
+    server.closeSockets(1006);
+
+    connection.open();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(listFrames(server, 'authenticate')).toHaveLength(2);
   });
 
   it('reconnects when a ping is unanswered', async () => {
