@@ -2,6 +2,7 @@ import type { Court } from '@streetball/core/contract/courts';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useSetApiQueryData } from '../../api/use-api-query';
 import { Button, IconButton } from '../../ui/button';
@@ -52,13 +53,14 @@ function HomeCourtButton({ court, isHomeCourt }: { court: Court; isHomeCourt: bo
 export function CourtHeader({ court }: { court: Court }): ReactNode {
   const { colors } = useTheme();
   const isHomeCourt = useProfile().homeCourt?.id === court.id;
+  const insets = useSafeAreaInsets();
   const detailsText = useCourtDetailsText(court);
   return (
     <Column
       gap={32}
       style={{
         padding: SCREEN_MARGIN,
-        paddingTop: 8,
+        paddingTop: insets.top + 8,
         paddingBottom: 24,
         backgroundColor: getCourtColor(court.id),
         overflow: 'hidden',

@@ -73,13 +73,17 @@ function CourtPageView({ page, onRefresh }: { page: CourtPage; onRefresh: () => 
   const { court, presence, leaderboard, busyHours } = page;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       {useIsFocused() && <StatusBar style="light" />}
-      <View style={{ height: insets.top, backgroundColor: getCourtColor(court.id) }} />
-      <OfflineBanner />
-      <ScrollView refreshControl={useRefreshControl(onRefresh)}>
+      <ScrollView
+        refreshControl={useRefreshControl(onRefresh, insets.top)}
+        onScroll={({ nativeEvent }) => setIsScrolled(Math.abs(nativeEvent.contentOffset.y) >= 1)}
+        scrollEventThrottle={16}
+      >
         <CourtHeader court={court} />
+        <OfflineBanner />
         <Column gap={16} style={{ padding: SCREEN_MARGIN, paddingBottom: insets.bottom + 24 }}>
           <CourtActions court={court} presence={presence} />
           {!court.isNamed && (
@@ -98,6 +102,18 @@ function CourtPageView({ page, onRefresh }: { page: CourtPage; onRefresh: () => 
           <CourtAboutSection court={court} />
         </Column>
       </ScrollView>
+      {/* The header is the status bar's background until it moves. */}
+      {isScrolled && (
+        <View
+          style={{
+            position: 'absolute',
+            top: 0,
+            width: '100%',
+            height: insets.top,
+            backgroundColor: getCourtColor(court.id),
+          }}
+        />
+      )}
     </View>
   );
 }
