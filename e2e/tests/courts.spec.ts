@@ -1,4 +1,5 @@
 import { createTestCourt, getPositionNorth } from '@streetball/server/test/factories/courts';
+import { createTestOffer } from '@streetball/server/test/factories/offers';
 import { createTestPlayer } from '@streetball/server/test/factories/players';
 import { createHostedRun, createTestRun } from '@streetball/server/test/factories/runs';
 import { expect, test } from '../support/fixtures';
@@ -75,4 +76,15 @@ test('a court found by search becomes the home court', async ({ server, openApp 
   await page.getByRole('button', { name: 'Set as home court' }).click();
 
   await expect(page.getByRole('button', { name: 'Your home court' })).toBeVisible();
+});
+
+test('a new offer appears on the map of another player', async ({ server, openApp }) => {
+  const poster = await createTestPlayer(server);
+  const court = await createTestCourt(poster);
+  const page = await openApp(await createTestPlayer(server));
+  await expect(page.getByRole('button', { name: 'Riverside Park, court' })).toBeVisible();
+
+  await createTestOffer(poster, court.id);
+
+  await expect(page.getByRole('button', { name: 'Riverside Park, ranked, 1 offer' })).toBeVisible();
 });

@@ -36,10 +36,10 @@ export function buildCourtSummary(overrides = {}) {
   };
 }
 
-const EMPTY_ACTIVITY = { runs: [], matches: [], offers: [], tournaments: [] };
+const EMPTY_ACTIVITY = { runs: [], matches: [], tournaments: [] };
 
 export function buildMapArea(overrides = {}) {
-  return { ...EMPTY_ACTIVITY, courts: [], presences: [], ...overrides };
+  return { ...EMPTY_ACTIVITY, courts: [], presences: [], offerCounts: [], ...overrides };
 }
 
 export function buildCourtPage(overrides = {}) {
@@ -50,6 +50,7 @@ export function buildCourtPage(overrides = {}) {
     court,
     presence: { courtId: court.id, playerCount: 0, players: [], checkInExpiresAt: null },
     leaderboard: { crownHolder: null, viewerStanding: null, crownGap: null, standings: [], nextCursor: null },
+    offers: [],
     busyHours: null,
     ...overrides,
   };

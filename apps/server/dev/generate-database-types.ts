@@ -1,3 +1,4 @@
+import { Kysely, PostgresDialect as KyselyDialect } from 'kysely';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
@@ -15,9 +16,9 @@ await runCommand(async () => {
   await createDatabaseIfMissing(databaseUrl);
   try {
     await migrateDatabase(databaseUrl);
-    const source = await withDatabase(databaseUrl, (database) =>
+    const source = await withDatabase(databaseUrl, (_, pool) =>
       generate({
-        db: database.withoutPlugins(),
+        db: new Kysely({ dialect: new KyselyDialect({ pool }) }),
         dialect: new PostgresDialect({ dateParser: 'string' }),
         camelCase: true,
         includePattern: 'public.*',

@@ -9,11 +9,10 @@ import type { RouteTable } from './route-definition';
 import { runSummarySchema } from './runs';
 import { tournamentSummarySchema } from './tournaments';
 
-/** What is live or upcoming on one or more courts. */
+/** What is live or scheduled on one or more courts. */
 const courtActivitySchema = v.object({
   runs: v.array(runSummarySchema),
   matches: v.array(matchSummarySchema),
-  offers: v.array(offerSummarySchema),
   tournaments: v.array(tournamentSummarySchema),
 });
 
@@ -24,6 +23,7 @@ const mapAreaSchema = v.object({
   /** Nearest first. */
   courts: v.array(courtSummarySchema),
   presences: v.array(courtPresenceSchema),
+  offerCounts: v.array(v.object({ courtId: idSchema, offerCount: v.number() })),
 });
 
 export type MapArea = v.InferOutput<typeof mapAreaSchema>;
@@ -32,6 +32,7 @@ const courtPageSchema = v.object({
   ...courtActivitySchema.entries,
   court: courtSchema,
   presence: courtPresenceSchema,
+  offers: v.array(offerSummarySchema),
   leaderboard: courtLeaderboardSchema,
   /** Null until there is enough data. */
   busyHours: v.nullable(busyHoursSchema),

@@ -3,9 +3,7 @@ import { DAY_MS, HOUR_MS } from '../rules/durations';
 import { REQUEST_MESSAGE_MAX_LENGTH } from '../rules/offers';
 import { createLineSchema, idSchema, timestampSchema } from './fields';
 import { newSlotsSchema, offerOptionsSchema, offerSchema } from './offer-schemas';
-import { rankedRoutes } from './ranked';
 import { formatSchema } from './ratings';
-import { rosterRoutes } from './rosters';
 import type { RouteTable } from './route-definition';
 import { lineupSchema } from './teams';
 
@@ -20,8 +18,6 @@ const CREATION_RATE_LIMIT = { maxCount: 60, windowMs: DAY_MS };
 const CHANGE_RATE_LIMIT = { maxCount: 120, windowMs: HOUR_MS };
 
 export const offerRoutes = {
-  ...rankedRoutes,
-  ...rosterRoutes,
   getOfferOptions: {
     method: 'GET',
     path: '/offer-options',

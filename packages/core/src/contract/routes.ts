@@ -11,8 +11,10 @@ import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { playerRoutes } from './players';
+import { rankedRoutes } from './ranked';
 import { ratingRoutes } from './ratings';
 import { reportRoutes } from './reports';
+import { rosterRoutes } from './rosters';
 import { runRoutes } from './runs';
 import { teamRoutes } from './teams';
 import { tournamentRoutes } from './tournaments';
@@ -36,6 +38,8 @@ export const ROUTES = {
   ...tournamentRoutes,
   ...courtActivityRoutes,
   ...playerRoutes,
+  ...rankedRoutes,
+  ...rosterRoutes,
   ...moderationRoutes,
   ...accountDeletionRoutes,
 };

@@ -15,7 +15,7 @@ export function applyFilters(area: MapArea, filters: ActivityFilters): MapArea {
     courts: area.courts,
     runs: filters.runs ? area.runs : [],
     matches,
-    offers: filters.matches ? area.offers : [],
+    offerCounts: filters.matches ? area.offerCounts : [],
     tournaments: filters.tournaments ? area.tournaments : [],
     presences: area.presences.filter(
       ({ courtId }) => filters.runs || matches.some((match) => match.isLive && match.court.id === courtId),

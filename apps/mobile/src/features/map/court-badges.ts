@@ -33,6 +33,6 @@ export function buildCourtBadges(area: MapArea, now: Date): Map<string, CourtBad
   for (const { court, startsAt } of area.tournaments) {
     addBadge(court.id, 'tournament', formatShortDay(startsAt, court.timeZone, now));
   }
-  for (const [courtId, count] of countByCourt(area.offers)) addBadge(courtId, 'match', formatCount(count, 'offer'));
+  for (const { courtId, offerCount } of area.offerCounts) addBadge(courtId, 'match', formatCount(offerCount, 'offer'));
   return badges;
 }

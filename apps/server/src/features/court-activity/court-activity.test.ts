@@ -3,6 +3,7 @@ import { HOUR_MS } from '@streetball/core/rules/durations';
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { createTestCourt, getPositionNorth, TEST_POSITION } from '../../../test/factories/courts';
+import { createChallenge, createPostedOffer } from '../../../test/factories/offers';
 import { createTestPlayer } from '../../../test/factories/players';
 import { createHostedRun, createTestRun } from '../../../test/factories/runs';
 import { it } from '../../../test/fixtures';
@@ -54,6 +55,20 @@ describe('getMapArea', () => {
     const { presences } = await host.call('getMapArea', TEST_POSITION);
 
     expect(presences).toMatchObject([{ courtId: court.id, playerCount: 1 }]);
+  });
+
+  it('counts the open offers of a court', async ({ server }) => {
+    const { poster, court } = await createPostedOffer(server);
+
+    expect((await poster.call('getMapArea', TEST_POSITION)).offerCounts).toEqual([
+      { courtId: court.id, offerCount: 1 },
+    ]);
+  });
+
+  it('does not count a challenge as an offer', async ({ server }) => {
+    const { opponent } = await createChallenge(server);
+
+    expect((await opponent.call('getMapArea', TEST_POSITION)).offerCounts).toEqual([]);
   });
 
   it('announces a court added 9 km away to the viewers of the area', async ({ server }) => {

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { findActiveMatches } from '../matches/match-lists';
-import { findOpenOffers } from '../offers/offer-lists';
 import { findActiveRuns } from '../runs/run-summaries';
 import { findActiveTournaments } from '../tournaments/tournament-summaries';
 
@@ -13,11 +12,10 @@ export async function findCourtActivity(
   courtIds: string[],
 ): Promise<CourtActivity> {
   const isOnCourt = sql<boolean>`court_id = any(${courtIds}::uuid[])`;
-  const [runs, matches, offers, tournaments] = await Promise.all([
+  const [runs, matches, tournaments] = await Promise.all([
     findActiveRuns(context, viewer, () => isOnCourt),
     findActiveMatches(context, viewer, courtIds),
-    findOpenOffers(context, viewer, courtIds),
     findActiveTournaments(context, viewer, () => isOnCourt),
   ]);
-  return { runs, matches, offers, tournaments };
+  return { runs, matches, tournaments };
 }

@@ -14,7 +14,7 @@ import { buildSearchQuery } from './search-terms';
 
 const MAX_RESULT_COUNT = 30;
 // Bounds the rows that are sorted for a common word such as "park".
-const MAX_DISTANT_CANDIDATE_COUNT = 500;
+const MAX_DISTANT_CANDIDATE_COUNT = 200;
 
 /** An empty query lists the nearby courts. */
 export async function searchCourts(
@@ -27,14 +27,19 @@ export async function searchCourts(
     return center ? findCourtsWithinRadius(database, center, NEARBY_RADIUS_METERS, MAX_RESULT_COUNT) : [];
   }
 
-  const matchingIds = database
-    .selectFrom('courts')
-    .select('id')
-    .where(sql<boolean>`search_terms @@ ${searchQuery}::tsquery`)
-    .where('hiddenAt', 'is', null);
-  const distantIds = database.selectFrom(matchingIds.limit(MAX_DISTANT_CANDIDATE_COUNT).as('distant')).select('id');
+  const matchesQuery = sql<boolean>`search_terms @@ ${searchQuery}::tsquery`;
+  const visibleCourts = database.selectFrom('courts').where('hiddenAt', 'is', null);
+  const distantIds = database
+    .selectFrom(visibleCourts.select('id').where(matchesQuery).limit(MAX_DISTANT_CANDIDATE_COUNT).as('distant'))
+    .select('id');
+  // `is true` keeps the planner from the name index, whose entries for a common word grow with the whole table.
   const candidateIds = center
-    ? distantIds.union(matchingIds.where(buildCourtWithinRadiusSql(center, NEARBY_RADIUS_METERS)))
+    ? distantIds.union(
+        visibleCourts
+          .select('id')
+          .where(buildCourtWithinRadiusSql(center, NEARBY_RADIUS_METERS))
+          .where(sql<boolean>`(${matchesQuery}) is true`),
+      )
     : distantIds;
 
   const rows = await database

@@ -22,7 +22,8 @@ export function findActiveMatches(context: QueryContext, viewer: Viewer, courtId
     orderSoonestFirst(query)
       .where(sql<boolean>`matches.court_id = any(${courtIds}::uuid[])`)
       .where('scheduledAt', '>', new Date(context.now.getTime() - MATCH_LIVE_DURATION_MS))
-      .where('status', '=', 'scheduled'),
+      // A literal, so that a reused plan can use the partial index.
+      .where('status', '=', sql.lit('scheduled' as const)),
   );
 }
 

@@ -54,21 +54,23 @@ export async function findMatchRecords(
   if (rows.length === 0) return [];
 
   const isOfMatches = sql<boolean>`match_id = any(${rows.map((row) => row.id)}::uuid[])`;
-  const players = await database
-    .selectFrom('matchPlayers')
-    .innerJoin('users', 'users.id', 'matchPlayers.userId')
-    .select(['matchId', 'side', 'users.id', 'users.displayName'])
-    .where(isOfMatches)
-    .orderBy('users.displayName')
-    .execute();
-  const submissions = await database.selectFrom('matchSubmissions').selectAll().where(isOfMatches).execute();
   const getCompetitorIds = (format: Format): string[] =>
     rows.filter((row) => row.format === format).flatMap((row) => [row.competitorIdA, row.competitorIdB]);
-  const competitors = {
-    '1v1': await findCompetitors(database, '1v1', getCompetitorIds('1v1')),
-    '3v3': await findCompetitors(database, '3v3', getCompetitorIds('3v3')),
-  };
-  const captainIds = await findCaptainIds(database, getCompetitorIds('3v3'));
+
+  const [players, submissions, playerCompetitors, teamCompetitors, captainIds] = await Promise.all([
+    database
+      .selectFrom('matchPlayers')
+      .innerJoin('users', 'users.id', 'matchPlayers.userId')
+      .select(['matchId', 'side', 'users.id', 'users.displayName'])
+      .where(isOfMatches)
+      .orderBy('users.displayName')
+      .execute(),
+    database.selectFrom('matchSubmissions').selectAll().where(isOfMatches).execute(),
+    findCompetitors(database, '1v1', getCompetitorIds('1v1')),
+    findCompetitors(database, '3v3', getCompetitorIds('3v3')),
+    findCaptainIds(database, getCompetitorIds('3v3')),
+  ]);
+  const competitors = { '1v1': playerCompetitors, '3v3': teamCompetitors };
 
   return rows.map((row) => {
     const matchPlayers = players.filter((player) => player.matchId === row.id);

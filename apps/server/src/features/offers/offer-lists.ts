@@ -7,10 +7,14 @@ import type { Viewer } from '../../infrastructure/session';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
 import { buildCourtDistanceSql, buildCourtWithinRadiusSql } from '../courts/court-queries';
 import { findMemberTeamIds } from '../teams/memberships';
-import { findUnexpiredOffers, type OfferFilter } from './offer-summaries';
+import { findUnexpiredOffers, restrictToUnexpiredOffers, type OfferFilter } from './offer-summaries';
 import { findOpenOfferIds } from './open-offer-ids';
 
 const MAX_NEARBY_COUNT_PER_FORMAT = 50;
+
+function restrictToCourts(courtIds: string[]): OfferFilter {
+  return () => sql<boolean>`offers.court_id = any(${courtIds}::uuid[])`;
+}
 
 function restrictToPublicOffers(viewer: Viewer, filter: OfferFilter): OfferFilter {
   return (where) =>
@@ -24,8 +28,22 @@ function restrictToPublicOffers(viewer: Viewer, filter: OfferFilter): OfferFilte
 
 /** The open offers on the courts, earliest first, at most 200, without challenges and offers across a block. */
 export function findOpenOffers(context: QueryContext, viewer: Viewer, courtIds: string[]): Promise<OfferSummary[]> {
-  const isOnCourt: OfferFilter = () => sql<boolean>`offers.court_id = any(${courtIds}::uuid[])`;
-  return findUnexpiredOffers(context, viewer, restrictToPublicOffers(viewer, isOnCourt));
+  return findUnexpiredOffers(context, viewer, restrictToPublicOffers(viewer, restrictToCourts(courtIds)));
+}
+
+/** Counts what findOpenOffers lists, for the courts that have any. */
+export function countOpenOffers(
+  { database, now }: QueryContext,
+  viewer: Viewer,
+  courtIds: string[],
+): Promise<{ courtId: string; offerCount: number }[]> {
+  return database
+    .selectFrom('offers')
+    .innerJoin('courts', 'courts.id', 'offers.courtId')
+    .select(({ fn }) => ['offers.courtId', fn.countAll<number>().as('offerCount')])
+    .where(restrictToUnexpiredOffers(now, restrictToPublicOffers(viewer, restrictToCourts(courtIds))))
+    .groupBy('offers.courtId')
+    .execute();
 }
 
 /** Nearest first, without the offers of the viewer's own sides. */

@@ -114,6 +114,11 @@ export async function findOfferSummaries(
   });
 }
 
+export function restrictToUnexpiredOffers(now: Date, filter: OfferFilter): OfferFilter {
+  return (where) =>
+    where.and([filter(where), where('offers.status', '=', 'open'), where('offers.expiresAt', '>', now)]);
+}
+
 /** The offers that match `filter` and can still be requested or accepted. */
 export function findUnexpiredOffers(
   context: QueryContext,
@@ -121,7 +126,5 @@ export function findUnexpiredOffers(
   filter: OfferFilter,
   options?: OfferListOptions,
 ): Promise<OfferSummary[]> {
-  const isOpen: OfferFilter = (where) =>
-    where.and([filter(where), where('offers.status', '=', 'open'), where('offers.expiresAt', '>', context.now)]);
-  return findOfferSummaries(context, viewer, isOpen, options);
+  return findOfferSummaries(context, viewer, restrictToUnexpiredOffers(context.now, filter), options);
 }

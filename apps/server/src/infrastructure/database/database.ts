@@ -1,5 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
+import { CamelCaseResultPlugin, SnakeCasePostgresDialect } from './naming';
 import { createPreparingPool } from './prepared-statements';
 import type { DB } from './schema';
 
@@ -7,8 +8,14 @@ export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 8000;
 
-/** Every statement here is short, so JIT compilation and parallel workers cost more than they save. */
-export const CONNECTION_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
+// A new connection prepares every statement again, so idle connections are kept longer than pg's 10 s.
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
+
+/**
+ * Every statement here is short, so JIT compilation and parallel workers cost more than they save. The default page
+ * cost describes a spinning disk, and makes the planner scan a whole table instead of probing it for one city's courts.
+ */
+export const CONNECTION_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const types = new pg.TypeOverrides();
@@ -28,6 +35,7 @@ export function createPool(
     ...timeouts,
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     options: CONNECTION_OPTIONS,
     types: createTypeParsers(),
   });
@@ -39,8 +47,8 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
-    plugins: [new CamelCasePlugin()],
+    dialect: new SnakeCasePostgresDialect({ pool: createPreparingPool(pool) }),
+    plugins: [new CamelCaseResultPlugin()],
   });
 }
 

@@ -50,7 +50,7 @@ export const matchesAndRatingsSql = `
   create index matches_competitor_a_index on matches (competitor_id_a, scheduled_at);
   create index matches_competitor_b_index on matches (competitor_id_b, scheduled_at);
   create index matches_court_index on matches (court_id, scheduled_at);
-  create index matches_scheduled_index on matches (scheduled_at) where status = 'scheduled';
+  create index matches_scheduled_index on matches (court_id, scheduled_at) where status = 'scheduled';
   create index matches_channel_index on matches (channel_id);
   create index matches_deadline_index on matches (deadline_at) where deadline_at is not null;
   create index matches_follow_up_index on matches (follow_up_at) where follow_up_at is not null;
