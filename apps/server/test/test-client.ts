@@ -4,8 +4,6 @@ import { ROUTES, type RouteInput, type RouteName, type RouteOutput } from '@stre
 import assert from 'node:assert/strict';
 import * as v from 'valibot';
 
-export type TestClient = ReturnType<typeof createTestClient>;
-
 /** Calls the API over HTTP. A refusal rejects with an ApiError. */
 export function createTestClient(baseUrl: string, token: string | null) {
   return {

@@ -12,7 +12,7 @@ import { teamErrorStatuses } from './teams';
 import { tournamentErrorStatuses } from './tournaments';
 import { userErrorStatuses } from './users';
 
-export const commonErrorStatuses = {
+const commonErrorStatuses = {
   invalid_input: 400,
   unauthenticated: 401,
   profile_required: 403,

@@ -83,8 +83,6 @@ export const crownRaceSchema = v.object({
   crownGap: v.nullable(v.number()),
 });
 
-export type CrownRace = v.InferOutput<typeof crownRaceSchema>;
-
 export const courtLeaderboardSchema = v.object({
   ...crownRaceSchema.entries,
   standings: v.array(courtStandingSchema),

@@ -1,7 +1,7 @@
 export const COURT_WINDOW_DAY_COUNT = 90;
 export const COUNTED_RESULT_COUNT = 10;
 export const WIN_POINTS = 3;
-export const HIGHER_RATED_OPPONENT_POINTS = 1;
+const HIGHER_RATED_OPPONENT_POINTS = 1;
 
 /** Returns the court points of each player on the winning side. A loss earns none. */
 export function calculateWinPoints(winnerRating: number, loserRating: number): number {

@@ -18,7 +18,7 @@ export interface RatingDeltaRange {
   max: number;
 }
 
-export function calculateWinProbability(rating: number, opponentRating: number): number {
+function calculateWinProbability(rating: number, opponentRating: number): number {
   return 1 / (1 + 10 ** ((opponentRating - rating) / RATING_SCALE));
 }
 

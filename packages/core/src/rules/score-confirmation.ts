@@ -14,7 +14,7 @@ import { getOppositeSide, type Score, type Side } from './score';
 export const NO_SUBMISSION_TIMEOUT_MS = 72 * HOUR_MS;
 export const SINGLE_SUBMISSION_TIMEOUT_MS = 48 * HOUR_MS;
 export const DISPUTE_TIMEOUT_MS = 7 * DAY_MS;
-export const CORRECTION_WINDOW_MS = 10 * MINUTE_MS;
+const CORRECTION_WINDOW_MS = 10 * MINUTE_MS;
 
 /** What one side says happened. */
 export type Claim = Score | 'not_played';

@@ -33,14 +33,3 @@ export async function countDisputeVoids(database: Database, kind: Competitor['ki
     .executeTakeFirstOrThrow();
   return matchCount;
 }
-
-export async function hasOpenMatch(database: Database, teamId: string): Promise<boolean> {
-  const match = await database
-    .selectFrom('matches')
-    .select('id')
-    .where(buildCompetitorSql('3v3', teamId))
-    .where('closedAt', 'is', null)
-    .limit(1)
-    .executeTakeFirst();
-  return match !== undefined;
-}

@@ -6,7 +6,7 @@ import type { Database } from '../../infrastructure/database/database';
 
 const RECENT_FORM_LENGTH = 5;
 
-export const COMPETITOR_KINDS = { '1v1': 'player', '3v3': 'team' } as const;
+const COMPETITOR_KINDS = { '1v1': 'player', '3v3': 'team' } as const;
 
 /** The players or the teams, as a table with the columns id, name and the home_court_id that others may see. */
 export const COMPETITOR_TABLES = {
