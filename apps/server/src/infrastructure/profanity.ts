@@ -20,6 +20,9 @@ const WORD_PATTERN = /[\p{L}\p{M}\p{N}\p{Cf}@$!|*]+/gu;
 const SPELLED_OUT_WORD_PATTERN = /(?<!\p{L})\p{L}(?:[ ._-]\p{L}(?!\p{L})){2,}/gu;
 /** The data set also has abbreviations of three letters, which occur inside names such as Fukuda. */
 const MIN_EMBEDDED_MATCH_LENGTH = 4;
+const MAX_CACHED_WORD_COUNT = 20_000;
+/** V8 stores a longer substring as a reference, which would keep its whole message in memory. */
+const MAX_CACHED_WORD_LENGTH = 12;
 
 function hasOnlyKnownAffixes(word: string, startIndex: number, endIndex: number): boolean {
   let suffix = word.slice(endIndex + 1);
@@ -55,8 +58,20 @@ function createWordPredicate(isTermIncluded: (term: string) => boolean): WordPre
   return (word) => listWordForms(word).some(isListedForm);
 }
 
+/** Chat repeats a small vocabulary, and matching a word costs far more than looking it up. */
+function cacheResults(predicate: WordPredicate): WordPredicate {
+  const results = new Map<string, boolean>();
+  return (word) => {
+    if (word.length > MAX_CACHED_WORD_LENGTH) return predicate(word);
+    if (results.size >= MAX_CACHED_WORD_COUNT) results.clear();
+    const result = results.get(word) ?? predicate(word);
+    results.set(word, result);
+    return result;
+  };
+}
+
 const isProfanity = createWordPredicate((term) => !IGNORED_TERMS.includes(term));
-const isSlur = createWordPredicate((term) => SLUR_TERMS.includes(term));
+const isSlur = cacheResults(createWordPredicate((term) => SLUR_TERMS.includes(term)));
 
 /** Preserves the length of `text`, so that an index into the result is an index into `text`. */
 function eraseAllowedPhrases(text: string): string {

@@ -1,10 +1,16 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import { sql, type RawBuilder } from 'kysely';
-import type { Viewer } from '../../infrastructure/session';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
 
+/** A value, or a placeholder of a statement that is compiled once. */
+type Operand<Value> = Value | RawBuilder<Value>;
+
 /** True when `channelId` is a direct channel in which `sender` may not write. */
-export function buildDirectMessageRefusedSql(channelId: string, sender: Viewer, now: Date): RawBuilder<boolean> {
+export function buildDirectMessageRefusedSql(
+  channelId: Operand<string>,
+  sender: { id: Operand<string>; isAdult: Operand<boolean> },
+  now: Operand<Date>,
+): RawBuilder<boolean> {
   return sql<boolean>`exists (
     select from channels
     join channel_members on channel_members.channel_id = channels.id and channel_members.user_id <> ${sender.id}

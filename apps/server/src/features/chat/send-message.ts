@@ -45,7 +45,7 @@ export async function sendMessage(context: ServerContext, sender: Viewer, draft:
   const text = maskSlurs(parseInput(contentSchema, draft).text);
   const now = context.clock.getNow();
 
-  const result = await insertMessage(context.database, sender, { id, channelId, text }, now).catch((error: unknown) => {
+  const result = await insertMessage(context.pool, sender, { id, channelId, text }, now).catch((error: unknown) => {
     // A concurrent resend committed first. The failed statement has consumed no sequence number.
     if (isConstraintViolation(error, 'messages_pkey')) return null;
     throw error;

@@ -6,10 +6,11 @@ const MAX_BUFFERED_BYTES = 1_048_576;
 
 /** Terminates a client that does not read, which bounds memory. It refetches when it reconnects. */
 export function sendFrame(sockets: Iterable<WebSocket>, frame: ServerFrame): void {
-  const text = JSON.stringify(frame);
+  // Encoded once for all sockets.
+  const data = Buffer.from(JSON.stringify(frame));
   for (const socket of sockets) {
     if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-    else socket.send(text);
+    else socket.send(data, { binary: false });
   }
 }
 
@@ -34,6 +35,10 @@ export function createConnectionRegistry(): ConnectionRegistry {
         if (sockets?.size === 0) socketsByKey.delete(key);
       }
     },
-    findSockets: (routingKeys) => routingKeys.flatMap((key) => [...(socketsByKey.get(key) ?? [])]),
+    findSockets(routingKeys) {
+      const sockets: WebSocket[] = [];
+      for (const key of routingKeys) socketsByKey.get(key)?.forEach((socket) => sockets.push(socket));
+      return sockets;
+    },
   };
 }

@@ -30,7 +30,7 @@ function getIdentityKeys({ id, viewer }: VerifiedSession): RoutingKey[] {
 export class Connection {
   readonly #socket: WebSocket;
   readonly #services: ConnectionServices;
-  readonly #authenticationTimer: NodeJS.Timeout;
+  #authenticationTimer: NodeJS.Timeout | undefined;
   #session: VerifiedSession | null = null;
   #topics: Topic[] = [];
   #lastTask = Promise.resolve();
@@ -114,6 +114,8 @@ export class Connection {
 
   async #authenticateSession(token: string): Promise<void> {
     clearTimeout(this.#authenticationTimer);
+    // A cleared timer would otherwise stay in memory for the life of the socket.
+    this.#authenticationTimer = undefined;
     const session = await this.#verifySession(token);
     if (!session) return;
     this.#services.registry.addSocket(this.#socket, getIdentityKeys(session));
