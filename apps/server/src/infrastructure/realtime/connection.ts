@@ -3,11 +3,10 @@ import type { MessageDraft } from '@streetball/core/contract/chat';
 import { CLOSE_CODES, type ClientFrame, type ServerFrame } from '@streetball/core/contract/realtime';
 import { parseTopic, type Topic } from '@streetball/core/contract/topics';
 import { MINUTE_MS } from '@streetball/core/rules/durations';
-import type { WebSocket } from 'ws';
 import type { Viewer } from '../session';
-import { sendFrame } from './connection-registry';
 import type { ConnectionServices } from './connection-services';
 import { readFrames } from './frame-reader';
+import { sendFrame, type Peer } from './frame-writer';
 import { startHeartbeat } from './heartbeat';
 import type { RoutingKey } from './publication';
 
@@ -28,15 +27,16 @@ function getIdentityKeys({ id, viewer }: VerifiedSession): RoutingKey[] {
 
 /** The protocol state of one socket. Frames are processed serially, in the order of arrival. */
 export class Connection {
-  readonly #socket: WebSocket;
+  readonly #peer: Peer;
   readonly #services: ConnectionServices;
   #authenticationTimer: NodeJS.Timeout | undefined;
   #session: VerifiedSession | null = null;
   #topics: Topic[] = [];
   #lastTask = Promise.resolve();
 
-  constructor(socket: WebSocket, services: ConnectionServices) {
-    this.#socket = socket;
+  constructor(peer: Peer, services: ConnectionServices) {
+    const { socket } = peer;
+    this.#peer = peer;
     this.#services = services;
     this.#authenticationTimer = setTimeout(
       () => socket.close(CLOSE_CODES.authenticationTimeout, 'authenticate frame not received'),
@@ -57,11 +57,11 @@ export class Connection {
   }
 
   #isOpen(): boolean {
-    return this.#socket.readyState === this.#socket.OPEN;
+    return this.#peer.socket.readyState === this.#peer.socket.OPEN;
   }
 
   #sendFrame(frame: ServerFrame): void {
-    sendFrame([this.#socket], frame);
+    sendFrame([this.#peer], frame);
   }
 
   #enqueueTask(task: () => Promise<void>): void {
@@ -69,21 +69,21 @@ export class Connection {
       .then(() => (this.#isOpen() ? task() : undefined))
       .catch((error: unknown) => {
         this.#services.context.logger.error({ error, userId: this.#session?.viewer.id }, 'frame failed');
-        this.#socket.close(INTERNAL_ERROR_CLOSE_CODE);
+        this.#peer.socket.close(INTERNAL_ERROR_CLOSE_CODE);
       });
   }
 
   async #handleFrame(frame: ClientFrame): Promise<void> {
     if (!this.#session) {
       if (frame.type === 'authenticate') return this.#authenticateSession(frame.token);
-      return this.#socket.close(CLOSE_CODES.unauthenticated, 'first frame must be authenticate');
+      return this.#peer.socket.close(CLOSE_CODES.unauthenticated, 'first frame must be authenticate');
     }
     await this.#verifyStaleSession();
     if (!this.#isOpen()) return;
 
     switch (frame.type) {
       case 'authenticate':
-        return this.#socket.close(CLOSE_CODES.invalidFrame, 'already authenticated');
+        return this.#peer.socket.close(CLOSE_CODES.invalidFrame, 'already authenticated');
       case 'subscribe':
         return this.#replaceSubscriptions(this.#session.viewer, frame.topics);
       case 'sendMessage':
@@ -98,7 +98,7 @@ export class Connection {
     const { context, authenticateToken } = this.#services;
     const session = await authenticateToken(context, token);
     if (!session?.viewer) {
-      this.#socket.close(CLOSE_CODES.unauthenticated, 'invalid session token');
+      this.#peer.socket.close(CLOSE_CODES.unauthenticated, 'invalid session token');
       return null;
     }
     this.#session = { id: session.id, token, viewer: session.viewer, verifiedAtMs: context.clock.getNow().getTime() };
@@ -118,7 +118,7 @@ export class Connection {
     this.#authenticationTimer = undefined;
     const session = await this.#verifySession(token);
     if (!session) return;
-    this.#services.registry.addSocket(this.#socket, getIdentityKeys(session));
+    this.#services.registry.addPeer(this.#peer, getIdentityKeys(session));
     // A revocation published between the first verification and the registration did not reach this socket.
     if (await this.#verifySession(token)) this.#sendFrame({ type: 'authenticated' });
   }
@@ -132,8 +132,8 @@ export class Connection {
       const isAllowed = this.#topics.includes(topic) || (await topicAuthorizers[kind]?.(context, viewer, id));
       (isAllowed ? topics : refusedTopics).push(topic);
     }
-    registry.removeSocket(this.#socket, this.#topics);
-    registry.addSocket(this.#socket, topics);
+    registry.removePeer(this.#peer, this.#topics);
+    registry.addPeer(this.#peer, topics);
     this.#topics = topics;
     this.#sendFrame({ type: 'subscribed', topics, refusedTopics });
   }
@@ -153,6 +153,6 @@ export class Connection {
   #releaseResources(): void {
     clearTimeout(this.#authenticationTimer);
     if (!this.#session) return;
-    this.#services.registry.removeSocket(this.#socket, [...getIdentityKeys(this.#session), ...this.#topics]);
+    this.#services.registry.removePeer(this.#peer, [...getIdentityKeys(this.#session), ...this.#topics]);
   }
 }

@@ -35,7 +35,7 @@ export function createRealtimeServer(
 
   httpServer.on('upgrade', (request, stream, head) =>
     socketServer.handleUpgrade(request, stream, head, (socket) => {
-      const connection = new Connection(socket, services);
+      const connection = new Connection({ socket, stream }, services);
       connections.add(connection);
       socket.on('close', () => connections.delete(connection));
     }),
