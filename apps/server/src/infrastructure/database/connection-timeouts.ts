@@ -19,5 +19,8 @@ export const SERVER_TIMEOUTS: pg.PoolConfig = {
   idle_in_transaction_session_timeout: 15_000,
   // Applies when even the error of statement_timeout does not arrive.
   query_timeout: 16_000,
+  // Finds an idle connection whose network path is gone before a request has to wait for it.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 5000,
   Client: SelfClosingClient,
 };
