@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from '../test-server';
 import { createTestCourt } from './courts';
-import { createTestPlayer, createTestPlayers, type TestPlayer } from './players';
+import { createTestPlayer, createTestPlayers, type TestPlayer, UNDER_SIXTEEN_BIRTH_DATE } from './players';
 
 export function callCreateTeam(captain: TestPlayer, overrides = {}) {
   return captain.call('createTeam', {
@@ -17,6 +17,16 @@ export function callCreateTeam(captain: TestPlayer, overrides = {}) {
 export async function addTestMember({ captain, teamId }, player: TestPlayer) {
   await captain.call('inviteTeamMember', { teamId, playerId: player.id });
   await player.call('joinTeam', { teamId });
+}
+
+/** An adult cannot invite a player under 16, so the team starts recruiting and the captain accepts a join request. */
+export async function addUnderSixteenMember(server: TestServer, { captain, teamId }) {
+  const court = await createTestCourt(captain, { name: 'Youth League Annex' });
+  await captain.call('updateTeam', { teamId, name: 'Glass Cleaners', homeCourtId: court.id, isRecruiting: true });
+  const player = await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
+  await player.call('joinTeam', { teamId });
+  await captain.call('inviteTeamMember', { teamId, playerId: player.id });
+  return player;
 }
 
 /** `members` starts with the captain, and `lineup` names its first three. */

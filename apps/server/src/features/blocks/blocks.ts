@@ -23,7 +23,7 @@ async function assertWithinBlockLimit(database: Database, blockerId: string): Pr
   }
 }
 
-/** Writes the block only. `blockUser` in moderation also applies it to runs, teams and offers. */
+/** Writes the block only. `blockUser` in moderation also applies it to runs, teams, offers and tournaments. */
 export async function insertBlock(
   transaction: TransactionContext,
   blockerId: string,

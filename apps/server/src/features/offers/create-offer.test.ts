@@ -5,7 +5,7 @@ import { createTestCourt, TEST_POSITION } from '../../../test/factories/courts';
 import { listTestNotifications } from '../../../test/factories/notifications';
 import { createPostedOffer, createTeamOffer, createTestOffer, TEST_SLOT } from '../../../test/factories/offers';
 import { createTestPlayer, createTestPlayers, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
-import { addTestMember, createTeamOf, createTestTeam } from '../../../test/factories/teams';
+import { addUnderSixteenMember, createTeamOf, createTestTeam } from '../../../test/factories/teams';
 import { it } from '../../../test/fixtures';
 import { connectSocket } from '../../../test/test-socket';
 
@@ -137,7 +137,7 @@ describe('a 3v3 offer', () => {
 
   it('is refused when a member outside the lineup is under 16', async ({ server }) => {
     const team = await createTestTeam(server);
-    await addTestMember(team, await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE }));
+    await addUnderSixteenMember(server, team);
 
     await expect(postTeamOffer(team.captain, team.lineup)).rejects.toMatchObject({ code: 'roster_under_sixteen' });
   });

@@ -6,8 +6,6 @@ import type { Viewer } from '../../infrastructure/session';
 import { buildCompetitorSql } from '../matches/match-conditions';
 import { listMatchHistory } from '../matches/match-lists';
 import { findMatchSummaries } from '../matches/match-summaries';
-import { createSide } from '../offers/offer-sides';
-import { isOpponentAvailable, loadPairingFacts } from '../offers/pairing';
 import { getRatingOverview } from '../ratings/rating-overview';
 import { findRosters, isMember, type Roster } from '../teams/roster-queries';
 import { findTeamTitles } from '../tournaments/titles';
@@ -17,11 +15,9 @@ import { findTeamViews } from './team-views';
 const OPEN_MATCH_COUNT = 20;
 const HISTORY_MATCH_COUNT = 5;
 
-/** Whether the team can be challenged. Create Offer explains what the viewer lacks, such as a team of their own. */
-async function isChallengeable(context: QueryContext, viewer: Viewer, roster: Roster): Promise<boolean> {
-  if (isMember(roster, viewer.id)) return false;
-  const side = createSide(roster.captainId, roster.id, []);
-  return isOpponentAvailable(await loadPairingFacts(context, viewer.id, [side]), side);
+/** Ignores blocks, which a missing Challenge button would disclose. `getOfferOptions` gives the viewer's refusal. */
+function isChallengeable(viewer: Viewer, roster: Roster): boolean {
+  return !isMember(roster, viewer.id) && getRosterRefusalReason(roster.members) === null;
 }
 
 export async function getTeamPage(context: QueryContext, viewer: Viewer, teamId: string): Promise<TeamPage> {
@@ -37,7 +33,7 @@ export async function getTeamPage(context: QueryContext, viewer: Viewer, teamId:
     joinRefusalReason: roster
       ? await getJoinRefusalReason(context, roster, viewer, view.viewerStatus)
       : 'team_not_recruiting',
-    canChallenge: roster !== undefined && (await isChallengeable(context, viewer, roster)),
+    canChallenge: roster !== undefined && isChallengeable(viewer, roster),
     titles: await findTeamTitles(context.database, teamId),
     openMatches: await findMatchSummaries(context, viewer, (query) =>
       query

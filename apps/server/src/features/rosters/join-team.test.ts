@@ -8,7 +8,13 @@ import {
   createTestOffer,
 } from '../../../test/factories/offers';
 import { createTestPlayer, createTestPlayers, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
-import { addTestMember, createRecruitingTeam, createTestTeam } from '../../../test/factories/teams';
+import {
+  addTestMember,
+  addUnderSixteenMember,
+  createRecruitingTeam,
+  createTeamOf,
+  createTestTeam,
+} from '../../../test/factories/teams';
 import { createTestTournament } from '../../../test/factories/tournaments';
 import { it } from '../../../test/fixtures';
 
@@ -128,11 +134,28 @@ describe('join requests', () => {
 describe('a player under 16', () => {
   const createMinor = (server) => createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
 
-  it('joins a team that has no ranked activity', async ({ server }) => {
-    const team = await createTestTeam(server);
+  it('cannot be invited by an adult, who receives the refusal of a block', async ({ server }) => {
+    const { captain, teamId } = await createTestTeam(server, 1);
     const minor = await createMinor(server);
 
-    await addTestMember(team, minor);
+    const result = captain.call('inviteTeamMember', { teamId, playerId: minor.id });
+
+    await expect(result).rejects.toMatchObject({ code: 'player_unavailable' });
+  });
+
+  it('can be invited by a captain who is 17', async ({ server }) => {
+    const { captain, teamId } = await createTeamOf([await createTestPlayer(server, { birthDate: '2009-06-01' })]);
+    const minor = await createMinor(server);
+
+    await captain.call('inviteTeamMember', { teamId, playerId: minor.id });
+
+    expect(await getViewerStatus(minor, teamId)).toBe('invited');
+  });
+
+  it('joins by request a team that has no ranked activity', async ({ server }) => {
+    const team = await createTestTeam(server);
+
+    const minor = await addUnderSixteenMember(server, team);
 
     expect(await getViewerStatus(minor, team.teamId)).toBe('active');
   });
@@ -140,13 +163,13 @@ describe('a player under 16', () => {
   it('cannot join a team with an open offer', async ({ server }) => {
     const { team } = await createTeamOffer(server);
 
-    await expect(addTestMember(team, await createMinor(server))).rejects.toMatchObject({ code: 'team_in_ranked_play' });
+    await expect(addUnderSixteenMember(server, team)).rejects.toMatchObject({ code: 'team_in_ranked_play' });
   });
 
   it('cannot join a team with a pending request', async ({ server }) => {
     const { rivalTeam } = await createRequestedTeamOffer(server);
 
-    await expect(addTestMember(rivalTeam, await createMinor(server))).rejects.toMatchObject({
+    await expect(addUnderSixteenMember(server, rivalTeam)).rejects.toMatchObject({
       code: 'team_in_ranked_play',
     });
   });
@@ -154,7 +177,7 @@ describe('a player under 16', () => {
   it('cannot join a team with an open match', async ({ server }) => {
     const { team } = await createAcceptedTeamOffer(server);
 
-    await expect(addTestMember(team, await createMinor(server))).rejects.toMatchObject({ code: 'team_in_ranked_play' });
+    await expect(addUnderSixteenMember(server, team)).rejects.toMatchObject({ code: 'team_in_ranked_play' });
   });
 
   it('cannot join a team with a tournament entry', async ({ server }) => {
@@ -163,7 +186,7 @@ describe('a player under 16', () => {
     const tournament = await createTestTournament(team.captain, court.id, { format: '3v3' });
     await team.captain.call('registerEntrant', { tournamentId: tournament.id, entrantId: team.teamId });
 
-    await expect(addTestMember(team, await createMinor(server))).rejects.toMatchObject({ code: 'team_in_ranked_play' });
+    await expect(addUnderSixteenMember(server, team)).rejects.toMatchObject({ code: 'team_in_ranked_play' });
   });
 
   it('is refused without the reason when the captain accepts a request after posting an offer', async ({ server }) => {

@@ -1,8 +1,8 @@
 import { describe, expect } from 'vitest';
 import { getPositionNorth, TEST_POSITION } from '../../../test/factories/courts';
 import { confirmPosterWin, createAcceptedTeamOffer } from '../../../test/factories/offers';
-import { createTestPlayer, createTestPlayers, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
-import { addTestMember, createRecruitingTeam, createTestTeam } from '../../../test/factories/teams';
+import { createTestPlayer, createTestPlayers } from '../../../test/factories/players';
+import { addUnderSixteenMember, createRecruitingTeam, createTestTeam } from '../../../test/factories/teams';
 import { it } from '../../../test/fixtures';
 
 describe('getTeamPage', () => {
@@ -28,7 +28,7 @@ describe('getTeamPage', () => {
 
   it('counts a member under 16 without naming them to a visitor', async ({ server }) => {
     const team = await createTestTeam(server, 1);
-    await addTestMember(team, await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE }));
+    await addUnderSixteenMember(server, team);
     const visitor = await createTestPlayer(server);
 
     const page = await visitor.call('getTeamPage', { teamId: team.teamId });
@@ -44,6 +44,15 @@ describe('getTeamPage', () => {
     const visitor = await createTestPlayer(server);
 
     expect((await visitor.call('getTeamPage', { teamId })).canChallenge).toBe(expected);
+  });
+
+  it('keeps canChallenge true for a visitor whom the captain has blocked', async ({ server }) => {
+    const { captain, teamId } = await createTestTeam(server);
+    const visitor = await createTestPlayer(server);
+
+    await captain.call('blockPlayer', { playerId: visitor.id });
+
+    expect((await visitor.call('getTeamPage', { teamId })).canChallenge).toBe(true);
   });
 });
 

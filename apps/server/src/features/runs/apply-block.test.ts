@@ -8,6 +8,8 @@ import {
   TEST_RUN_START,
 } from '../../../test/factories/runs';
 import { it } from '../../../test/fixtures';
+import { connectSocket } from '../../../test/test-socket';
+import { createAccountChange } from '../../infrastructure/realtime/publication';
 
 const BLOCK_DIRECTIONS = ['host blocks guest', 'guest blocks host'];
 
@@ -32,6 +34,23 @@ describe('blocks in runs', () => {
 
     expect(await listNotificationTitles(player)).toEqual([]);
   });
+
+  it.for(BLOCK_DIRECTIONS)(
+    'send the blocked player no event when the %s and no run changes',
+    async (direction, { server }) => {
+      const { host } = await createHostedRun(server);
+      const guest = await createTestPlayer(server);
+      const blocked = direction === 'host blocks guest' ? guest : host;
+      const socket = await connectSocket(server, blocked);
+
+      await createBlock(direction, host, guest);
+
+      // Events arrive in order, so an event of the block would precede this marker.
+      await server.context.eventPublisher.publish([createAccountChange([blocked.id], 'account:teams')]);
+      await socket.waitForFrame({ topic: 'account:teams' });
+      expect(socket.frames).not.toContainEqual({ type: 'changed', topic: 'account:runs' });
+    },
+  );
 
   it('promote a waitlisted player into the freed capacity', async ({ server }) => {
     const { host, runId, player } = await createFullRun(server);

@@ -6,7 +6,10 @@ import { lockRuns } from './run-lock';
 import { buildRunActiveSql } from './run-summaries';
 import { deleteWaitlistEntry, releaseRunPlayer } from './run-waitlist';
 
-/** Notifies neither user. Every active run of both is locked, so that a concurrent join waits and then sees the block. */
+/**
+ * Notifies neither user, and publishes only what changed, because any other event would disclose the block. Every
+ * active run of both is locked, so that a concurrent join waits and then sees the block.
+ */
 export async function applyBlockToRuns(
   transaction: TransactionContext,
   blockerId: string,
@@ -17,17 +20,21 @@ export async function applyBlockToRuns(
   const runs = await lockRuns(transaction, sql`runs.host_id = any(${userIds}::uuid[]) and ${buildRunActiveSql(now)}`);
   for (const run of runs) {
     const guestId = run.hostId === blockerId ? blockedId : blockerId;
-    await deleteWaitlistEntry(transaction, run.id, guestId);
-    await closeRunInvitation(transaction, run.id, guestId);
-    if (run.hostId === blockerId && run.startsAt > now) await releaseRunPlayer(transaction, run.id, blockedId);
-    await publishRunChange(transaction, run.id);
+    const isEntryDeleted = await deleteWaitlistEntry(transaction, run.id, guestId);
+    const isInvitationClosed = await closeRunInvitation(transaction, run.id, guestId);
+    const isPlayerReleased =
+      run.hostId === blockerId && run.startsAt > now && (await releaseRunPlayer(transaction, run.id, blockedId));
+    if (isEntryDeleted || isInvitationClosed || isPlayerReleased) await publishRunChange(transaction, run.id);
   }
 
-  await database
+  const closedInvitations = await database
     .updateTable('runInvitations')
     .set({ isPending: false })
     .where('userId', 'in', userIds)
     .where('inviterId', 'in', userIds)
+    .where('isPending', '=', true)
+    .returning('userId')
     .execute();
-  transaction.publishAccountChange(userIds, 'account:runs');
+  // The blocked player's runs leave the blocker's lists.
+  transaction.publishAccountChange([blockerId, ...closedInvitations.map(({ userId }) => userId)], 'account:runs');
 }

@@ -13,9 +13,13 @@ export function leaveRun(context: ServerContext, viewer: Viewer, runId: string):
 }
 
 export function leaveRunWaitlist(context: ServerContext, viewer: Viewer, runId: string): Promise<Run> {
-  return changeRun(context, viewer, runId, (transaction) => deleteWaitlistEntry(transaction, runId, viewer.id));
+  return changeRun(context, viewer, runId, async (transaction) => {
+    await deleteWaitlistEntry(transaction, runId, viewer.id);
+  });
 }
 
 export function declineRunInvitation(context: ServerContext, viewer: Viewer, runId: string): Promise<Run> {
-  return changeRun(context, viewer, runId, (transaction) => closeRunInvitation(transaction, runId, viewer.id));
+  return changeRun(context, viewer, runId, async (transaction) => {
+    await closeRunInvitation(transaction, runId, viewer.id);
+  });
 }

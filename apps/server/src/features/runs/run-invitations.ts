@@ -16,19 +16,23 @@ export async function insertRunInvitations(
   return rows.map((row) => row.userId);
 }
 
-/** The row stays, so that the user is invited to each run at most once. */
+/** The row stays, so that the user is invited to each run at most once. Returns false if none was pending. */
 export async function closeRunInvitation(
   transaction: TransactionContext,
   runId: string,
   userId: string,
-): Promise<void> {
-  await transaction.database
+): Promise<boolean> {
+  const closedRow = await transaction.database
     .updateTable('runInvitations')
     .set({ isPending: false })
     .where('runId', '=', runId)
     .where('userId', '=', userId)
-    .execute();
+    .where('isPending', '=', true)
+    .returning('userId')
+    .executeTakeFirst();
+  if (!closedRow) return false;
   transaction.publishAccountChange([userId], 'account:runs');
+  return true;
 }
 
 /** An invited under-16 is listed only for their inviter, because they have not joined the run. */

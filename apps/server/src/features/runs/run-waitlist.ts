@@ -16,17 +16,21 @@ export async function countWaitlistEntries(database: Database, runId: string): P
   return entryCount;
 }
 
+/** Returns false if the user was not on the waitlist. */
 export async function deleteWaitlistEntry(
   transaction: TransactionContext,
   runId: string,
   userId: string,
-): Promise<void> {
-  await transaction.database
+): Promise<boolean> {
+  const deletedRow = await transaction.database
     .deleteFrom('runWaitlistEntries')
     .where('runId', '=', runId)
     .where('userId', '=', userId)
-    .execute();
+    .returning('userId')
+    .executeTakeFirst();
+  if (!deletedRow) return false;
   transaction.publishAccountChange([userId], 'account:runs');
+  return true;
 }
 
 /** Fills the remaining capacity of an active run from its waitlist, in order. Suspended users are skipped. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { listTestNotifications } from '../../../test/factories/notifications';
-import { createTestPlayer, createTestPlayers } from '../../../test/factories/players';
+import { createTestPlayer, createTestPlayers, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
 import { callCreateTeam, createTestTeam } from '../../../test/factories/teams';
 import { it } from '../../../test/fixtures';
 
@@ -23,6 +23,15 @@ describe('createTeam', () => {
     expect(await listTestNotifications(invitee)).toMatchObject([
       { title: 'Glass Cleaners', body: 'JayRock invited you to join the team' },
     ]);
+  });
+
+  it('refuses an invitee under 16 when the captain is an adult', async ({ server }) => {
+    const captain = await createTestPlayer(server);
+    const minor = await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
+
+    const result = callCreateTeam(captain, { inviteeIds: [minor.id] });
+
+    await expect(result).rejects.toMatchObject({ code: 'player_unavailable', details: { playerId: minor.id } });
   });
 
   it('creates one team and one chat for concurrent retries', async ({ server }) => {

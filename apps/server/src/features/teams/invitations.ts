@@ -14,8 +14,11 @@ export async function createInvitation(
   captain: Viewer,
   playerId: string,
 ): Promise<void> {
-  await getActivePlayer(transaction, playerId);
-  if (await isBlockedBetween(transaction.database, captain.id, playerId)) {
+  const invitee = await getActivePlayer(transaction, playerId);
+  // One code covers both causes, so that a refusal reveals neither a block nor an age.
+  const isRefused =
+    (captain.isAdult && invitee.isUnderSixteen) || (await isBlockedBetween(transaction.database, captain.id, playerId));
+  if (isRefused) {
     throw new ApiError('player_unavailable', `Player ${playerId} cannot be added to team ${roster.id}`, { playerId });
   }
   await assertRosterCapacity(transaction.database, roster.id);

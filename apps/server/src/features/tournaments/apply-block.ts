@@ -1,6 +1,7 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
-import { changeTournament } from './change-tournament';
+import { publishTournamentChange } from './change-tournament';
 import { deleteUnseededEntry } from './entries';
+import { lockTournament } from './tournament-state';
 
 /**
  * Withdraws the blocked player, or a team that they captain, from the blocker's tournaments without notifying them.
@@ -19,9 +20,10 @@ export async function applyBlockToTournaments(
     .orderBy('id')
     .execute();
   for (const { id } of tournaments) {
-    await changeTournament(transaction, id, async (tournament) => {
-      const entry = tournament.entries.find(({ representativeId }) => representativeId === blockedId);
-      if (entry) await deleteUnseededEntry(transaction, tournament, entry.entrantId);
-    });
+    const tournament = await lockTournament(transaction, id);
+    const entry = tournament.entries.find(({ representativeId }) => representativeId === blockedId);
+    if (!entry) continue;
+    await deleteUnseededEntry(transaction, tournament, entry.entrantId);
+    publishTournamentChange(transaction, tournament);
   }
 }

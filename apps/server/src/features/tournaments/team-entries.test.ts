@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { listTestNotifications } from '../../../test/factories/notifications';
-import { createTestPlayer, createTestPlayers, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
-import { addTestMember, createTeamOf, createTestTeam } from '../../../test/factories/teams';
+import { createTestPlayer, createTestPlayers } from '../../../test/factories/players';
+import { addTestMember, addUnderSixteenMember, createTeamOf, createTestTeam } from '../../../test/factories/teams';
 import { createOpenTournament, finishTestTournament } from '../../../test/factories/tournaments';
 import { it } from '../../../test/fixtures';
 import { findPlayerTitles, findTeamTitles } from './titles';
@@ -51,7 +51,7 @@ describe('registering a team', () => {
   it('refuses a roster with a member under 16', async ({ server }) => {
     const { tournamentId } = await createTeamTournament(server);
     const team = await createTestTeam(server);
-    await addTestMember(team, await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE }));
+    await addUnderSixteenMember(server, team);
 
     await expect(registerTeam(team, tournamentId)).rejects.toMatchObject({ code: 'roster_under_sixteen' });
   });
@@ -112,9 +112,8 @@ describe('a roster change', () => {
 
   it('cannot add a player under 16 to an entered team', async ({ server }) => {
     const { teams } = await createTournamentWithTeams(server, [3]);
-    const player = await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
 
-    await expect(addTestMember(teams[0], player)).rejects.toMatchObject({ code: 'team_in_ranked_play' });
+    await expect(addUnderSixteenMember(server, teams[0])).rejects.toMatchObject({ code: 'team_in_ranked_play' });
   });
 });
 
