@@ -21,7 +21,7 @@ function setHoursAgo({ clock, now }: DemoContext, hourCount: number): void {
   clock.setTime(new Date(now.getTime() - hourCount * HOUR_MS));
 }
 
-async function fileReport(
+async function createDemoReport(
   { context, players }: DemoContext,
   reporterName: DemoPlayerName,
   report: DemoReport,
@@ -36,13 +36,13 @@ async function createResolvedReports(demo: DemoContext): Promise<void> {
   const moderator = players[DEMO_MODERATOR_NAME];
   const courtId = courtIds['Norris Square'];
   setHoursAgo(demo, 75);
-  const courtReportId = await fileReport(demo, 'Marisol', {
+  const courtReportId = await createDemoReport(demo, 'Marisol', {
     targetType: 'court',
     targetId: courtId,
     reason: 'wrong_details',
     details: 'The city put lights in last month.',
   });
-  const playerReportId = await fileReport(demo, 'Glide', {
+  const playerReportId = await createDemoReport(demo, 'Glide', {
     targetType: 'user',
     targetId: players.Buckets.id,
     reason: 'cheating',
@@ -72,7 +72,7 @@ async function reportMessage(demo: DemoContext): Promise<void> {
     messageId = (await sendMessage(context, players[senderName], { id: randomUUID(), channelId, text })).id;
     clock.advanceTime(2 * MINUTE_MS);
   }
-  await fileReport(demo, 'Rook', {
+  await createDemoReport(demo, 'Rook', {
     targetType: 'message',
     targetId: messageId,
     reason: 'harassment',
@@ -89,7 +89,7 @@ async function reportLatestMatch(demo: DemoContext): Promise<void> {
     .executeTakeFirst();
   if (!match) return;
   setHoursAgo(demo, 1);
-  await fileReport(demo, 'Old Man Winter', {
+  await createDemoReport(demo, 'Old Man Winter', {
     targetType: 'match',
     targetId: match.id,
     reason: 'cheating',
@@ -102,14 +102,14 @@ export async function createDemoReports(demo: DemoContext): Promise<void> {
   await reportMessage(demo);
   await reportLatestMatch(demo);
   setHoursAgo(demo, 3);
-  await fileReport(demo, 'Priya', {
+  await createDemoReport(demo, 'Priya', {
     targetType: 'court',
     targetId: demo.courtIds['Reservoir Courts'],
     reason: 'wrong_details',
     details: 'One of the hoops was taken down.',
   });
   setHoursAgo(demo, 2);
-  await fileReport(demo, 'Coach Lou', {
+  await createDemoReport(demo, 'Coach Lou', {
     targetType: 'user',
     targetId: demo.players.Glide.id,
     reason: 'wrong_age',

@@ -72,9 +72,9 @@ async function addSocialActivity(server: TestServer, { player, opponent }) {
   const note = `${PROFILE.displayName} wrote "${text}"`;
   await performTestAction(await createTestModerator(server), 'dismissReport', { reportId, note });
 
-  const stranger = await createTestPlayer(server);
-  await player.call('blockPlayer', { playerId: stranger.id });
-  await stranger.call('blockPlayer', { playerId: player.id });
+  const blockedPlayer = await createTestPlayer(server);
+  await player.call('blockPlayer', { playerId: blockedPlayer.id });
+  await blockedPlayer.call('blockPlayer', { playerId: player.id });
   return { channelId };
 }
 

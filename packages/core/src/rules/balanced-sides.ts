@@ -31,7 +31,7 @@ function calculateCost(sides: SidePlayer[][]): number {
   return sides.reduce((sum, side) => sum + (calculateAverageStrength(side) - overallStrength) ** 2, 0);
 }
 
-function dealRandomly<Player>(players: Player[], sideCount: number, getRandom: () => number): Player[][] {
+function partitionRandomly<Player>(players: Player[], sideCount: number, getRandom: () => number): Player[][] {
   const shuffledPlayers = players
     .map((player) => ({ player, sortKey: getRandom() }))
     .sort((first, second) => first.sortKey - second.sortKey)
@@ -63,12 +63,12 @@ function findImprovingSwap<Player extends SidePlayer>(sides: Player[][]): Player
 }
 
 /**
- * Deals the players at random into two or more sides of about five, whose sizes differ by at most one, then swaps pairs
+ * Splits the players at random into two or more sides of about five, whose sizes differ by at most one, then swaps pairs
  * until no swap brings the sides' average strengths closer. `getRandom` returns a number in [0, 1).
  */
 export function balanceSides<Player extends SidePlayer>(players: Player[], getRandom: () => number): Player[][] {
   const sideCount = Math.max(2, Math.round(players.length / TARGET_SIDE_SIZE));
-  let sides = dealRandomly(players, sideCount, getRandom);
+  let sides = partitionRandomly(players, sideCount, getRandom);
   for (let swap = findImprovingSwap(sides); swap; swap = findImprovingSwap(sides)) sides = swap;
   return sides;
 }

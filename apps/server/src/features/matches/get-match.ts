@@ -49,7 +49,7 @@ async function findLineupCandidates(context: QueryContext, match: MatchRecord, s
 }
 
 /** False when the opponent is a deleted player or an archived team. */
-function isOpponentAvailable(match: MatchRecord, side: Side): boolean {
+function isOpponentActive(match: MatchRecord, side: Side): boolean {
   const { competitor, representativeId } = match.sides[getOppositeSide(side)];
   return competitor.kind === 'player' ? competitor.name !== DELETED_PLAYER_NAME : representativeId !== null;
 }
@@ -70,7 +70,7 @@ export async function getMatch(context: QueryContext, viewer: Viewer, matchId: s
     isRepresentative: side !== null,
     isUnstarted,
     canWithdraw: isUnstarted && match.format === '3v3' && findLineupSide(match, viewer.id) !== null,
-    canRematch: side !== null && isMatchClosed(match.status) && isOpponentAvailable(match, side),
+    canRematch: side !== null && isMatchClosed(match.status) && isOpponentActive(match, side),
     submissionRefusalReason: side ? getSubmissionRefusalReason(match, side, now) : 'forbidden',
     correctionDeadlineAt: (side && getCorrectionDeadline(match, side)?.toISOString()) ?? null,
     proposal:

@@ -101,8 +101,8 @@ describe.each(['proposeMatchTime', 'acceptMatchTime', 'discardMatchProposal', 'c
 
   it('is refused for a player outside the match', async ({ server }) => {
     const { matchId } = await createProposal(server);
-    const outsider = await createTestPlayer(server);
+    const nonParticipant = await createTestPlayer(server);
 
-    await expect(outsider.call(route, { matchId, startsAt })).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(nonParticipant.call(route, { matchId, startsAt })).rejects.toMatchObject({ code: 'forbidden' });
   });
 });

@@ -41,9 +41,9 @@ describe('a first submission', () => {
 
   it('is hidden, with the chat, from a player outside the match', async ({ server }) => {
     const { matchId } = await createSubmittedMatch(server);
-    const outsider = await createTestPlayer(server);
+    const nonParticipant = await createTestPlayer(server);
 
-    const match = await outsider.call('getMatch', { matchId });
+    const match = await nonParticipant.call('getMatch', { matchId });
 
     expect(match).toMatchObject({ channelId: null, viewerSide: null, sides: { a: { claim: null } } });
   });
@@ -66,9 +66,9 @@ describe('a first submission', () => {
 
   it.for(['confirmScore', 'declareMatchNotPlayed'])('by %s is refused outside the match', async (route, { server }) => {
     const { matchId } = await createOpponentsWithMatch(server);
-    const outsider = await createTestPlayer(server);
+    const nonParticipant = await createTestPlayer(server);
 
-    await expect(outsider.call(route, { matchId, score })).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(nonParticipant.call(route, { matchId, score })).rejects.toMatchObject({ code: 'forbidden' });
   });
 
   it.for([

@@ -14,7 +14,7 @@ import { createRecruitingTeam } from '../../../test/factories/teams';
 import { createOpenTournament } from '../../../test/factories/tournaments';
 import { it } from '../../../test/fixtures';
 
-async function actOnCourt(server, routeName, court, input = {}) {
+async function performCourtAction(server, routeName, court, input = {}) {
   const moderator = await createTestModerator(server);
   await performTestAction(moderator, routeName, { courtId: court.id, ...input });
   return moderator;
@@ -26,7 +26,7 @@ async function createCourt(server) {
 
 describe('editCourt', () => {
   it('renames a court, so that search finds the new name', async ({ server }) => {
-    const moderator = await actOnCourt(server, 'editCourt', await createCourt(server), {
+    const moderator = await performCourtAction(server, 'editCourt', await createCourt(server), {
       details: { name: 'The Cage' },
     });
 
@@ -36,7 +36,7 @@ describe('editCourt', () => {
   it('moves a court into the time zone of its new position', async ({ server }) => {
     const court = await createCourt(server);
 
-    const moderator = await actOnCourt(server, 'editCourt', court, {
+    const moderator = await performCourtAction(server, 'editCourt', court, {
       details: {},
       position: { lat: 41.88, lng: -87.63 },
     });
@@ -48,7 +48,7 @@ describe('editCourt', () => {
   it('logs the fields whose value changed', async ({ server }) => {
     const details = { name: 'Riverside Park', hoopCount: 6 };
 
-    const moderator = await actOnCourt(server, 'editCourt', await createCourt(server), { details });
+    const moderator = await performCourtAction(server, 'editCourt', await createCourt(server), { details });
 
     expect((await moderator.call('listAuditEntries')).entries[0].summary).toBe('Changed: hoops');
   });
@@ -56,7 +56,7 @@ describe('editCourt', () => {
 
 describe('hideCourt', () => {
   it('takes the court off the map', async ({ server }) => {
-    const moderator = await actOnCourt(server, 'hideCourt', await createCourt(server));
+    const moderator = await performCourtAction(server, 'hideCourt', await createCourt(server));
 
     expect((await moderator.call('getMapArea', TEST_POSITION)).courts).toEqual([]);
   });
@@ -64,7 +64,7 @@ describe('hideCourt', () => {
   it('cancels a run', async ({ server }) => {
     const { host, court, runId } = await createHostedRun(server);
 
-    await actOnCourt(server, 'hideCourt', court);
+    await performCourtAction(server, 'hideCourt', court);
 
     expect(await host.call('getRun', { runId })).toMatchObject({ status: 'cancelled' });
   });
@@ -72,7 +72,7 @@ describe('hideCourt', () => {
   it('tells the host of a cancelled run', async ({ server }) => {
     const { host, court } = await createHostedRun(server);
 
-    await actOnCourt(server, 'hideCourt', court);
+    await performCourtAction(server, 'hideCourt', court);
 
     expect(await listTestNotifications(host)).toMatchObject([{ title: 'Run cancelled: court removed' }]);
   });
@@ -80,7 +80,7 @@ describe('hideCourt', () => {
   it('withdraws an offer', async ({ server }) => {
     const { poster, court, offerId } = await createPostedOffer(server);
 
-    await actOnCourt(server, 'hideCourt', court);
+    await performCourtAction(server, 'hideCourt', court);
 
     expect(await poster.call('getOffer', { offerId })).toMatchObject({ status: 'withdrawn' });
   });
@@ -88,7 +88,7 @@ describe('hideCourt', () => {
   it('voids an unstarted match', async ({ server }) => {
     const { playerA, court, matchId } = await createModeratedMatch(server);
 
-    await actOnCourt(server, 'hideCourt', court);
+    await performCourtAction(server, 'hideCourt', court);
 
     expect(await playerA.call('getMatch', { matchId })).toMatchObject({ status: 'void' });
   });
@@ -96,7 +96,7 @@ describe('hideCourt', () => {
   it('cancels a tournament', async ({ server }) => {
     const { organiser, court, tournamentId } = await createOpenTournament(server);
 
-    await actOnCourt(server, 'hideCourt', court);
+    await performCourtAction(server, 'hideCourt', court);
 
     expect(await organiser.call('getTournament', { tournamentId })).toMatchObject({ status: 'cancelled' });
   });
@@ -104,7 +104,7 @@ describe('hideCourt', () => {
   it('ends the recruiting of a team at the court', async ({ server }) => {
     const { court } = await createRecruitingTeam(server);
 
-    await actOnCourt(server, 'hideCourt', court);
+    await performCourtAction(server, 'hideCourt', court);
 
     const teams = await server.database.selectFrom('teams').select(['homeCourtId', 'isRecruiting']).execute();
     expect(teams).toEqual([{ homeCourtId: null, isRecruiting: false }]);
@@ -114,7 +114,7 @@ describe('hideCourt', () => {
     const court = await createCourt(server);
     await (await createTestPlayer(server)).call('checkIn', { courtId: court.id, ...TEST_POSITION });
 
-    await actOnCourt(server, 'hideCourt', court);
+    await performCourtAction(server, 'hideCourt', court);
 
     expect(await server.database.selectFrom('checkIns').selectAll().execute()).toEqual([]);
   });
@@ -123,16 +123,16 @@ describe('hideCourt', () => {
 describe('restoreCourt', () => {
   it('brings back the court with its crown holder', async ({ server }) => {
     const { playerA, court } = await createModeratedResult(server);
-    await actOnCourt(server, 'hideCourt', court);
+    await performCourtAction(server, 'hideCourt', court);
 
-    await actOnCourt(server, 'restoreCourt', court);
+    await performCourtAction(server, 'restoreCourt', court);
 
     const { crownHolder } = await playerA.call('getCourtLeaderboard', { courtId: court.id });
     expect(crownHolder.player.displayName).toBe('JayRock');
   });
 
   it('refuses a court that is listed', async ({ server }) => {
-    await expect(actOnCourt(server, 'restoreCourt', await createCourt(server))).rejects.toMatchObject({
+    await expect(performCourtAction(server, 'restoreCourt', await createCourt(server))).rejects.toMatchObject({
       code: 'target_state_changed',
     });
   });

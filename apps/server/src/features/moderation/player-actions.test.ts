@@ -17,7 +17,7 @@ import { createOpenTournament } from '../../../test/factories/tournaments';
 import { it } from '../../../test/fixtures';
 import { connectSocket } from '../../../test/test-socket';
 
-async function actOnPlayer(server, routeName, player) {
+async function performPlayerAction(server, routeName, player) {
   return performTestAction(await createTestModerator(server), routeName, { playerId: player.id });
 }
 
@@ -30,7 +30,7 @@ describe('suspendPlayer', () => {
     const player = await createTestPlayer(server);
     const secondDevice = await signInTestPlayer(server, player.id);
 
-    await actOnPlayer(server, 'suspendPlayer', player);
+    await performPlayerAction(server, 'suspendPlayer', player);
 
     for (const device of [player, secondDevice]) {
       await expect(device.call('getProfile')).rejects.toMatchObject({ code: 'unauthenticated' });
@@ -41,7 +41,7 @@ describe('suspendPlayer', () => {
     const player = await createTestPlayer(server);
     const socket = await connectSocket(secondServer, player);
 
-    await actOnPlayer(server, 'suspendPlayer', player);
+    await performPlayerAction(server, 'suspendPlayer', player);
 
     expect(await socket.closed).toBe(CLOSE_CODES.unauthenticated);
   });
@@ -50,7 +50,7 @@ describe('suspendPlayer', () => {
     const { host, runId } = await createHostedRun(server);
     const viewer = await createTestPlayer(server);
 
-    await actOnPlayer(server, 'suspendPlayer', host);
+    await performPlayerAction(server, 'suspendPlayer', host);
 
     expect(await viewer.call('getRun', { runId })).toMatchObject({ status: 'cancelled' });
   });
@@ -58,7 +58,7 @@ describe('suspendPlayer', () => {
   it("withdraws the player's offer", async ({ server }) => {
     const { poster, requester, offerId } = await createRequestedOffer(server);
 
-    await actOnPlayer(server, 'suspendPlayer', poster);
+    await performPlayerAction(server, 'suspendPlayer', poster);
 
     expect(await requester.call('getOffer', { offerId })).toMatchObject({ status: 'withdrawn' });
   });
@@ -66,7 +66,7 @@ describe('suspendPlayer', () => {
   it("voids the player's unstarted match", async ({ server }) => {
     const { playerA, playerB, matchId } = await createModeratedMatch(server);
 
-    await actOnPlayer(server, 'suspendPlayer', playerA);
+    await performPlayerAction(server, 'suspendPlayer', playerA);
 
     expect(await playerB.call('getMatch', { matchId })).toMatchObject({ status: 'void' });
   });
@@ -75,7 +75,7 @@ describe('suspendPlayer', () => {
     const { teamId, members } = await createTestTeam(server, 2);
     const [captain, teammate] = members;
 
-    await actOnPlayer(server, 'suspendPlayer', captain);
+    await performPlayerAction(server, 'suspendPlayer', captain);
 
     expect((await teammate.call('getTeamPage', { teamId })).members).toMatchObject([
       { id: teammate.id, isCaptain: true },
@@ -85,7 +85,7 @@ describe('suspendPlayer', () => {
   it('voids the unstarted match of a team that is left with two players', async ({ server }) => {
     const { team, rivalTeam, matchId } = await createAcceptedTeamOffer(server);
 
-    await actOnPlayer(server, 'suspendPlayer', team.members[1]);
+    await performPlayerAction(server, 'suspendPlayer', team.members[1]);
 
     expect(await rivalTeam.captain.call('getMatch', { matchId })).toMatchObject({ status: 'void' });
   });
@@ -93,7 +93,7 @@ describe('suspendPlayer', () => {
   it("cancels the player's tournament", async ({ server }) => {
     const { organiser, players, tournamentId } = await createOpenTournament(server, 1);
 
-    await actOnPlayer(server, 'suspendPlayer', organiser);
+    await performPlayerAction(server, 'suspendPlayer', organiser);
 
     expect(await players[0].call('getTournament', { tournamentId })).toMatchObject({ status: 'cancelled' });
   });
@@ -101,7 +101,7 @@ describe('suspendPlayer', () => {
   it('takes the player off the global leaderboard', async ({ server }) => {
     const { playerA, playerB } = await createModeratedResult(server);
 
-    await actOnPlayer(server, 'suspendPlayer', playerA);
+    await performPlayerAction(server, 'suspendPlayer', playerA);
 
     expect(await listLeaderboardNames(playerB)).toEqual(['DreDay']);
   });
@@ -109,7 +109,7 @@ describe('suspendPlayer', () => {
   it('takes the player off a court leaderboard', async ({ server }) => {
     const { playerA, playerB, court } = await createModeratedResult(server);
 
-    await actOnPlayer(server, 'suspendPlayer', playerA);
+    await performPlayerAction(server, 'suspendPlayer', playerA);
 
     expect(await playerB.call('getCourtLeaderboard', { courtId: court.id })).toMatchObject({
       crownHolder: null,
@@ -121,7 +121,7 @@ describe('suspendPlayer', () => {
     const [player, reporter] = await createTestPlayers(server, 2);
     for (const reason of ['spam', 'cheating']) await createTestReport(reporter, 'user', player.id, { reason });
 
-    await actOnPlayer(server, 'suspendPlayer', player);
+    await performPlayerAction(server, 'suspendPlayer', player);
 
     expect(await listAccountNotifications(reporter)).toMatchObject([{ body: expect.stringContaining('took action') }]);
   });
@@ -137,7 +137,7 @@ describe('suspendPlayer', () => {
   it('refuses another moderator as the target', async ({ server }) => {
     const otherModerator = await createTestModerator(server);
 
-    await expect(actOnPlayer(server, 'suspendPlayer', otherModerator)).rejects.toMatchObject({
+    await expect(performPlayerAction(server, 'suspendPlayer', otherModerator)).rejects.toMatchObject({
       code: 'target_is_moderator',
     });
   });
@@ -146,36 +146,36 @@ describe('suspendPlayer', () => {
 describe('reinstatePlayer', () => {
   it('makes a new session valid', async ({ server }) => {
     const player = await createTestPlayer(server);
-    await actOnPlayer(server, 'suspendPlayer', player);
+    await performPlayerAction(server, 'suspendPlayer', player);
 
-    await actOnPlayer(server, 'reinstatePlayer', player);
+    await performPlayerAction(server, 'reinstatePlayer', player);
 
     expect(await (await signInTestPlayer(server, player.id)).call('getProfile')).toMatchObject({ id: player.id });
   });
 
   it('leaves the earlier session invalid', async ({ server }) => {
     const player = await createTestPlayer(server);
-    await actOnPlayer(server, 'suspendPlayer', player);
+    await performPlayerAction(server, 'suspendPlayer', player);
 
-    await actOnPlayer(server, 'reinstatePlayer', player);
+    await performPlayerAction(server, 'reinstatePlayer', player);
 
     await expect(player.call('getProfile')).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 
   it('returns the player to the global leaderboard', async ({ server }) => {
     const { playerA, playerB } = await createModeratedResult(server);
-    await actOnPlayer(server, 'suspendPlayer', playerA);
+    await performPlayerAction(server, 'suspendPlayer', playerA);
 
-    await actOnPlayer(server, 'reinstatePlayer', playerA);
+    await performPlayerAction(server, 'reinstatePlayer', playerA);
 
     expect(await listLeaderboardNames(playerB)).toEqual(['JayRock', 'DreDay']);
   });
 
   it('returns the crown to the player', async ({ server }) => {
     const { playerA, playerB, court } = await createModeratedResult(server);
-    await actOnPlayer(server, 'suspendPlayer', playerA);
+    await performPlayerAction(server, 'suspendPlayer', playerA);
 
-    await actOnPlayer(server, 'reinstatePlayer', playerA);
+    await performPlayerAction(server, 'reinstatePlayer', playerA);
 
     const { crownHolder } = await playerB.call('getCourtLeaderboard', { courtId: court.id });
     expect(crownHolder).toMatchObject({ player: { id: playerA.id } });
@@ -184,7 +184,7 @@ describe('reinstatePlayer', () => {
   it('refuses a player who is not suspended', async ({ server }) => {
     const player = await createTestPlayer(server);
 
-    await expect(actOnPlayer(server, 'reinstatePlayer', player)).rejects.toMatchObject({
+    await expect(performPlayerAction(server, 'reinstatePlayer', player)).rejects.toMatchObject({
       code: 'target_state_changed',
     });
   });
@@ -194,7 +194,7 @@ describe('resetDisplayName', () => {
   it('replaces the name with a neutral one', async ({ server }) => {
     const player = await createTestPlayer(server, { displayName: 'Rude Name' });
 
-    await actOnPlayer(server, 'resetDisplayName', player);
+    await performPlayerAction(server, 'resetDisplayName', player);
 
     expect((await player.call('getProfile')).displayName).toMatch(/^Player \d{12}$/);
   });
@@ -202,7 +202,7 @@ describe('resetDisplayName', () => {
   it("deletes other players' notifications that show the old name", async ({ server }) => {
     const { poster, requester } = await createRequestedOffer(server);
 
-    await actOnPlayer(server, 'resetDisplayName', requester);
+    await performPlayerAction(server, 'resetDisplayName', requester);
 
     expect(await listTestNotifications(poster)).toEqual([]);
   });

@@ -150,9 +150,9 @@ describe('a 3v3 offer', () => {
 
   it('is refused when the lineup names a player who is not on the roster', async ({ server }) => {
     const { captain, members, teamId } = await createTestTeam(server);
-    const outsider = await createTestPlayer(server);
+    const nonMember = await createTestPlayer(server);
 
-    const result = postTeamOffer(captain, { teamId, playerIds: [captain.id, members[1].id, outsider.id] });
+    const result = postTeamOffer(captain, { teamId, playerIds: [captain.id, members[1].id, nonMember.id] });
 
     await expect(result).rejects.toMatchObject({ code: 'lineup_not_on_roster' });
   });

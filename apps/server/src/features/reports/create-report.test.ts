@@ -79,9 +79,9 @@ describe('report evidence', () => {
 describe('createReport', () => {
   it('refuses a message from a chat that the reporter is not in', async ({ server }) => {
     const { messageId } = await createReportedMessage(server);
-    const outsider = await createTestPlayer(server);
+    const nonMember = await createTestPlayer(server);
 
-    await expect(createTestReport(outsider, 'message', messageId)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(createTestReport(nonMember, 'message', messageId)).rejects.toMatchObject({ code: 'not_found' });
   });
 
   it.for(['user', 'message', 'court', 'team', 'match'])('refuses an unknown %s', async (targetType, { server }) => {

@@ -9,7 +9,7 @@ import { changeRun } from './run-lock';
 import { insertRunPlayer } from './run-players';
 import { countWaitlistEntries, deleteWaitlistEntry } from './run-waitlist';
 
-async function admitViewer(transaction: TransactionContext, viewer: Viewer, run: RunSummary): Promise<void> {
+async function addViewerToRun(transaction: TransactionContext, viewer: Viewer, run: RunSummary): Promise<void> {
   const { id: runId, joinRefusalReason } = run;
   if (run.isJoined) return;
   if (joinRefusalReason) {
@@ -22,14 +22,14 @@ async function admitViewer(transaction: TransactionContext, viewer: Viewer, run:
 }
 
 export function joinRun(context: ServerContext, viewer: Viewer, runId: string): Promise<Run> {
-  return changeRun(context, viewer, runId, (transaction, run) => admitViewer(transaction, viewer, run));
+  return changeRun(context, viewer, runId, (transaction, run) => addViewerToRun(transaction, viewer, run));
 }
 
 /** Joins the run itself if capacity was freed after the viewer saw it full. */
 export function joinRunWaitlist(context: ServerContext, viewer: Viewer, runId: string): Promise<Run> {
   return changeRun(context, viewer, runId, async (transaction, run) => {
     const { database } = transaction;
-    if (run.joinRefusalReason !== 'run_full') return admitViewer(transaction, viewer, run);
+    if (run.joinRefusalReason !== 'run_full') return addViewerToRun(transaction, viewer, run);
     if (run.waitlistPosition !== null) return;
     if ((await countWaitlistEntries(database, runId)) >= MAX_WAITLIST_LENGTH) {
       throw new ApiError('waitlist_full', `The waitlist of run ${runId} has ${MAX_WAITLIST_LENGTH} entries`);
