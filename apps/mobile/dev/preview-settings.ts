@@ -13,7 +13,7 @@ export interface PreviewSettings {
 }
 
 const DEFAULT_SETTINGS: PreviewSettings = {
-  apiUrl: `http://localhost:${(process.env.EXPO_PUBLIC_API_PORT as string | undefined) ?? 3000}`,
+  apiUrl: `http://localhost:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`,
   now: null,
   // The centre of the demo city.
   position: { lat: 39.9776, lng: -75.165 },

@@ -5,7 +5,6 @@ import type { Format } from '@streetball/core/rules/rating';
 import { MAX_TOURNAMENT_LEAD_TIME_MS, TOURNAMENT_SIZES, type TournamentSize } from '@streetball/core/rules/tournaments';
 import type { ReactNode } from 'react';
 import { getErrorText } from '../../api/error-texts/error-texts';
-import { CHANGE_OPTIONS } from '../../api/use-route-form';
 import { DayPicker, TimeButton } from '../../ui/date-time-fields';
 import { Field } from '../../ui/field';
 import { Row } from '../../ui/layout';
