@@ -1,11 +1,8 @@
 import { expect } from '@playwright/test';
-import type { Scenario, ScenarioContext } from '../support/scenario';
+import { openCourt } from '../support/open-court';
+import type { Scenario } from '../support/scenario';
 
 const COURT_ROUTE = 'courts/[courtId]';
-
-async function openCourt({ openApp, signInAs, getCourtId }: ScenarioContext, courtName: string) {
-  return openApp(await signInAs('JayRock'), { path: `/courts/${await getCourtId(courtName)}` });
-}
 
 export const scenarios: Scenario[] = [
   {

@@ -1,11 +1,8 @@
 import { expect } from '@playwright/test';
-import type { Scenario, ScenarioContext } from '../support/scenario';
+import { openCourt } from '../support/open-court';
+import type { Scenario } from '../support/scenario';
 
 const ROUTE = 'courts/[courtId]';
-
-async function openCourt({ openApp, signInAs, getCourtId }: ScenarioContext, name: string, suffix = '') {
-  return openApp(await signInAs('JayRock'), { path: `/courts/${await getCourtId(name)}${suffix}` });
-}
 
 export const scenarios: Scenario[] = [
   { name: 'home-court', route: ROUTE, open: (context) => openCourt(context, 'Riverside Park') },
