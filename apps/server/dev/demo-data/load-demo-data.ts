@@ -6,6 +6,7 @@ import { loadDemoCourts } from './demo-courts';
 import { createDemoPlayers, findDemoPlayers, setDemoHomeCourts } from './demo-players';
 import { createDemoChats, createDemoMatchChat } from './demo-chats';
 import { createDemoCheckIns } from './demo-check-ins';
+import { arrangeDemoInboxes } from './demo-inbox';
 import { createDemoMatchHistory } from './demo-match-history';
 import { createDemoMatches } from './demo-matches';
 import { createDemoOffers } from './demo-offers';
@@ -31,6 +32,7 @@ const ACTIVITY_LOADERS = [
   createDemoMatchChat,
   createDemoOffers,
   createDemoTournaments,
+  arrangeDemoInboxes,
 ];
 
 const ACTIVITY_DURATION_MS = 7 * DAY_MS;
