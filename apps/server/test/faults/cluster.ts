@@ -3,21 +3,20 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { systemClock } from '../../src/infrastructure/clock';
 import { startServiceMocks } from '../service-mocks';
+import { startTcpProxy } from '../tcp-proxy';
 import { resetTestDatabase } from '../test-database';
 import { startTestServer } from '../test-server';
-import { systemClock } from '../../src/infrastructure/clock';
-import { startTcpProxy } from './tcp-proxy';
 
 const PRODUCTION_ENTRY = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
-const POSTGRES_DEFAULT_PORT = 5432;
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 type Instance = Awaited<ReturnType<typeof startInstance>>;
 
 /** A built server that reaches PostgreSQL through a proxy of its own. */
 async function startInstance(databaseUrl: string, variables) {
-  const databaseProxy = await startTcpProxy(databaseUrl, POSTGRES_DEFAULT_PORT);
+  const databaseProxy = await startTcpProxy(databaseUrl);
   const child = spawn(process.execPath, ['--enable-source-maps', PRODUCTION_ENTRY], {
     env: { ...variables, DATABASE_URL: databaseProxy.url },
     cwd: tmpdir(),

@@ -6,7 +6,11 @@ import { NOTIFY_CHANNEL, type Publication } from './publication';
 const MAX_PAYLOAD_BYTES = 7900;
 const MAX_ROUTING_KEY_COUNT = 50;
 const RETRY_DELAY_MS = 1000;
-const NOTIFY_STATEMENT = { name: 'notify', text: 'select pg_notify($1, payload) from unnest($2::text[]) as payload' };
+// JSON has no raw line break, so payloads that are joined by one need no escaping, unlike the items of an array.
+const NOTIFY_STATEMENT = {
+  name: 'notify',
+  text: `select pg_notify($1, payload) from unnest(string_to_array($2, E'\\n')) as payload`,
+};
 
 export interface EventPublisher {
   /** Resolves after the NOTIFY. A failure is retried in the background, because the write has already committed. */
@@ -46,7 +50,7 @@ export function createEventPublisher(pool: pg.Pool, logger: Logger): EventPublis
     const items = [...pendingItems];
     pendingItems.clear();
     try {
-      await pool.query({ ...NOTIFY_STATEMENT, values: [NOTIFY_CHANNEL, packPayloads(items)] });
+      await pool.query({ ...NOTIFY_STATEMENT, values: [NOTIFY_CHANNEL, packPayloads(items).join('\n')] });
     } catch (error) {
       logger.error({ error }, 'NOTIFY failed');
       // The listeners may still be connected, in which case no resync would replace these events.

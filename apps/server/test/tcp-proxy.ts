@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 
+// Of the URLs that tests proxy, only DATABASE_URL can omit its port.
+const POSTGRES_DEFAULT_PORT = 5432;
+
 /** Forwards loopback connections to the host and port of `targetUrl`. `url` is `targetUrl` through the proxy. */
-export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
+export async function startTcpProxy(targetUrl: string) {
   const url = new URL(targetUrl);
-  const target = { host: url.hostname, port: Number(url.port || defaultPort), noDelay: true };
+  const target = { host: url.hostname, port: Number(url.port || POSTGRES_DEFAULT_PORT), noDelay: true };
   const sockets = new Set<Socket>();
   const stalledSockets = new WeakSet<Socket>();
   let mode: 'forwarding' | 'refusing' | 'stalling' = 'forwarding';
