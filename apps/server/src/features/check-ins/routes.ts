@@ -1,12 +1,10 @@
 import type { Feature } from '../../infrastructure/feature';
 import { handleCommandRoute, handleRoute } from '../../infrastructure/http/route-handler';
-import { EVERY_HOUR, EVERY_MINUTE } from '../../infrastructure/jobs/job';
+import { EVERY_FIVE_MINUTES, EVERY_HOUR, EVERY_MINUTE } from '../../infrastructure/jobs/job';
 import { deleteOldHourlyCounts, recordHourlyCounts } from './busy-hours';
 import { checkIn } from './check-in';
 import { checkOut, deleteExpiredCheckIns } from './check-out';
 import { sendHomeCourtAlerts } from './send-home-court-alerts';
-
-const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
 export const checkInsFeature: Feature = {
   routes: [

@@ -1,6 +1,6 @@
 import type { Feature } from '../../infrastructure/feature';
 import { handleCommandRoute, handleRoute } from '../../infrastructure/http/route-handler';
-import { EVERY_HOUR, handleJob } from '../../infrastructure/jobs/job';
+import { EVERY_FIVE_MINUTES, EVERY_HOUR, handleJob } from '../../infrastructure/jobs/job';
 import { checkPushReceipts } from './check-push-receipts';
 import { countUnreadNotifications, listNotifications } from './inbox';
 import { markInboxRead, markTargetRead } from './mark-read';
@@ -34,7 +34,7 @@ export const notificationsFeature: Feature = {
   ],
   jobs: [handleJob(sendPushesJob, sendPushes)],
   scheduledTasks: [
-    { name: 'checkPushReceipts', schedule: '*/5 * * * *', run: checkPushReceipts },
+    { name: 'checkPushReceipts', schedule: EVERY_FIVE_MINUTES, run: checkPushReceipts },
     { name: 'removeOldNotifications', schedule: EVERY_HOUR, run: removeOldNotifications },
   ],
 };

@@ -26,6 +26,7 @@ export interface ScheduledTask {
 }
 
 export const EVERY_MINUTE = '* * * * *';
+export const EVERY_FIVE_MINUTES = '*/5 * * * *';
 export const EVERY_HOUR = '0 * * * *';
 
 /** A handler that throws is retried with exponential backoff. */
