@@ -1,7 +1,10 @@
 import { REALTIME_PATH } from '@streetball/core/contract/realtime';
 import { EventEmitter, once } from 'node:events';
 import { WebSocket } from 'ws';
+import { createTopicChange } from '../src/infrastructure/realtime/publication';
 
+// No position maps to this cell.
+const MARKER_TOPIC = 'area:9999-9999';
 const FRAME_TIMEOUT_MS = 15_000;
 
 /** A WebSocket client that records every frame. */
@@ -45,9 +48,24 @@ export async function openSocket(server) {
   return client;
 }
 
-export async function connectSocket(server, player, topics = []) {
+async function openAuthenticatedSocket(server, player, topics) {
   const client = await openSocket(server);
   client.sendFrame({ type: 'authenticate', token: player.token });
   await client.subscribe(topics);
   return client;
+}
+
+/** Notifications arrive in order, so once a new one is delivered, none of an earlier write is still in transit. */
+async function waitForEarlierEvents(server, player) {
+  const probe = await openAuthenticatedSocket(server, player, [MARKER_TOPIC]);
+  await server.context.eventPublisher.publish([createTopicChange(MARKER_TOPIC)]);
+  await probe.waitForFrame({ topic: MARKER_TOPIC });
+  probe.socket.close();
+  await probe.closed;
+}
+
+/** On a server in this process, the socket receives only the events of later writes. */
+export async function connectSocket(server, player, topics = []) {
+  if (server.context) await waitForEarlierEvents(server, player);
+  return openAuthenticatedSocket(server, player, topics);
 }
