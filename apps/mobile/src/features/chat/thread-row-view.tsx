@@ -1,6 +1,7 @@
 import type { Thread } from '@streetball/core/contract/chat';
 import type { PlayerSummary } from '@streetball/core/contract/users';
-import type { ReactNode } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, type ReactNode } from 'react';
 import { usePlatform } from '../../platform/platform';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -41,7 +42,7 @@ function RowContentView({ thread, row, onShowActions }: ThreadRowViewProps): Rea
 }
 
 /** The day separator is part of the row. As a row of its own, it would move the scroll anchor when history loads. */
-export function ThreadRowView(props: ThreadRowViewProps): ReactNode {
+function RowView(props: ThreadRowViewProps): ReactNode {
   const { timeZone, getNow } = usePlatform();
   const { createdAt, isFirstOfDay, isLastOfGroup } = props.row;
   return (
@@ -55,3 +56,16 @@ export function ThreadRowView(props: ThreadRowViewProps): ReactNode {
     </Column>
   );
 }
+
+/** Rows are rebuilt on each change, so they are compared by value. `onShowActions` depends only on the compared fields. */
+function arePropsEqual(previous: ThreadRowViewProps, next: ThreadRowViewProps): boolean {
+  const getComparedFields = ({ row, thread }: ThreadRowViewProps): unknown[] => [
+    row,
+    thread.id,
+    thread.blockedPlayerIds,
+  ];
+  const previousFields = getComparedFields(previous);
+  return replaceEqualDeep(previousFields, getComparedFields(next)) === previousFields;
+}
+
+export const ThreadRowView = memo(RowView, arePropsEqual);

@@ -26,6 +26,17 @@ function getGroupKey(content: RowContent): string {
   return kind === 'text' && sender ? sender.id : id;
 }
 
+// A memoisation cache: without it, each new message would convert the time of every loaded one again.
+const localDates = new WeakMap<object, { timeZone: string; date: string }>();
+
+function getLocalDate(source: { createdAt: string }, timeZone: string): string {
+  const cached = localDates.get(source);
+  if (cached?.timeZone === timeZone) return cached.date;
+  const { date } = getWallClock(source.createdAt, timeZone);
+  localDates.set(source, { timeZone, date });
+  return date;
+}
+
 /** Lists the stored messages, followed by the outbox entries that are not among them. */
 export function buildThreadRows(messages: Message[], entries: OutboxEntry[], timeZone: string): ThreadRow[] {
   const storedIds = new Set(messages.map((message) => message.id));
@@ -33,8 +44,14 @@ export function buildThreadRows(messages: Message[], entries: OutboxEntry[], tim
     ...messages.map((message): RowContent => ({ kind: 'message', message })),
     ...entries.filter((entry) => !storedIds.has(entry.id)).map((entry): RowContent => ({ kind: 'outbox', entry })),
   ].map((content) => {
-    const { id, createdAt } = content.kind === 'message' ? content.message : content.entry;
-    return { content, id, createdAt, date: getWallClock(createdAt, timeZone).date, groupKey: getGroupKey(content) };
+    const source = content.kind === 'message' ? content.message : content.entry;
+    return {
+      content,
+      id: source.id,
+      createdAt: source.createdAt,
+      date: getLocalDate(source, timeZone),
+      groupKey: getGroupKey(content),
+    };
   });
 
   function isSoonAfterPrevious(index: number): boolean {

@@ -1,5 +1,10 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFlatList,
+  useBottomSheet,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../ui/layout';
 import { FLOATING_SHADOW, SCREEN_MARGIN, useTheme } from '../../ui/theme';
@@ -10,6 +15,30 @@ const HANDLE_ONLY_HEIGHT = 76;
 const SEARCH_BAR_CLEARANCE = 66;
 const RESTING_INDEX = 1;
 
+// The library's own background and handle announce themselves as sliders that cannot be adjusted.
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  const backgroundColor = useTheme().colors.surface;
+  return (
+    <View pointerEvents="none" style={[style, { borderRadius: 24, backgroundColor, boxShadow: FLOATING_SHADOW }]} />
+  );
+}
+
+function SheetHandle(): ReactNode {
+  const backgroundColor = useTheme().colors.border;
+  const { animatedIndex, expand, snapToIndex } = useBottomSheet();
+  return (
+    <Pressable
+      role="button"
+      aria-label="Expand or lower the list"
+      onPress={() => (animatedIndex.get() > RESTING_INDEX ? snapToIndex(RESTING_INDEX) : expand())}
+      style={{ alignItems: 'center', paddingTop: 8, paddingBottom: 6 }}
+    >
+      <View style={{ width: 36, height: 4, borderRadius: 2, backgroundColor }} />
+    </Pressable>
+  );
+}
+
 interface NearbySheetProps {
   restingHeight: number;
   header: ReactElement;
@@ -17,7 +46,6 @@ interface NearbySheetProps {
 }
 
 export function NearbySheet({ restingHeight, header, items }: NearbySheetProps): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -34,9 +62,8 @@ export function NearbySheet({ restingHeight, header, items }: NearbySheetProps):
       // By default the sheet is one accessibility element, which hides its rows from VoiceOver.
       accessible={false}
       accessibilityRole="none"
-      backgroundStyle={{ borderRadius: 24, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW }}
-      handleStyle={{ paddingTop: 8, paddingBottom: 6 }}
-      handleIndicatorStyle={{ width: 36, backgroundColor: colors.border }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetFlatList
         data={items}
