@@ -10,7 +10,7 @@ const DEMO_COURTS = [
   ['The Cage', 39.9722, -75.1568, 2, false],
   ['Lincoln Rec Center', 39.9872, -75.1738, 6, true],
   ['Foundry Yard', 39.9868, -75.1556, 2, false],
-  ['Mural Courts', 39.9714, -75.1742, 4, false],
+  ['Mural Courts', 39.9762, -75.1748, 4, false],
   ['Girard Blacktop', 39.9668, -75.1662, 2, false],
   ['Girard Middle School', 39.9664, -75.1651, 4, false],
   ['Poplar Street Hoops', 39.9672, -75.1644, 2, false],
