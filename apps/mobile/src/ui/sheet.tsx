@@ -9,7 +9,7 @@ import { Row } from './layout';
 import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { SCREEN_MARGIN, useTheme } from './theme';
-import { ToastHost } from './toast';
+import { ModalToastHost } from './toast-provider';
 
 type SheetProps = PropsWithChildren<{
   title: string;
@@ -64,7 +64,7 @@ export function Sheet({
           </View>
         </KeyboardAvoidingView>
         {/* An Android modal is a separate window that covers the root's toasts. */}
-        {Platform.OS === 'android' && <ToastHost />}
+        {Platform.OS === 'android' && <ModalToastHost />}
       </GestureHandlerRootView>
     </SheetWindow>
   );

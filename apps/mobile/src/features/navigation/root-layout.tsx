@@ -11,7 +11,7 @@ import { useAreFontsReady } from '../../ui/fonts';
 import { renderWithErrorBoundary } from '../../ui/screen-error-boundary';
 import { SheetsProvider } from '../../ui/sheets-provider';
 import { useTheme } from '../../ui/theme';
-import { ToastHost } from '../../ui/toast';
+import { ToastProvider } from '../../ui/toast-provider';
 import { SessionProvider } from '../auth/session-provider';
 import { LocationProvider } from '../location/location-provider';
 import { usePushCleanup } from '../notifications/use-push-cleanup';
@@ -38,16 +38,17 @@ export function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <SessionProvider>
-            <SheetsProvider>
-              <LocationProvider>
-                <RootStack />
-              </LocationProvider>
-            </SheetsProvider>
-          </SessionProvider>
-        </QueryClientProvider>
-        <ToastHost />
+        <ToastProvider>
+          <QueryClientProvider client={queryClient}>
+            <SessionProvider>
+              <SheetsProvider>
+                <LocationProvider>
+                  <RootStack />
+                </LocationProvider>
+              </SheetsProvider>
+            </SessionProvider>
+          </QueryClientProvider>
+        </ToastProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
