@@ -1,7 +1,7 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import type { CourtStanding } from '@streetball/core/contract/ratings';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, {
   Easing,
@@ -43,14 +43,18 @@ export function CrownCelebration({ court, standing: { player, points }, onClose 
   const dropProgress = useSharedValue(initialProgress);
   const burstProgress = useSharedValue(initialProgress);
 
-  useEffect(() => {
+  // Once, with the first frame, whatever restarts the animation.
+  useLayoutEffect(() => {
     haptics.playFeedback('celebration');
     AccessibilityInfo.announceForAccessibility(HEADLINE);
+  }, [haptics]);
+
+  useEffect(() => {
     dropProgress.set(withSpring(1, { mass: 1, stiffness: 140, damping: 13 }));
     burstProgress.set(
       withDelay(BURST_DELAY_MS, withTiming(1, { duration: BURST_DURATION_MS, easing: Easing.out(Easing.quad) })),
     );
-  }, [burstProgress, dropProgress, haptics]);
+  }, [burstProgress, dropProgress]);
 
   const crownStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, 2 * dropProgress.get()),
