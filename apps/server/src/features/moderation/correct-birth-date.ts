@@ -11,7 +11,7 @@ import { applyRosterChangeToOffers } from '../offers/apply-roster-change';
 import { withdrawUserFromOffers } from '../offers/remove-user';
 import { relistEligiblePlayer } from '../ratings/relist-player';
 import { removeUserFromRatings } from '../ratings/remove-user';
-import { lockTeams } from '../teams/roster-queries';
+import { lockTeams } from '../teams/team-lock';
 import { publishTeamChange } from '../teams/team-events';
 import { applyRosterChangeToTournaments } from '../tournaments/apply-roster-change';
 import { withdrawUserFromTournaments } from '../tournaments/remove-user';

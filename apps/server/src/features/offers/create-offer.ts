@@ -13,7 +13,7 @@ import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
 import { getCourt } from '../courts/court-queries';
-import { lockTeams } from '../teams/roster-queries';
+import { lockTeams } from '../teams/team-lock';
 import { findOpenChallengeId, getChallengedSide } from './challenge-queries';
 import { getOffer } from './get-offer';
 import { createOfferNotifications, getSideName, notifyNamedPlayers, publishOfferChange } from './offer-events';

@@ -4,7 +4,7 @@ import { getOfferStatus, getRequestStatus } from '@streetball/core/rules/offers'
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
-import { lockTeams } from '../teams/roster-queries';
+import { lockTeams } from '../teams/team-lock';
 import { getOffer } from './get-offer';
 import { publishOfferChange } from './offer-events';
 import {

@@ -3,12 +3,12 @@ import type { RouteOutput, RouteParsedInput } from '@streetball/core/contract/ro
 import type { ServerContext } from '../../infrastructure/context';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
-import { changeTeam } from '../teams/change-team';
 import { createInvitation } from '../teams/invitations';
 import { addActiveMember, assertRosterCapacity, findMemberStatus } from '../teams/memberships';
 import { assertCaptain } from '../teams/ranked-eligibility';
 import type { Roster } from '../teams/roster-queries';
 import { createTeamNotifications } from '../teams/team-events';
+import { changeTeam } from '../teams/team-lock';
 import { getActivePlayer } from '../users/viewer';
 import { getMembershipRefusalReason } from './join-rules';
 import { applyRosterChange } from './roster-effects';

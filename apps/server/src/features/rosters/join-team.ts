@@ -2,9 +2,9 @@ import { ApiError } from '@streetball/core/contract/api-error';
 import type { RouteOutput } from '@streetball/core/contract/routes';
 import type { ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
-import { changeTeam } from '../teams/change-team';
 import { addActiveMember, findMemberStatus, setMemberStatus } from '../teams/memberships';
 import { createTeamNotifications } from '../teams/team-events';
+import { changeTeam } from '../teams/team-lock';
 import { getJoinRefusalReason } from './join-rules';
 import { applyRosterChange } from './roster-effects';
 

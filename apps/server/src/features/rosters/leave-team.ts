@@ -1,9 +1,9 @@
 import type { RouteOutput } from '@streetball/core/contract/routes';
 import type { ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
-import { changeTeam } from '../teams/change-team';
 import { findMemberStatus } from '../teams/memberships';
 import { createTeamNotifications } from '../teams/team-events';
+import { changeTeam } from '../teams/team-lock';
 import { endMembership } from './end-membership';
 
 export function leaveTeam(context: ServerContext, viewer: Viewer, teamId: string): Promise<RouteOutput<'leaveTeam'>> {

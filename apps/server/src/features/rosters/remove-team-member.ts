@@ -2,10 +2,10 @@ import { ApiError } from '@streetball/core/contract/api-error';
 import type { RouteOutput, RouteParsedInput } from '@streetball/core/contract/routes';
 import type { ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
-import { changeTeam } from '../teams/change-team';
 import { findMemberStatus } from '../teams/memberships';
 import { assertCaptain } from '../teams/ranked-eligibility';
 import { createTeamNotifications } from '../teams/team-events';
+import { changeTeam } from '../teams/team-lock';
 import { endMembership } from './end-membership';
 
 export function removeTeamMember(

@@ -1,6 +1,7 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
-import { findRosters, lockTeams } from '../teams/roster-queries';
+import { findRosters } from '../teams/roster-queries';
 import { publishTeamChange } from '../teams/team-events';
+import { lockTeams } from '../teams/team-lock';
 import { endMembership } from './end-membership';
 
 /** Leaves every team. Call it before removeUserFromOffers, so that a team's offers pass to its next captain. */

@@ -3,9 +3,9 @@ import type { RouteOutput, RouteParsedInput } from '@streetball/core/contract/ro
 import type { ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { setCaptain } from '../teams/captaincy';
-import { changeTeam } from '../teams/change-team';
 import { assertCaptain } from '../teams/ranked-eligibility';
 import { isMember } from '../teams/roster-queries';
+import { changeTeam } from '../teams/team-lock';
 import { applyRosterChange } from './roster-effects';
 
 export function transferCaptaincy(

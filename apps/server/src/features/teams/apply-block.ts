@@ -1,6 +1,6 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
-import { lockTeams } from './roster-queries';
 import { publishTeamChange } from './team-events';
+import { lockTeams } from './team-lock';
 
 /** Deletes the invitations and join requests between either player and the teams that the other captains. */
 export async function applyBlockToTeams(

@@ -1,7 +1,6 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import type { PlayerSummary } from '@streetball/core/contract/users';
 import type { QueryContext } from '../../infrastructure/context';
-import type { TransactionContext } from '../../infrastructure/database/transaction';
 
 interface RosterMember extends PlayerSummary {
   /** Never part of a response. */
@@ -68,20 +67,6 @@ export async function findCaptainedRosters(context: QueryContext, userId: string
     context,
     teams.map((team) => team.id),
   );
-}
-
-/**
- * A roster cannot change while its team row is locked. To prevent deadlocks, a transaction locks all of its teams in
- * one call, before any offer, match or tournament.
- */
-export async function lockTeams({ database }: TransactionContext, teamIds: string[]): Promise<void> {
-  if (teamIds.length === 0) return;
-  await database.selectFrom('teams').select('id').where('id', 'in', teamIds).orderBy('id').forNoKeyUpdate().execute();
-}
-
-export async function lockRoster(transaction: TransactionContext, teamId: string): Promise<Roster> {
-  await lockTeams(transaction, [teamId]);
-  return getRoster(transaction, teamId);
 }
 
 export function getMemberIds(roster: Roster): string[] {

@@ -1,10 +1,10 @@
 import type { RouteOutput, RouteParsedInput } from '@streetball/core/contract/routes';
 import type { ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
-import { changeTeam } from './change-team';
 import { assertCaptain } from './ranked-eligibility';
 import { getMemberIds } from './roster-queries';
 import { validateTeamDetails } from './team-details';
+import { changeTeam } from './team-lock';
 
 export function updateTeam(
   context: ServerContext,

@@ -1,7 +1,6 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
-import { publishTournamentChange } from './change-tournament';
 import { deleteUnseededEntry } from './entries';
-import { lockTournament } from './tournament-state';
+import { lockTournament, publishTournamentChange } from './tournament-lock';
 
 /**
  * Withdraws the blocked player, or a team that they captain, from the blocker's tournaments without notifying them.

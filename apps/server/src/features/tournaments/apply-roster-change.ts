@@ -1,8 +1,8 @@
 import { getRosterRefusalReason, LINEUP_SIZE } from '@streetball/core/rules/teams';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { findRosters, getMemberIds } from '../teams/roster-queries';
-import { changeTournament } from './change-tournament';
 import { deleteUnseededEntry, setEntryPlayers } from './entries';
+import { changeTournament } from './tournament-lock';
 import { notifyPlayers } from './tournament-notifications';
 import { findEntry, type TournamentState } from './tournament-state';
 

@@ -1,6 +1,6 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { markCancelled } from './cancel-tournament';
-import { changeTournament } from './change-tournament';
+import { changeTournament } from './tournament-lock';
 
 export async function cancelTournamentsAtCourt(transaction: TransactionContext, courtId: string): Promise<void> {
   const tournaments = await transaction.database

@@ -3,7 +3,7 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import type { ServerContext } from '../../infrastructure/context';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
-import { changeOwnTournament } from './change-tournament';
+import { changeOwnTournament } from './tournament-lock';
 import { notifyEntrants } from './tournament-notifications';
 import type { TournamentState } from './tournament-state';
 

@@ -7,9 +7,9 @@ import { assertAcceptableName } from '../../infrastructure/profanity';
 import type { Viewer } from '../../infrastructure/session';
 import { getCourt } from '../courts/court-queries';
 import { assertRankedAge } from '../users/viewer';
-import { publishTournamentChange } from './change-tournament';
 import { getTournament } from './get-tournament';
 import { assertTournamentStartTime } from './start-time';
+import { publishTournamentChange } from './tournament-lock';
 import { getTournamentState } from './tournament-state';
 
 export function createTournament(

@@ -11,8 +11,8 @@ import {
 import type { ServerContext } from '../../infrastructure/context';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
-import { assertNotCancelled, changeOwnTournament } from './change-tournament';
 import { deleteResult, replaceResult } from './results';
+import { assertNotCancelled, changeOwnTournament } from './tournament-lock';
 import { getPlayerIds, notifyPlayers, notifyReadyGames } from './tournament-notifications';
 import { getTournamentState, type TournamentState } from './tournament-state';
 

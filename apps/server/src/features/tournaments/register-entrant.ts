@@ -4,11 +4,11 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
-import { lockTeams } from '../teams/roster-queries';
-import { changeTournament } from './change-tournament';
+import { lockTeams } from '../teams/team-lock';
 import { insertEntry } from './entries';
 import { getTournament } from './get-tournament';
 import { findCandidates, getCandidateRefusalReason, getViewerRefusalReason } from './registration-rules';
+import { changeTournament } from './tournament-lock';
 import { notifyPlayers } from './tournament-notifications';
 import { findEntry } from './tournament-state';
 

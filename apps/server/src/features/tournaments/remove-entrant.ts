@@ -4,9 +4,9 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import { hasAnyResult } from '@streetball/core/rules/bracket';
 import type { ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
-import { assertNotCancelled, changeOwnTournament } from './change-tournament';
 import { markEntryRemoved } from './entries';
 import { assertEnoughEntrants, seedBracket } from './seed-bracket';
+import { assertNotCancelled, changeOwnTournament } from './tournament-lock';
 import { notifyPlayers, notifySeeding } from './tournament-notifications';
 import { findEntry } from './tournament-state';
 

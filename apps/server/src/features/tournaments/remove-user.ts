@@ -1,7 +1,7 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { markCancelled } from './cancel-tournament';
-import { changeTournament } from './change-tournament';
 import { deleteUnseededEntry } from './entries';
+import { changeTournament } from './tournament-lock';
 
 /**
  * Cancels the user's unfinished tournaments and withdraws their own entries. A seeded bracket keeps the entry, and its

@@ -6,8 +6,8 @@ import { processRows } from '../../infrastructure/jobs/process-rows';
 import type { Viewer } from '../../infrastructure/session';
 import { refreshTeamEntry } from './apply-roster-change';
 import { markCancelled } from './cancel-tournament';
-import { assertNotCancelled, changeOwnTournament, changeTournament } from './change-tournament';
 import { assertEnoughEntrants, seedBracket } from './seed-bracket';
+import { assertNotCancelled, changeOwnTournament, changeTournament } from './tournament-lock';
 import { notifyPlayers, notifySeeding } from './tournament-notifications';
 import { getTournamentState, type TournamentState } from './tournament-state';
 

@@ -6,7 +6,6 @@ import type { TournamentSize } from '@streetball/core/rules/tournaments';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema';
-import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries';
 import { findResults } from './results';
 
@@ -90,12 +89,6 @@ export async function getTournamentState(database: Database, tournamentId: strin
   const tournament = await findTournamentState(database, tournamentId);
   if (!tournament) throw new ApiError('not_found', `Tournament ${tournamentId} does not exist`);
   return tournament;
-}
-
-/** Every write holds this lock. A transaction locks several tournaments in id order, after any team. */
-export async function lockTournament({ database }: TransactionContext, tournamentId: string): Promise<TournamentState> {
-  await database.selectFrom('tournaments').select('id').where('id', '=', tournamentId).forNoKeyUpdate().execute();
-  return getTournamentState(database, tournamentId);
 }
 
 export function findEntry(tournament: TournamentState, entrantId: string): Entry | undefined {

@@ -4,8 +4,8 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import type { ServerContext } from '../../infrastructure/context';
 import { assertAcceptableName } from '../../infrastructure/profanity';
 import type { Viewer } from '../../infrastructure/session';
-import { assertRegistrationOpen, changeOwnTournament } from './change-tournament';
 import { assertTournamentStartTime } from './start-time';
+import { assertRegistrationOpen, changeOwnTournament } from './tournament-lock';
 import { notifyEntrants } from './tournament-notifications';
 
 export function updateTournament(

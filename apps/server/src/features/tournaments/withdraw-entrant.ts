@@ -4,9 +4,9 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
-import { assertRegistrationOpen, changeTournament } from './change-tournament';
 import { deleteUnseededEntry } from './entries';
 import { getTournament } from './get-tournament';
+import { assertRegistrationOpen, changeTournament } from './tournament-lock';
 import { notifyPlayers } from './tournament-notifications';
 import { findEntry } from './tournament-state';
 

@@ -6,7 +6,13 @@ import { runTransaction, type TransactionContext } from '../../infrastructure/da
 import type { Viewer } from '../../infrastructure/session';
 import { publishCourtChange } from '../courts/publish-court-change';
 import { getTournament } from './get-tournament';
-import { getEnteredPlayerIds, lockTournament, type TournamentState } from './tournament-state';
+import { getEnteredPlayerIds, getTournamentState, type TournamentState } from './tournament-state';
+
+/** Every write holds this lock. A transaction locks several tournaments in id order, after any team. */
+export async function lockTournament({ database }: TransactionContext, tournamentId: string): Promise<TournamentState> {
+  await database.selectFrom('tournaments').select('id').where('id', '=', tournamentId).forNoKeyUpdate().execute();
+  return getTournamentState(database, tournamentId);
+}
 
 export function publishTournamentChange(transaction: TransactionContext, tournament: TournamentState): void {
   const userIds = new Set([tournament.organiser.id, ...getEnteredPlayerIds(tournament)]);
