@@ -2,6 +2,7 @@ import { HOUR_MS } from '@streetball/core/rules/durations';
 import { SESSION_IDLE_TIMEOUT_MS } from '@streetball/core/rules/sign-in';
 import { createHash, randomBytes } from 'node:crypto';
 import type { ServerContext } from '../../infrastructure/context';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import { createSessionRevocation } from '../../infrastructure/realtime/publication';
 import type { Session } from '../../infrastructure/session';
@@ -27,16 +28,19 @@ export async function createSession(
   return token;
 }
 
-export async function authenticateToken({ database, clock }: ServerContext, token: string): Promise<Session | null> {
-  const now = clock.getNow();
-  const row = await database
+const selectSession = defineStatement((builder, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
+  builder
     .selectFrom('sessions')
     .leftJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id as sessionId', 'sessions.lastUsedAt', ...VIEWER_COLUMNS])
-    .where('tokenHash', '=', hashToken(token))
+    .where('tokenHash', '=', tokenHash)
     .where('users.suspendedAt', 'is', null)
-    .where('users.deletedAt', 'is', null)
-    .executeTakeFirst();
+    .where('users.deletedAt', 'is', null),
+);
+
+export async function authenticateToken({ database, clock }: ServerContext, token: string): Promise<Session | null> {
+  const now = clock.getNow();
+  const [row] = await selectSession(database, { tokenHash: hashToken(token) });
   if (!row) return null;
 
   const idleMs = now.getTime() - row.lastUsedAt.getTime();

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import type { SqlValue } from '../../infrastructure/database/statement';
 
 /** True when either player has blocked the other. */
 export async function isBlockedBetween(database: Database, userId: string, otherUserId: string): Promise<boolean> {
@@ -13,7 +14,7 @@ export async function isBlockedBetween(database: Database, userId: string, other
 }
 
 /** True for a row whose `userIdColumn`, such as 'runs.hostId', has blocked `userId` or is blocked by `userId`. */
-export function buildBlockedBetweenSql(userIdColumn: string, userId: string | RawBuilder<string>): RawBuilder<boolean> {
+export function buildBlockedBetweenSql(userIdColumn: string, userId: SqlValue<string>): RawBuilder<boolean> {
   const otherUserId = sql.ref(userIdColumn);
   return sql<boolean>`(
     exists (select from blocks where blocks.blocker_id = ${userId} and blocks.blocked_id = ${otherUserId})

@@ -6,22 +6,26 @@ import { format } from 'date-fns/format';
 import { getHours } from 'date-fns/getHours';
 import { sql } from 'kysely';
 import type { QueryContext, ServerContext } from '../../infrastructure/context';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 import { buildPresenceSql } from './presence-sql';
 
 function formatLocalDate(time: Date, timeZone: string): string {
   return format(time, 'yyyy-MM-dd', { in: tz(timeZone) });
 }
 
+const selectHourlyCounts = defineStatement((builder, { courtId }: Placeholders<{ courtId: string }>) =>
+  builder
+    .selectFrom('courtHourlyCounts')
+    .select(['localDate', 'localHour', 'playerCount'])
+    .where('courtId', '=', courtId),
+);
+
 /** Returns null until the court has enough data. Reads at most one row for each hour of the window. */
 export async function findBusyHours(
   { database, now }: QueryContext,
   court: { id: string; timeZone: string },
 ): Promise<BusyHours | null> {
-  const hourlyCounts = await database
-    .selectFrom('courtHourlyCounts')
-    .select(['localDate', 'localHour', 'playerCount'])
-    .where('courtId', '=', court.id)
-    .execute();
+  const hourlyCounts = await selectHourlyCounts(database, { courtId: court.id });
   return calculateBusyHours(hourlyCounts, formatLocalDate(now, court.timeZone));
 }
 

@@ -1,5 +1,4 @@
 import type { CourtActivity } from '@streetball/core/contract/court-activity';
-import { sql } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { findActiveMatches } from '../matches/match-lists';
@@ -11,11 +10,10 @@ export async function findCourtActivity(
   viewer: Viewer,
   courtIds: string[],
 ): Promise<CourtActivity> {
-  const isOnCourt = sql<boolean>`court_id = any(${courtIds}::uuid[])`;
   const [runs, matches, tournaments] = await Promise.all([
-    findActiveRuns(context, viewer, () => isOnCourt),
+    findActiveRuns(context, viewer, courtIds),
     findActiveMatches(context, viewer, courtIds),
-    findActiveTournaments(context, viewer, () => isOnCourt),
+    findActiveTournaments(context, viewer, courtIds),
   ]);
   return { runs, matches, tournaments };
 }

@@ -5,6 +5,7 @@ import type { Coordinates } from '@streetball/core/rules/geography';
 import type { RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { buildDistanceSql, buildWithinRadiusSql } from '../../infrastructure/database/geography-sql';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 
 const COURT_COORDINATES = { lat: 'courts.lat', lng: 'courts.lng' };
 
@@ -24,6 +25,13 @@ export interface CourtSummaryRow extends Omit<CourtSummary, 'id' | 'name'> {
   courtName: string | null;
 }
 
+/** The values of a statement that lists the current activity of courts for one viewer. */
+export interface CourtListValues {
+  courtIds: string[];
+  viewerId: string;
+  now: Date;
+}
+
 export function mapCourtSummary(row: CourtSummaryRow): CourtSummary {
   const { courtId, courtName, lat, lng, hoopCount, isIndoor, timeZone } = row;
   return { id: courtId, name: courtName ?? UNNAMED_COURT_NAME, lat, lng, hoopCount, isIndoor, timeZone };
@@ -37,14 +45,17 @@ export function buildCourtDistanceSql(center: Coordinates): RawBuilder<number> {
   return buildDistanceSql(COURT_COORDINATES, center);
 }
 
-/** The id of a merged court resolves to the court that replaced it, so callers must use the returned id. */
-export async function findCourt(database: Database, courtId: string): Promise<Court | undefined> {
-  const row = await database
+const selectCourt = defineStatement((builder, { courtId }: Placeholders<{ courtId: string }>) =>
+  builder
     .selectFrom('courts')
     .select(COURT_SUMMARY_COLUMNS)
     .select(['hasLights', 'surface', 'accessNotes', 'attribution', 'hiddenAt', 'mergedIntoId'])
-    .where('id', '=', courtId)
-    .executeTakeFirst();
+    .where('id', '=', courtId),
+);
+
+/** The id of a merged court resolves to the court that replaced it, so callers must use the returned id. */
+export async function findCourt(database: Database, courtId: string): Promise<Court | undefined> {
+  const [row] = await selectCourt(database, { courtId });
   if (row?.mergedIntoId) return findCourt(database, row.mergedIntoId);
   if (!row || row.hiddenAt) return undefined;
   const { hasLights, surface, accessNotes, attribution } = row;

@@ -3,10 +3,12 @@ import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import { MATCH_LIVE_DURATION_MS } from '@streetball/core/rules/matches';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
+import { buildEarlierTimeSql } from '../../infrastructure/database/time-sql';
 import type { Viewer } from '../../infrastructure/session';
 import { buildParticipantSql, buildPlayedBySql } from './match-conditions';
-import type { MatchQuery } from './match-records';
-import { findMatchSummaries } from './match-summaries';
+import { buildMatchQuery, loadMatchRecords, type MatchQuery } from './match-records';
+import { findMatchSummaries, mapMatchSummary } from './match-summaries';
 
 const MAX_OPEN_MATCH_COUNT = 200;
 const RECENT_MATCH_COUNT = 20;
@@ -16,15 +18,23 @@ function orderSoonestFirst(query: MatchQuery): MatchQuery {
   return query.orderBy('scheduledAt').orderBy('matches.id').limit(MAX_OPEN_MATCH_COUNT);
 }
 
-/** The live and upcoming matches of the courts, soonest first, at most 200. */
-export function findActiveMatches(context: QueryContext, viewer: Viewer, courtIds: string[]): Promise<MatchSummary[]> {
-  return findMatchSummaries(context, viewer, (query) =>
-    orderSoonestFirst(query)
+const selectCourtMatches = defineStatement(
+  (builder, { courtIds, now }: Placeholders<{ courtIds: string[]; now: Date }>) =>
+    orderSoonestFirst(buildMatchQuery(builder))
       .where(sql<boolean>`matches.court_id = any(${courtIds}::uuid[])`)
-      .where('scheduledAt', '>', new Date(context.now.getTime() - MATCH_LIVE_DURATION_MS))
+      .where('scheduledAt', '>', buildEarlierTimeSql(now, MATCH_LIVE_DURATION_MS))
       // A literal, so that a reused plan can use the partial index.
       .where('status', '=', sql.lit('scheduled' as const)),
-  );
+);
+
+/** The live and upcoming matches of the courts, soonest first, at most 200. */
+export async function findActiveMatches(
+  { database, now }: QueryContext,
+  viewer: Viewer,
+  courtIds: string[],
+): Promise<MatchSummary[]> {
+  const matches = await loadMatchRecords(database, await selectCourtMatches(database, { courtIds, now }));
+  return matches.map((match) => mapMatchSummary(match, viewer, now));
 }
 
 /**

@@ -6,9 +6,11 @@ import type { Format } from '@streetball/core/rules/rating';
 import { mapSides, type Score, type Side } from '@streetball/core/rules/score';
 import type { ConfirmationState, Submission } from '@streetball/core/rules/score-confirmation';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { groupBy } from '../../infrastructure/collections';
 import type { Database } from '../../infrastructure/database/database';
 import type { DB, Matches } from '../../infrastructure/database/schema';
-import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
+import { COURT_SUMMARY_COLUMNS, mapCourtSummary, type CourtSummaryRow } from '../courts/court-queries';
 import { findCompetitors, pickCompetitor } from '../ratings/competitors';
 
 interface SideRecord {
@@ -25,7 +27,41 @@ export interface MatchRecord extends Selectable<Matches>, ConfirmationState {
   score: Score | null;
 }
 
-export type MatchQuery = SelectQueryBuilder<DB, 'matches' | 'courts', object>;
+type MatchRow = Selectable<Matches> & CourtSummaryRow;
+
+export type MatchQuery = SelectQueryBuilder<DB, 'matches' | 'courts', MatchRow>;
+
+export function buildMatchQuery(builder: Database): MatchQuery {
+  return builder
+    .selectFrom('matches')
+    .innerJoin('courts', 'courts.id', 'matches.courtId')
+    .selectAll('matches')
+    .select(COURT_SUMMARY_COLUMNS);
+}
+
+const selectPlayers = defineStatement((builder, { matchIds }: Placeholders<{ matchIds: string[] }>) =>
+  builder
+    .selectFrom('matchPlayers')
+    .innerJoin('users', 'users.id', 'matchPlayers.userId')
+    .select(['matchId', 'side', 'users.id', 'users.displayName'])
+    .where(sql<boolean>`match_id = any(${matchIds}::uuid[])`)
+    .orderBy('users.displayName'),
+);
+
+const selectSubmissions = defineStatement((builder, { matchIds }: Placeholders<{ matchIds: string[] }>) =>
+  builder
+    .selectFrom('matchSubmissions')
+    .selectAll()
+    .where(sql<boolean>`match_id = any(${matchIds}::uuid[])`),
+);
+
+const selectCaptains = defineStatement((builder, { teamIds }: Placeholders<{ teamIds: string[] }>) =>
+  builder
+    .selectFrom('teams')
+    .select(['id', 'captainId'])
+    .where(sql<boolean>`id = any(${teamIds}::uuid[])`)
+    .where('archivedAt', 'is', null),
+);
 
 function mapScore({ scoreA, scoreB }: { scoreA: number | null; scoreB: number | null }): Score | null {
   return scoreA === null || scoreB === null ? null : { a: scoreA, b: scoreB };
@@ -33,47 +69,30 @@ function mapScore({ scoreA, scoreB }: { scoreA: number | null; scoreB: number | 
 
 async function findCaptainIds(database: Database, teamIds: string[]): Promise<Map<string, string>> {
   if (teamIds.length === 0) return new Map();
-  const teams = await database
-    .selectFrom('teams')
-    .select(['id', 'captainId'])
-    .where('id', 'in', teamIds)
-    .where('archivedAt', 'is', null)
-    .execute();
+  const teams = await selectCaptains(database, { teamIds });
   return new Map(teams.map((team) => [team.id, team.captainId]));
 }
 
-/** `narrowQuery` adds the conditions, the order and a limit. The number of queries is independent of the row count. */
-export async function findMatchRecords(
-  database: Database,
-  narrowQuery: (query: MatchQuery) => MatchQuery,
-): Promise<MatchRecord[]> {
-  const rows = await narrowQuery(database.selectFrom('matches').innerJoin('courts', 'courts.id', 'matches.courtId'))
-    .selectAll('matches')
-    .select(COURT_SUMMARY_COLUMNS)
-    .execute();
+/** Reads the sides and submissions of `rows`. The number of queries is independent of the row count. */
+export async function loadMatchRecords(database: Database, rows: MatchRow[]): Promise<MatchRecord[]> {
   if (rows.length === 0) return [];
 
-  const isOfMatches = sql<boolean>`match_id = any(${rows.map((row) => row.id)}::uuid[])`;
+  const matchIds = rows.map((row) => row.id);
   const getCompetitorIds = (format: Format): string[] =>
     rows.filter((row) => row.format === format).flatMap((row) => [row.competitorIdA, row.competitorIdB]);
 
   const [players, submissions, playerCompetitors, teamCompetitors, captainIds] = await Promise.all([
-    database
-      .selectFrom('matchPlayers')
-      .innerJoin('users', 'users.id', 'matchPlayers.userId')
-      .select(['matchId', 'side', 'users.id', 'users.displayName'])
-      .where(isOfMatches)
-      .orderBy('users.displayName')
-      .execute(),
-    database.selectFrom('matchSubmissions').selectAll().where(isOfMatches).execute(),
+    selectPlayers(database, { matchIds }),
+    selectSubmissions(database, { matchIds }),
     findCompetitors(database, '1v1', getCompetitorIds('1v1')),
     findCompetitors(database, '3v3', getCompetitorIds('3v3')),
     findCaptainIds(database, getCompetitorIds('3v3')),
   ]);
   const competitors = { '1v1': playerCompetitors, '3v3': teamCompetitors };
+  const playersByMatchId = groupBy(players, (player) => player.matchId);
 
   return rows.map((row) => {
-    const matchPlayers = players.filter((player) => player.matchId === row.id);
+    const matchPlayers = playersByMatchId.get(row.id) ?? [];
     const getSide = (side: Side): SideRecord => {
       const competitorId = side === 'a' ? row.competitorIdA : row.competitorIdB;
       return {
@@ -97,6 +116,14 @@ export async function findMatchRecords(
       submissions: mapSides(getSubmission),
     };
   });
+}
+
+/** `narrowQuery` adds the conditions, the order and a limit. */
+export async function findMatchRecords(
+  database: Database,
+  narrowQuery: (query: MatchQuery) => MatchQuery,
+): Promise<MatchRecord[]> {
+  return loadMatchRecords(database, await narrowQuery(buildMatchQuery(database)).execute());
 }
 
 export async function getMatchRecord(database: Database, matchId: string): Promise<MatchRecord> {

@@ -8,7 +8,7 @@ import { buildLineupState, findLineupPlayers } from './lineup-states';
 import { getOfferRecord, type OfferRecord } from './offer-records';
 import { findOfferRequests, reverseHeadToHead } from './offer-request-views';
 import { getOpponentSide, getPosterSide, getTeamIds } from './offer-sides';
-import { findOfferSummaries } from './offer-summaries';
+import { buildOfferSummaryQuery, loadOfferSummaries } from './offer-summaries';
 import { assertOfferVisible } from './offer-visibility';
 import { isLineupIncomplete } from './pairing';
 import { findSideOptions } from './side-options';
@@ -69,7 +69,10 @@ export async function getOffer(context: QueryContext, viewer: Viewer, offerId: s
   const { database } = context;
   const offer = await getOfferRecord(database, offerId);
   await assertOfferVisible(database, viewer.id, offer);
-  const [summary] = await findOfferSummaries(context, viewer, (where) => where('offers.id', '=', offerId));
+  const rows = await buildOfferSummaryQuery(database, viewer.id, context.now)
+    .where('offers.id', '=', offerId)
+    .execute();
+  const [summary] = await loadOfferSummaries(context, viewer, rows);
   if (!summary) throw new ApiError('not_found', `Offer ${offerId} does not exist`);
 
   const poster = getPosterSide(offer);

@@ -1,35 +1,67 @@
 import type { OfferSummary } from '@streetball/core/contract/offer-schemas';
 import { calculateDistanceMeters, NEARBY_RADIUS_METERS, type Coordinates } from '@streetball/core/rules/geography';
 import { FORMATS } from '@streetball/core/rules/rating';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
+import { defineStatement, type Placeholders, type SqlValue } from '../../infrastructure/database/statement';
 import type { Viewer } from '../../infrastructure/session';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
-import { buildCourtDistanceSql, buildCourtWithinRadiusSql } from '../courts/court-queries';
+import { buildCourtDistanceSql, buildCourtWithinRadiusSql, type CourtListValues } from '../courts/court-queries';
 import { findMemberTeamIds } from '../teams/memberships';
-import { findUnexpiredOffers, restrictToUnexpiredOffers, type OfferFilter } from './offer-summaries';
+import { buildOfferSummaryQuery, loadOfferSummaries, type OfferSummaryQuery } from './offer-summaries';
 import { findOpenOfferIds } from './open-offer-ids';
 
+const MAX_OFFER_COUNT = 200;
 const MAX_NEARBY_COUNT_PER_FORMAT = 50;
 
-function restrictToCourts(courtIds: string[]): OfferFilter {
-  return () => sql<boolean>`offers.court_id = any(${courtIds}::uuid[])`;
+/** Holds for an offer that can still be requested or accepted. */
+function buildUnexpiredSql(now: SqlValue<Date>): RawBuilder<boolean> {
+  return sql`(offers.status = 'open' and offers.expires_at > ${now})`;
 }
 
-function restrictToPublicOffers(viewer: Viewer, filter: OfferFilter): OfferFilter {
-  return (where) =>
-    where.and([
-      filter(where),
-      where('offers.opponentUserId', 'is', null),
-      where('courts.hiddenAt', 'is', null),
-      where.not(buildBlockedBetweenSql('offers.posterUserId', viewer.id)),
-    ]);
+/** Excludes challenges, offers across a block and those on a hidden court. */
+function buildListedSql(viewerId: SqlValue<string>, now: SqlValue<Date>): RawBuilder<boolean> {
+  return sql`(
+    ${buildUnexpiredSql(now)} and offers.opponent_user_id is null and courts.hidden_at is null
+    and not ${buildBlockedBetweenSql('offers.posterUserId', viewerId)}
+  )`;
 }
 
-/** The open offers on the courts, earliest first, at most 200, without challenges and offers across a block. */
-export function findOpenOffers(context: QueryContext, viewer: Viewer, courtIds: string[]): Promise<OfferSummary[]> {
-  return findUnexpiredOffers(context, viewer, restrictToPublicOffers(viewer, restrictToCourts(courtIds)));
+function buildListedOnCourtsSql({ courtIds, viewerId, now }: Placeholders<CourtListValues>): RawBuilder<boolean> {
+  return sql`(offers.court_id = any(${courtIds}::uuid[]) and ${buildListedSql(viewerId, now)})`;
 }
+
+function orderEarliestFirst(query: OfferSummaryQuery, maxCount = MAX_OFFER_COUNT): OfferSummaryQuery {
+  return query
+    .orderBy(sql`offers.slots -> 0 ->> 'from'`)
+    .orderBy('offers.id')
+    .limit(maxCount);
+}
+
+const selectCourtOffers = defineStatement((builder, values: Placeholders<CourtListValues>) =>
+  orderEarliestFirst(buildOfferSummaryQuery(builder, values.viewerId, values.now)).where(
+    buildListedOnCourtsSql(values),
+  ),
+);
+
+/** The listed offers on the courts, earliest first, at most 200. */
+export async function findOpenOffers(
+  context: QueryContext,
+  viewer: Viewer,
+  courtIds: string[],
+): Promise<OfferSummary[]> {
+  const rows = await selectCourtOffers(context.database, { courtIds, viewerId: viewer.id, now: context.now });
+  return loadOfferSummaries(context, viewer, rows);
+}
+
+const selectOfferCounts = defineStatement((builder, values: Placeholders<CourtListValues>) =>
+  builder
+    .selectFrom('offers')
+    .innerJoin('courts', 'courts.id', 'offers.courtId')
+    .select(({ fn }) => ['offers.courtId', fn.countAll<number>().as('offerCount')])
+    .where(buildListedOnCourtsSql(values))
+    .groupBy('offers.courtId'),
+);
 
 /** Counts what findOpenOffers lists, for the courts that have any. */
 export function countOpenOffers(
@@ -37,13 +69,7 @@ export function countOpenOffers(
   viewer: Viewer,
   courtIds: string[],
 ): Promise<{ courtId: string; offerCount: number }[]> {
-  return database
-    .selectFrom('offers')
-    .innerJoin('courts', 'courts.id', 'offers.courtId')
-    .select(({ fn }) => ['offers.courtId', fn.countAll<number>().as('offerCount')])
-    .where(restrictToUnexpiredOffers(now, restrictToPublicOffers(viewer, restrictToCourts(courtIds))))
-    .groupBy('offers.courtId')
-    .execute();
+  return selectOfferCounts(database, { courtIds, viewerId: viewer.id, now });
 }
 
 /** Nearest first, without the offers of the viewer's own sides. */
@@ -52,13 +78,16 @@ export async function listNearbyOffers(
   viewer: Viewer,
   center: Coordinates,
 ): Promise<OfferSummary[]> {
-  const options = { order: buildCourtDistanceSql(center), maxCount: MAX_NEARBY_COUNT_PER_FORMAT };
+  const { database, now } = context;
+  const nearestFirst = buildOfferSummaryQuery(database, viewer.id, now)
+    .where(buildCourtWithinRadiusSql(center, NEARBY_RADIUS_METERS))
+    .where(buildListedSql(viewer.id, now))
+    .orderBy(buildCourtDistanceSql(center));
+  const query = orderEarliestFirst(nearestFirst, MAX_NEARBY_COUNT_PER_FORMAT);
   const offersByFormat = await Promise.all(
-    FORMATS.map((format) => {
-      const isNearby: OfferFilter = (where) =>
-        where.and([buildCourtWithinRadiusSql(center, NEARBY_RADIUS_METERS), where('offers.format', '=', format)]);
-      return findUnexpiredOffers(context, viewer, restrictToPublicOffers(viewer, isNearby), options);
-    }),
+    FORMATS.map(async (format) =>
+      loadOfferSummaries(context, viewer, await query.where('offers.format', '=', format).execute()),
+    ),
   );
   return offersByFormat
     .flat()
@@ -70,11 +99,15 @@ export async function listNearbyOffers(
 
 /** The open offers that the viewer or one of the viewer's teams has posted, received or requested, earliest first. */
 export async function listMyOffers(context: QueryContext, viewer: Viewer): Promise<OfferSummary[]> {
-  const { database } = context;
+  const { database, now } = context;
   const offerIds = [
     ...(await findOpenOfferIds(database, 'user', [viewer.id])),
     ...(await findOpenOfferIds(database, 'team', await findMemberTeamIds(database, viewer.id))),
   ];
   if (offerIds.length === 0) return [];
-  return findUnexpiredOffers(context, viewer, (where) => where('offers.id', 'in', offerIds));
+  const rows = await orderEarliestFirst(buildOfferSummaryQuery(database, viewer.id, now))
+    .where('offers.id', 'in', offerIds)
+    .where(buildUnexpiredSql(now))
+    .execute();
+  return loadOfferSummaries(context, viewer, rows);
 }

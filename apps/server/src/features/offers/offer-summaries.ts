@@ -2,13 +2,14 @@ import { slotsSchema, type OfferSummary } from '@streetball/core/contract/offer-
 import type { Competitor } from '@streetball/core/contract/ratings';
 import { getMatchupOutlook, getOfferStatus, getRequestStatus, hasSlotEnded } from '@streetball/core/rules/offers';
 import type { Format } from '@streetball/core/rules/rating';
-import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import * as v from 'valibot';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema';
+import type { SqlValue } from '../../infrastructure/database/statement';
 import type { Viewer } from '../../infrastructure/session';
-import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries';
+import { COURT_SUMMARY_COLUMNS, mapCourtSummary, type CourtSummaryRow } from '../courts/court-queries';
 import { findCompetitors, pickCompetitor } from '../ratings/competitors';
 import { findMemberTeamIds } from '../teams/memberships';
 import { isLineupIncomplete } from './pairing';
@@ -17,14 +18,29 @@ import { getOpponentSide, getPosterSide, getRequesterSide } from './offer-sides'
 import { getViewerRole } from './offer-visibility';
 import { findViewerRequests } from './viewer-requests';
 
-const MAX_OFFER_COUNT = 200;
+interface OfferSummaryRow extends OfferRecord, CourtSummaryRow {
+  /** Null unless the viewer posted the offer. */
+  pendingRequestCount: number | null;
+}
 
-export type OfferFilter = (where: ExpressionBuilder<DB, 'offers' | 'courts'>) => Expression<SqlBool>;
+export type OfferSummaryQuery = SelectQueryBuilder<DB, 'offers' | 'courts', OfferSummaryRow>;
 
-interface OfferListOptions {
-  /** Takes precedence over the order by earliest slot. */
-  order?: Expression<unknown>;
-  maxCount?: number;
+/** In any status. The caller's conditions must exclude challenges that the viewer may not see. */
+export function buildOfferSummaryQuery(
+  builder: Database,
+  viewerId: SqlValue<string>,
+  now: SqlValue<Date>,
+): OfferSummaryQuery {
+  return builder
+    .selectFrom('offers')
+    .innerJoin('courts', 'courts.id', 'offers.courtId')
+    .selectAll('offers')
+    .select(COURT_SUMMARY_COLUMNS)
+    .select(
+      sql<number | null>`case when poster_user_id = ${viewerId} then (
+        select count(*) from offer_requests where offer_id = offers.id and status = 'pending' and starts_at > ${now}
+      ) end`.as('pendingRequestCount'),
+    );
 }
 
 function findOfferCompetitors(
@@ -41,7 +57,7 @@ function findOfferCompetitors(
 
 function getRequiredAction(
   viewer: Viewer,
-  offer: OfferRecord & { pendingRequestCount: number | null },
+  offer: OfferSummaryRow,
   viewerRequest: RequestRecord | undefined,
 ): OfferSummary['requiredAction'] {
   if (offer.opponentUserId === viewer.id) return 'answer_challenge';
@@ -50,29 +66,12 @@ function getRequiredAction(
   return offer.pendingRequestCount ? 'answer_requests' : null;
 }
 
-/** In any status. The caller's `filter` must exclude challenges that the viewer may not see. */
-export async function findOfferSummaries(
+/** Reads the competitors and the viewer's requests. The number of queries is independent of the row count. */
+export async function loadOfferSummaries(
   { database, now }: QueryContext,
   viewer: Viewer,
-  filter: OfferFilter,
-  { order, maxCount = MAX_OFFER_COUNT }: OfferListOptions = {},
+  offers: OfferSummaryRow[],
 ): Promise<OfferSummary[]> {
-  const query = database
-    .selectFrom('offers')
-    .innerJoin('courts', 'courts.id', 'offers.courtId')
-    .where(filter)
-    .selectAll('offers')
-    .select(COURT_SUMMARY_COLUMNS)
-    .select(
-      sql<number | null>`case when poster_user_id = ${viewer.id} then (
-        select count(*) from offer_requests where offer_id = offers.id and status = 'pending' and starts_at > ${now}
-      ) end`.as('pendingRequestCount'),
-    );
-  const offers = await (order ? query.orderBy(order) : query)
-    .orderBy(sql`offers.slots -> 0 ->> 'from'`)
-    .orderBy('offers.id')
-    .limit(maxCount)
-    .execute();
   if (offers.length === 0) return [];
 
   const viewerIds = { '1v1': [viewer.id], '3v3': await findMemberTeamIds(database, viewer.id) };
@@ -112,19 +111,4 @@ export async function findOfferSummaries(
       outlook: hasOutlook ? getMatchupOutlook(Math.max(...rivalRatings), poster.rating) : null,
     };
   });
-}
-
-export function restrictToUnexpiredOffers(now: Date, filter: OfferFilter): OfferFilter {
-  return (where) =>
-    where.and([filter(where), where('offers.status', '=', 'open'), where('offers.expiresAt', '>', now)]);
-}
-
-/** The offers that match `filter` and can still be requested or accepted. */
-export function findUnexpiredOffers(
-  context: QueryContext,
-  viewer: Viewer,
-  filter: OfferFilter,
-  options?: OfferListOptions,
-): Promise<OfferSummary[]> {
-  return findOfferSummaries(context, viewer, restrictToUnexpiredOffers(context.now, filter), options);
 }

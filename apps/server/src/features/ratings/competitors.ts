@@ -3,6 +3,7 @@ import type { Competitor, Outcome } from '@streetball/core/contract/ratings';
 import { INITIAL_RATING, isRatingProvisional, type Format } from '@streetball/core/rules/rating';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { defineStatement, type Placeholders, type Statement } from '../../infrastructure/database/statement';
 
 const RECENT_FORM_LENGTH = 5;
 
@@ -36,14 +37,9 @@ export function mapRatedRow(format: Format, row: RatedRow): Omit<Competitor, 're
   return { id, kind, name, rating, isProvisional: isRatingProvisional(row), winCount, lossCount };
 }
 
-/** Keyed by id. Deleted players and archived teams are included; an unknown id is absent. */
-export async function findCompetitors(
-  database: Database,
-  format: Format,
-  ids: string[],
-): Promise<Map<string, Competitor>> {
-  if (ids.length === 0) return new Map();
-  const { rows } = await sql<RatedRow & { outcomes: Outcome[] }>`
+function defineCompetitorStatement(format: Format): Statement<{ ids: string[] }, RatedRow & { outcomes: Outcome[] }> {
+  return defineStatement(
+    (_, { ids }: Placeholders<{ ids: string[] }>) => sql`
     select competitors.id, competitors.name,
       coalesce(rating, ${INITIAL_RATING}) as rating,
       coalesce(win_count, 0) as win_count,
@@ -56,7 +52,20 @@ export async function findCompetitors(
     from ${COMPETITOR_TABLES[format]} as competitors
     left join ratings on ratings.format = ${format} and ratings.competitor_id = competitors.id
     where competitors.id = any(${ids}::uuid[])
-  `.execute(database);
+  `,
+  );
+}
+
+const COMPETITOR_STATEMENTS = { '1v1': defineCompetitorStatement('1v1'), '3v3': defineCompetitorStatement('3v3') };
+
+/** Keyed by id. Deleted players and archived teams are included; an unknown id is absent. */
+export async function findCompetitors(
+  database: Database,
+  format: Format,
+  ids: string[],
+): Promise<Map<string, Competitor>> {
+  if (ids.length === 0) return new Map();
+  const rows = await COMPETITOR_STATEMENTS[format](database, { ids });
   return new Map(rows.map((row) => [row.id, { ...mapRatedRow(format, row), recentForm: row.outcomes.reverse() }]));
 }
 

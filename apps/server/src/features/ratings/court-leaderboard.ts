@@ -1,9 +1,8 @@
 import type { CourtLeaderboard } from '@streetball/core/contract/ratings';
 import { calculateCrownGap } from '@streetball/core/rules/court-points';
-import { sql } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
-import { findCourtStandings } from './court-standings';
+import { findCourtStandings, isCrownHolder } from './court-standings';
 
 const COURT_PAGE_STANDING_COUNT = 20;
 
@@ -21,12 +20,9 @@ export async function getCourtLeaderboard(
   { cursor = 0, pageSize = COURT_PAGE_STANDING_COUNT }: StandingsPage = {},
 ): Promise<CourtLeaderboard> {
   const lastRank = cursor + pageSize;
-  const standings = await findCourtStandings(
-    context,
-    courtId,
-    sql`rank between ${cursor + 1} and ${lastRank + 1} or rank = 1 or user_id = ${viewer.id}`,
-  );
-  const crownHolder = standings.find(({ rank, points }) => rank === 1 && points > 0) ?? null;
+  const range = { courtId, firstRank: cursor + 1, lastRank: lastRank + 1, viewerId: viewer.id };
+  const standings = await findCourtStandings(context, range);
+  const crownHolder = standings.find(isCrownHolder) ?? null;
   const viewerStanding = standings.find((standing) => standing.player.id === viewer.id) ?? null;
   const isChasingCrown = crownHolder !== null && crownHolder !== viewerStanding;
 

@@ -1,6 +1,6 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
-import { getCourtWindowStart } from './court-standings';
+import { buildCourtWindowStartSql } from './court-standings';
 import { trackCrownChange } from './crowns';
 
 interface MatchCourtResults {
@@ -59,7 +59,7 @@ export async function publishStandingChanges(transaction: TransactionContext, us
     .select('courtId')
     .distinct()
     .where('userId', '=', userId)
-    .where('playedAt', '>=', getCourtWindowStart(transaction.now))
+    .where('playedAt', '>=', buildCourtWindowStartSql(transaction.now))
     .execute();
   for (const { courtId } of results) transaction.publishChange(`court:${courtId}`);
 }

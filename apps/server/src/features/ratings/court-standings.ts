@@ -3,21 +3,31 @@ import { COUNTED_RESULT_COUNT, COURT_WINDOW_DAY_COUNT } from '@streetball/core/r
 import { DAY_MS } from '@streetball/core/rules/durations';
 import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
+import { defineStatement, type Placeholders, type SqlValue } from '../../infrastructure/database/statement';
+import { buildEarlierTimeSql } from '../../infrastructure/database/time-sql';
 
 interface StandingRow extends Omit<CourtStanding, 'player'> {
   userId: string;
   displayName: string;
 }
 
-export function getCourtWindowStart(now: Date): Date {
-  return new Date(now.getTime() - COURT_WINDOW_DAY_COUNT * DAY_MS);
+/** The ranks to read. The first rank and the viewer's row are read as well. */
+interface StandingsRange {
+  courtId: string;
+  firstRank: number;
+  lastRank: number;
+  viewerId: string | null;
+}
+
+export function buildCourtWindowStartSql(now: SqlValue<Date>): RawBuilder<Date> {
+  return buildEarlierTimeSql(now, COURT_WINDOW_DAY_COUNT * DAY_MS);
 }
 
 /**
  * The standings of one court, computed on read because results expire with time. A suspended player is omitted.
  * `courtId` is a parameter or a column of an outer query.
  */
-export function buildStandingsSql(courtId: string | RawBuilder<unknown>, now: Date): RawBuilder<unknown> {
+export function buildStandingsSql(courtId: SqlValue<string>, now: SqlValue<Date>): RawBuilder<unknown> {
   return sql`(
     select user_id,
       sum(points) as points,
@@ -30,7 +40,7 @@ export function buildStandingsSql(courtId: string | RawBuilder<unknown>, now: Da
       select user_id, points, played_at,
         row_number() over (partition by user_id order by played_at desc, match_id rows unbounded preceding) as recency
       from court_results
-      where court_id = ${courtId} and played_at >= ${getCourtWindowStart(now)}
+      where court_id = ${courtId} and played_at >= ${buildCourtWindowStartSql(now)}
     ) as results
     where recency <= ${COUNTED_RESULT_COUNT}
     group by user_id
@@ -41,17 +51,27 @@ export function buildStandingsSql(courtId: string | RawBuilder<unknown>, now: Da
 /** Holds for the row of the standings whose player holds the crown. */
 export const IS_CROWN_HOLDER_SQL = sql`(standings.rank = 1 and standings.points > 0)`;
 
-/** Best first. `condition` selects among the rows of `standings`, after they are ranked. */
-export async function findCourtStandings(
-  { database, now }: QueryContext,
-  courtId: string,
-  condition: RawBuilder<unknown>,
-): Promise<CourtStanding[]> {
-  const { rows } = await sql<StandingRow>`
+export function isCrownHolder({ rank, points }: CourtStanding): boolean {
+  return rank === 1 && points > 0;
+}
+
+const selectStandings = defineStatement(
+  (
+    _,
+    { courtId, firstRank, lastRank, viewerId, now }: Placeholders<StandingsRange & { now: Date }>,
+  ) => sql<StandingRow>`
     select standings.*, (select display_name from users where id = standings.user_id) as display_name
     from ${buildStandingsSql(courtId, now)} as standings
-    where ${condition}
+    where rank between ${firstRank} and ${lastRank} or rank = 1 or user_id = ${viewerId}
     order by rank
-  `.execute(database);
+  `,
+);
+
+/** Best first. */
+export async function findCourtStandings(
+  { database, now }: QueryContext,
+  range: StandingsRange,
+): Promise<CourtStanding[]> {
+  const rows = await selectStandings(database, { ...range, now });
   return rows.map(({ userId, displayName, ...standing }) => ({ ...standing, player: { id: userId, displayName } }));
 }

@@ -5,11 +5,17 @@ import type { QueryContext } from '../../infrastructure/context';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries';
 import { createNotifications } from '../notifications/create-notifications';
-import { buildStandingsSql, findCourtStandings, getCourtWindowStart, IS_CROWN_HOLDER_SQL } from './court-standings';
+import {
+  buildCourtWindowStartSql,
+  buildStandingsSql,
+  findCourtStandings,
+  IS_CROWN_HOLDER_SQL,
+  isCrownHolder,
+} from './court-standings';
 
 async function findCrownHolder(context: QueryContext, courtId: string): Promise<PlayerSummary | undefined> {
-  const [standing] = await findCourtStandings(context, courtId, IS_CROWN_HOLDER_SQL);
-  return standing?.player;
+  const standings = await findCourtStandings(context, { courtId, firstRank: 1, lastRank: 1, viewerId: null });
+  return standings.find(isCrownHolder)?.player;
 }
 
 /** The courts whose crown the player holds, by name. Only courts with a recent win of theirs are ranked. */
@@ -19,7 +25,7 @@ export async function findHeldCrowns({ database, now }: QueryContext, userId: st
     .select('courtId')
     .distinct()
     .where('userId', '=', userId)
-    .where('playedAt', '>=', getCourtWindowStart(now))
+    .where('playedAt', '>=', buildCourtWindowStartSql(now))
     .where('points', '>', 0)
     .execute();
   const rows = await database

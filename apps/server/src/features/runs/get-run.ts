@@ -1,6 +1,7 @@
 import type { Run } from '@streetball/core/contract/runs';
 import type { PlayerSummary } from '@streetball/core/contract/users';
 import type { QueryContext } from '../../infrastructure/context';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 import type { Viewer } from '../../infrastructure/session';
 import { findRunAnnouncements } from './run-announcements';
 import { findInvitedPlayerIds } from './run-invitations';
@@ -23,8 +24,16 @@ function groupPlayersBySide(players: RunPlayer[]): Run['sides'] {
     });
 }
 
-async function findNextRunId({ database, now }: QueryContext, runId: string): Promise<string | null> {
-  const nextRun = await database
+const selectRunHost = defineStatement((builder, { runId }: Placeholders<{ runId: string }>) =>
+  builder
+    .selectFrom('runs')
+    .innerJoin('users', 'users.id', 'runs.hostId')
+    .select(['runs.note', 'users.id', 'users.displayName', 'users.sixteenthBirthdayAt'])
+    .where('runs.id', '=', runId),
+);
+
+const selectNextRun = defineStatement((builder, { runId, now }: Placeholders<{ runId: string; now: Date }>) =>
+  builder
     .selectFrom('runs as current')
     .innerJoin('runs', 'runs.seriesId', 'current.seriesId')
     .select('runs.id')
@@ -32,31 +41,26 @@ async function findNextRunId({ database, now }: QueryContext, runId: string): Pr
     .whereRef('runs.weekIndex', '>', 'current.weekIndex')
     .where(buildRunActiveSql(now))
     .orderBy('runs.weekIndex')
-    .limit(1)
-    .executeTakeFirst();
-  return nextRun?.id ?? null;
-}
+    .limit(1),
+);
 
 export async function getRun(context: QueryContext, viewer: Viewer, runId: string): Promise<Run> {
   const { database, now } = context;
   const summary = await getRunSummary(context, viewer, runId);
-  const { note, ...host } = await database
-    .selectFrom('runs')
-    .innerJoin('users', 'users.id', 'runs.hostId')
-    .select(['runs.note', 'users.id', 'users.displayName', 'users.sixteenthBirthdayAt'])
-    .where('runs.id', '=', runId)
-    .executeTakeFirstOrThrow();
+  const [host] = await selectRunHost(database, { runId });
+  if (!host) throw new Error(`Run ${runId} has no host`);
+  const [nextRun] = await selectNextRun(database, { runId, now });
   const players = await findRunPlayers(database, runId);
 
   const isParticipant = summary.isHost || summary.isJoined;
   const isNamed = (user: { sixteenthBirthdayAt: Date }): boolean => isParticipant || user.sixteenthBirthdayAt <= now;
   return {
     ...summary,
-    note,
+    note: host.note,
     host: isNamed(host) ? mapPlayerSummary(host) : null,
     players: players.filter(isNamed).map(mapPlayerSummary),
     waitlistLength: await countWaitlistEntries(database, runId),
-    nextRunId: await findNextRunId(context, runId),
+    nextRunId: nextRun?.id ?? null,
     invitedPlayerIds: isParticipant ? await findInvitedPlayerIds(context, runId, viewer.id) : [],
     announcements: isParticipant ? await findRunAnnouncements(database, runId) : [],
     sides: isParticipant ? groupPlayersBySide(players) : [],

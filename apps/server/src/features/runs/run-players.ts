@@ -1,4 +1,5 @@
 import type { Database } from '../../infrastructure/database/database';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 
 // Only these functions insert or delete rows of run_players, so runs.player_count always equals the row count.
@@ -12,16 +13,19 @@ export interface RunPlayer {
   sideIndex: number | null;
 }
 
-/** In order of joining. */
-export function findRunPlayers(database: Database, runId: string): Promise<RunPlayer[]> {
-  return database
+const selectRunPlayers = defineStatement((builder, { runId }: Placeholders<{ runId: string }>) =>
+  builder
     .selectFrom('runPlayers')
     .innerJoin('users', 'users.id', 'runPlayers.userId')
     .select(['users.id', 'displayName', 'skillLevel', 'sixteenthBirthdayAt', 'sideIndex'])
     .where('runId', '=', runId)
     .orderBy('joinedAt')
-    .orderBy('users.id')
-    .execute();
+    .orderBy('users.id'),
+);
+
+/** In order of joining. */
+export function findRunPlayers(database: Database, runId: string): Promise<RunPlayer[]> {
+  return selectRunPlayers(database, { runId });
 }
 
 export async function findRunPlayerIds(

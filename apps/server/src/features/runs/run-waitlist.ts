@@ -1,4 +1,5 @@
 import type { Database } from '../../infrastructure/database/database';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { sendRunNotification } from './run-notifications';
 import { deleteRunPlayer, insertRunPlayer } from './run-players';
@@ -7,13 +8,16 @@ import { buildRunActiveSql } from './run-summaries';
 // The caller holds the run's row lock. Capacity is freed and refilled in one transaction, so a join cannot overtake
 // the waitlist.
 
-export async function countWaitlistEntries(database: Database, runId: string): Promise<number> {
-  const { entryCount } = await database
+const selectWaitlistLength = defineStatement((builder, { runId }: Placeholders<{ runId: string }>) =>
+  builder
     .selectFrom('runWaitlistEntries')
     .select((select) => select.fn.countAll<number>().as('entryCount'))
-    .where('runId', '=', runId)
-    .executeTakeFirstOrThrow();
-  return entryCount;
+    .where('runId', '=', runId),
+);
+
+export async function countWaitlistEntries(database: Database, runId: string): Promise<number> {
+  const [row] = await selectWaitlistLength(database, { runId });
+  return row?.entryCount ?? 0;
 }
 
 /** Returns false if the user was not on the waitlist. */

@@ -1,6 +1,7 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import { MAX_ROSTER_SIZE, MAX_TEAM_COUNT, type MemberStatus } from '@streetball/core/rules/teams';
 import type { Database } from '../../infrastructure/database/database';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { addSystemMessage, setChannelMembers } from '../chat/channels';
 import { getMemberIds, type Roster } from './roster-queries';
@@ -42,13 +43,12 @@ export async function assertRosterCapacity(database: Database, teamId: string): 
 }
 
 /** The teams on which the player is an active member. */
+const selectMemberships = defineStatement((builder, { userId }: Placeholders<{ userId: string }>) =>
+  builder.selectFrom('teamMembers').select('teamId').where('userId', '=', userId).where('status', '=', 'active'),
+);
+
 export async function findMemberTeamIds(database: Database, userId: string): Promise<string[]> {
-  const memberships = await database
-    .selectFrom('teamMembers')
-    .select('teamId')
-    .where('userId', '=', userId)
-    .where('status', '=', 'active')
-    .execute();
+  const memberships = await selectMemberships(database, { userId });
   return memberships.map((membership) => membership.teamId);
 }
 

@@ -5,9 +5,7 @@ import { createQueryContext } from '../../infrastructure/context';
 import { findActiveTournaments } from './tournament-summaries';
 
 function findCourtTournaments(server, { organiser, court }) {
-  return findActiveTournaments(createQueryContext(server.context), organiser.viewer, (where) =>
-    where('courts.id', '=', court.id),
-  );
+  return findActiveTournaments(createQueryContext(server.context), organiser.viewer, [court.id]);
 }
 
 describe('findActiveTournaments', () => {

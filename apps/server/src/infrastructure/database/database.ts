@@ -1,6 +1,6 @@
 import { Kysely } from 'kysely';
 import pg from 'pg';
-import { CamelCaseResultPlugin, SnakeCasePostgresDialect } from './naming';
+import { SnakeCasePostgresDialect } from './naming';
 import { createPreparingPool } from './prepared-statements';
 import type { DB } from './schema';
 
@@ -46,10 +46,7 @@ export function createPool(
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({
-    dialect: new SnakeCasePostgresDialect({ pool: createPreparingPool(pool) }),
-    plugins: [new CamelCaseResultPlugin()],
-  });
+  return new Kysely<DB>({ dialect: new SnakeCasePostgresDialect({ pool: createPreparingPool(pool) }) });
 }
 
 /** Opens a database for the duration of `operation`. For commands that run without a server. */

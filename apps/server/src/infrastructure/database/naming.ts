@@ -1,30 +1,24 @@
-import {
-  CamelCasePlugin,
-  PostgresDialect,
-  PostgresQueryCompiler,
-  type PluginTransformQueryArgs,
-  type QueryCompiler,
-  type RootOperationNode,
-} from 'kysely';
+import { CamelCasePlugin, PostgresDialect, PostgresQueryCompiler, type QueryCompiler } from 'kysely';
+import type pg from 'pg';
 
-// Code uses camelCase and the schema snake_case. CamelCasePlugin alone converts a query by copying its whole syntax
-// tree, which costs as much as building it. Here the compiler converts each identifier as it writes it.
+// Code uses camelCase and the schema snake_case. As a plugin, CamelCasePlugin copies the syntax tree of every query
+// and every row of its result. Here only its conversions are used, as the SQL and the rows are first built.
 
-export class CamelCaseResultPlugin extends CamelCasePlugin {
-  override transformQuery({ node }: PluginTransformQueryArgs): RootOperationNode {
-    return node;
+class CaseConverter extends CamelCasePlugin {
+  override camelCase(name: string): string {
+    return super.camelCase(name);
   }
 
-  convertToSnakeCase(identifier: string): string {
-    return this.snakeCase(identifier);
+  override snakeCase(name: string): string {
+    return super.snakeCase(name);
   }
 }
 
-const naming = new CamelCaseResultPlugin();
+const caseConverter = new CaseConverter();
 
-class SnakeCaseQueryCompiler extends PostgresQueryCompiler {
+export class SnakeCaseQueryCompiler extends PostgresQueryCompiler {
   protected override sanitizeIdentifier(identifier: string): string {
-    return super.sanitizeIdentifier(naming.convertToSnakeCase(identifier));
+    return super.sanitizeIdentifier(caseConverter.snakeCase(identifier));
   }
 }
 
@@ -32,4 +26,14 @@ export class SnakeCasePostgresDialect extends PostgresDialect {
   override createQueryCompiler(): QueryCompiler {
     return new SnakeCaseQueryCompiler();
   }
+}
+
+/** The keys of a JSON value are left as they are. */
+export function createCamelCaseRows({ fields, rows }: pg.QueryArrayResult): Record<string, unknown>[] {
+  const names = fields.map((field) => caseConverter.camelCase(field.name));
+  return rows.map((values) => {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  });
 }

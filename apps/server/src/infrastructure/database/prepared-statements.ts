@@ -1,5 +1,6 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { createCamelCaseRows } from './naming';
 
 // Bounds the memory of each connection. The server has a few hundred distinct statements.
 const MAX_STATEMENT_COUNT = 1000;
@@ -23,10 +24,13 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
 
   function createAdapter(client: pg.PoolClient): PostgresPoolClient {
     let hasStalePlan = false;
-    async function runQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    async function runQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
       try {
-        // Text without parameters can hold several statements, which cannot be prepared.
-        return await client.query({ name: values.length > 0 ? getStatementName(text) : undefined, text, values });
+        // Text without parameters can hold several statements, which cannot be prepared and have one result each.
+        const name = values.length > 0 ? getStatementName(text) : undefined;
+        const result = await client.query({ name, text, values, rowMode: 'array' });
+        if (Array.isArray(result)) return { rows: [] };
+        return { command: result.command, rowCount: result.rowCount, rows: createCamelCaseRows(result) };
       } catch (error) {
         hasStalePlan ||= error instanceof pg.DatabaseError && error.code === STALE_PLAN_ERROR_CODE;
         throw error;
