@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { ROUTES, type RouteInput, type RouteName } from '@streetball/core/contract/routes';
 import { useForm, type DefaultValues, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
 
-type FormValues<Name extends RouteName> = RouteInput<Name> & FieldValues;
+export type FormValues<Name extends RouteName> = RouteInput<Name> & FieldValues;
 
 /** For `setValue` on behalf of a control: the form becomes dirty and the field's error updates. */
 export const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };

@@ -2,15 +2,13 @@ import type { ApiError } from '@streetball/core/contract/api-error';
 import type { Coordinates } from '@streetball/core/rules/geography';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { getErrorText } from '../../api/error-texts/error-texts';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useNearbyCenter } from '../location/use-nearby-center';
 import { AlreadyListedNotice } from './already-listed-notice';
 import { HoopCountField, IndoorField } from './court-detail-fields';
@@ -35,23 +33,15 @@ export function AddCourtScreen(): ReactNode {
     ...(map.isSupported && initialCenter),
   });
   const { name, hoopCount, isIndoor } = form.watch();
-  const markSaved = useDiscardGuard(name !== '');
-
-  const addCourt = useApiMutation('addCourt', {
+  const { submitForm, isSubmitting } = useFormSubmission('addCourt', form, {
+    hasUnsavedInput: name !== '',
     onSuccess(court) {
-      markSaved();
       haptics.playFeedback('success');
       showToast('Court added');
       router.replace(`/courts/${court.id}`);
     },
-    onRefusal: {
-      court_already_listed: setDuplicateError,
-      name_not_allowed: (error) => form.setError('name', { message: getErrorText(error) }),
-    },
-  });
-  const submitForm = form.handleSubmit((input) => {
-    setDuplicateError(null);
-    addCourt.mutate(input);
+    fieldsByErrorCode: { name_not_allowed: 'name' },
+    onRefusal: { court_already_listed: setDuplicateError },
   });
 
   function changePosition(position: Coordinates | null): void {
@@ -68,7 +58,14 @@ export function AddCourtScreen(): ReactNode {
       footer={
         <>
           {duplicateError && <AlreadyListedNotice error={duplicateError} />}
-          <Button label="Save court" isLoading={addCourt.isPending} onPress={() => void submitForm()} />
+          <Button
+            label="Save court"
+            isLoading={isSubmitting}
+            onPress={() => {
+              setDuplicateError(null);
+              submitForm();
+            }}
+          />
         </>
       }
     >

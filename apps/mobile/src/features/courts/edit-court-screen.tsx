@@ -3,7 +3,7 @@ import type { Court } from '@streetball/core/contract/courts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { getErrorText } from '../../api/error-texts/error-texts';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
 import { QueryScreen } from '../../ui/query-view';
@@ -12,7 +12,6 @@ import { navigateBack } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { AlreadyListedNotice } from './already-listed-notice';
 import { LightsField, SurfaceField } from './court-amenity-fields';
 import { HoopCountField, IndoorField } from './court-detail-fields';
@@ -32,24 +31,20 @@ function EditCourtForm({ court }: { court: Court }): ReactNode {
     accessNotes: court.accessNotes,
   });
   const values = form.watch();
-  const markSaved = useDiscardGuard(form.formState.isDirty);
-
-  const updateCourt = useApiMutation('updateCourt', {
+  const { submitForm, isSubmitting } = useFormSubmission('updateCourt', form, {
     onSuccess() {
-      markSaved();
       showToast('Thanks, details saved');
       navigateBack();
     },
+    fieldsByErrorCode: { name_not_allowed: 'name' },
     onRefusal: {
       court_already_listed: setDuplicateError,
-      name_not_allowed: (error) => form.setError('name', { message: getErrorText(error) }),
       court_already_named(error) {
         form.setValue('name', undefined);
         showToast(getErrorText(error));
       },
     },
   });
-  const submitForm = form.handleSubmit((input) => updateCourt.mutate(input));
 
   return (
     <Screen
@@ -59,7 +54,7 @@ function EditCourtForm({ court }: { court: Court }): ReactNode {
       footer={
         <>
           {duplicateError && <AlreadyListedNotice error={duplicateError} />}
-          <Button label="Save details" isLoading={updateCourt.isPending} onPress={() => void submitForm()} />
+          <Button label="Save details" isLoading={isSubmitting} onPress={submitForm} />
         </>
       }
     >

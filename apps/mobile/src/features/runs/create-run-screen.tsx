@@ -1,4 +1,3 @@
-import type { ApiError } from '@streetball/core/contract/api-error';
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import { HOUR_MS } from '@streetball/core/rules/durations';
 import { MAX_PLAYER_CAP, MIN_PLAYER_CAP } from '@streetball/core/rules/runs';
@@ -6,8 +5,7 @@ import { MAX_SKILL_LEVEL, MIN_SKILL_LEVEL } from '@streetball/core/rules/skill';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { getErrorText } from '../../api/error-texts/error-texts';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
@@ -18,7 +16,6 @@ import { Screen } from '../../ui/screen';
 import { Stepper } from '../../ui/stepper';
 import { SwitchRow } from '../../ui/switch-row';
 import { FormTextField } from '../../ui/text-field';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { CourtField } from '../courts/court-field';
 import { InitialCourt } from '../courts/initial-court';
 import { NOTE_FIELD_PROPS } from './run-form';
@@ -45,19 +42,14 @@ function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }):
     note: '',
   });
   const values = form.watch();
-  const { errors, isDirty } = form.formState;
-  const markSaved = useDiscardGuard(isDirty);
-
-  const showStartError = (error: ApiError): void => form.setError('startsAt', { message: getErrorText(error) });
-  const createRun = useApiMutation('createRun', {
+  const { errors } = form.formState;
+  const { submitForm, isSubmitting } = useFormSubmission('createRun', form, {
     onSuccess(run) {
       handleRunEntry(run);
-      markSaved();
       router.replace(`/runs/${run.id}`);
     },
-    onRefusal: { start_too_soon: showStartError, start_too_late: showStartError },
+    fieldsByErrorCode: { start_too_soon: 'startsAt', start_too_late: 'startsAt' },
   });
-  const submitForm = form.handleSubmit((input) => createRun.mutate(input));
   const startProps = {
     value: values.startsAt,
     timeZone: court?.timeZone ?? platform.timeZone,
@@ -69,7 +61,7 @@ function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }):
       kind="form"
       title={TITLE}
       gap={20}
-      footer={<Button label="Post run" isLoading={createRun.isPending} onPress={() => void submitForm()} />}
+      footer={<Button label="Post run" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <CourtField
         value={court}

@@ -1,10 +1,8 @@
-import type { ApiError } from '@streetball/core/contract/api-error';
 import type { Run } from '@streetball/core/contract/runs';
 import { MAX_PLAYER_CAP, MIN_PLAYER_CAP } from '@streetball/core/rules/runs';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
-import { getErrorText } from '../../api/error-texts/error-texts';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
 import { DayPicker, TimeButton } from '../../ui/date-time-fields';
@@ -16,7 +14,6 @@ import { navigateBack } from '../../ui/screen-header';
 import { Stepper } from '../../ui/stepper';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { HostFormScreen } from './host-form-screen';
 import { NOTE_FIELD_PROPS } from './run-form';
 import { useCacheRun } from './run-queries';
@@ -40,25 +37,15 @@ function EditRunForm({ run }: { run: Run }): ReactNode {
     note: run.note,
   });
   const { startsAt, playerCap } = form.watch();
-  const { errors, isDirty } = form.formState;
-  const markSaved = useDiscardGuard(isDirty);
-
-  const createErrorHandler = (name: 'startsAt' | 'playerCap') => (error: ApiError) =>
-    form.setError(name, { message: getErrorText(error) });
-  const updateRun = useApiMutation('updateRun', {
+  const { errors } = form.formState;
+  const { submitForm, isSubmitting } = useFormSubmission('updateRun', form, {
     onSuccess(updatedRun) {
       cacheRun(updatedRun);
-      markSaved();
       showToast('Run updated');
       navigateBack();
     },
-    onRefusal: {
-      start_too_soon: createErrorHandler('startsAt'),
-      start_too_late: createErrorHandler('startsAt'),
-      cap_below_player_count: createErrorHandler('playerCap'),
-    },
+    fieldsByErrorCode: { start_too_soon: 'startsAt', start_too_late: 'startsAt', cap_below_player_count: 'playerCap' },
   });
-  const submitForm = form.handleSubmit((input) => updateRun.mutate(input));
   const startProps = {
     value: startsAt,
     timeZone: run.court.timeZone,
@@ -70,7 +57,7 @@ function EditRunForm({ run }: { run: Run }): ReactNode {
       kind="form"
       title={TITLE}
       gap={20}
-      footer={<Button label="Save changes" isLoading={updateRun.isPending} onPress={() => void submitForm()} />}
+      footer={<Button label="Save changes" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <Notice
         icon={InfoIcon}

@@ -3,7 +3,7 @@ import { ANNOUNCEMENT_MAX_LENGTH } from '@streetball/core/rules/runs';
 import { countCodePoints } from '@streetball/core/rules/text';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import type { ReactNode } from 'react';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
@@ -13,7 +13,6 @@ import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { HostFormScreen } from './host-form-screen';
 import { useCacheRun } from './run-queries';
 
@@ -22,16 +21,13 @@ const TITLE = 'Announcement';
 function AnnouncementForm({ run }: { run: Run }): ReactNode {
   const cacheRun = useCacheRun();
   const form = useRouteForm('postRunAnnouncement', { runId: run.id, id: usePlatform().createId(), text: '' });
-  const markSaved = useDiscardGuard(form.formState.isDirty);
-  const postAnnouncement = useApiMutation('postRunAnnouncement', {
+  const { submitForm, isSubmitting } = useFormSubmission('postRunAnnouncement', form, {
     onSuccess(updatedRun) {
       cacheRun(updatedRun);
-      markSaved();
       showToast('Announcement sent');
       navigateBack();
     },
   });
-  const submitForm = form.handleSubmit((input) => postAnnouncement.mutate(input));
   const recipientCount = run.playerCount - Number(run.isJoined);
 
   return (
@@ -39,9 +35,7 @@ function AnnouncementForm({ run }: { run: Run }): ReactNode {
       kind="form"
       title={TITLE}
       gap={20}
-      footer={
-        <Button label="Send to everyone" isLoading={postAnnouncement.isPending} onPress={() => void submitForm()} />
-      }
+      footer={<Button label="Send to everyone" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <Notice
         icon={MegaphoneIcon}
