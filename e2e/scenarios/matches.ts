@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { pressButtons } from '../support/buttons';
 import type { Scenario, ScenarioContext } from '../support/scenario';
-import { pressButton, typeScore } from '../support/score-entry';
+import { typeScore } from '../support/score-entry';
 
 const route = 'matches/[matchId]';
 
@@ -29,8 +30,7 @@ function createScenario(name, [playerName, opponentName], { prepare = undefined,
       const match = await findMatch(context, playerName, opponentName);
       await prepare?.(match);
       const page = await context.openApp(match.player, { path: `/matches/${match.matchId}` });
-      for (const buttonName of buttonNames) await pressButton(page, buttonName);
-      return page;
+      return pressButtons(page, ...buttonNames);
     },
   };
 }
@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
     ...scoreSheet,
     async open(context) {
       const page = await scoreSheet.open(context);
-      await typeScore(page, 21, 11);
+      await typeScore(page, [21, 11]);
       await expect(page.getByText('JayRock won by 10')).toBeVisible();
       return page;
     },

@@ -1,6 +1,6 @@
 import { createTestTournament } from '@streetball/server/test/factories/tournaments';
 import type { Scenario, ScenarioContext } from '../support/scenario';
-import { typeScore } from '../support/tournament-actions';
+import { typeScore } from '../support/score-entry';
 
 const ROUTE = 'tournaments/[tournamentId]';
 

@@ -5,17 +5,25 @@ export interface Screenshot {
   image: Buffer;
 }
 
-const COLUMN_COUNT = 6;
+const SCREENSHOTS_PER_SHEET = 16;
 
-export async function writeContactSheet(browser: Browser, screenshots: Screenshot[], path: string) {
-  const figures = screenshots.map(
-    ({ caption, image }) =>
-      `<figure style="margin:0"><img height="640" style="border-radius:24px" src="data:image/png;base64,${image.toString('base64')}"><figcaption>${caption}</figcaption></figure>`,
-  );
-  const page = await browser.newPage({ viewport: { width: 2200, height: 800 } });
-  await page.setContent(
-    `<main style="display:inline-grid;grid-template-columns:repeat(${COLUMN_COUNT},auto);gap:12px;padding:12px;background:#70757D;color:white;font:14px sans-serif">${figures.join('')}</main>`,
-  );
-  await page.locator('main').screenshot({ path });
+const SHEET_STYLES = `
+  main { display: inline-grid; grid-template-columns: repeat(8, 254px); gap: 8px; padding: 8px; background: #70757D }
+  figure { margin: 0; color: white; font: 14px sans-serif }
+  img { zoom: 0.65; border-radius: 24px }
+`;
+
+function renderFigure({ caption, image }: Screenshot) {
+  return `<figure><figcaption>${caption}</figcaption><img src="data:image/png;base64,${image.toString('base64')}"></figure>`;
+}
+
+/** Writes `<pathPrefix>-1.png`, `<pathPrefix>-2.png` and so on. */
+export async function writeContactSheets(browser: Browser, screenshots: Screenshot[], pathPrefix: string) {
+  const page = await browser.newPage({ viewport: { width: 2200, height: 1200 } });
+  for (let index = 0; index < screenshots.length; index += SCREENSHOTS_PER_SHEET) {
+    const figures = screenshots.slice(index, index + SCREENSHOTS_PER_SHEET).map(renderFigure);
+    await page.setContent(`<style>${SHEET_STYLES}</style><main>${figures.join('')}</main>`);
+    await page.locator('main').screenshot({ path: `${pathPrefix}-${index / SCREENSHOTS_PER_SHEET + 1}.png` });
+  }
   await page.close();
 }

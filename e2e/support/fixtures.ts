@@ -1,8 +1,8 @@
-import { test as base, type Page } from '@playwright/test';
+import { test as base, type Browser, type Page } from '@playwright/test';
 import type { TestPlayer } from '@streetball/server/test/factories/players';
 import { resetTestDatabase } from '@streetball/server/test/test-database';
 import { startTestServer, type TestServer } from '@streetball/server/test/test-server';
-import { openPhone, type PhoneOptions } from './phone';
+import { openPhone, updateDevice, type PhoneOptions } from './phone';
 
 export { expect } from '@playwright/test';
 
@@ -12,6 +12,10 @@ interface Fixtures {
   openApp: (player: TestPlayer | null, options?: PhoneOptions) => Promise<Page>;
   /** Advances the server's clock and that of every open app, then runs the scheduled tasks. */
   advanceTime: (durationMs: number) => Promise<void>;
+}
+
+function listOpenPages(browser: Browser) {
+  return browser.contexts().flatMap((context) => context.pages());
 }
 
 export const test = base.extend<Fixtures>({
@@ -24,24 +28,17 @@ export const test = base.extend<Fixtures>({
   },
   openApp: async ({ browser, server }, use, testInfo) => {
     await use((player, options) => openPhone(browser, server, player, options));
-    for (const [index, page] of browser
-      .contexts()
-      .flatMap((context) => context.pages())
-      .entries()) {
-      if (testInfo.status !== 'passed') await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
+    if (testInfo.status !== 'passed') {
+      for (const [index, page] of listOpenPages(browser).entries()) {
+        await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
+      }
     }
     await Promise.all(browser.contexts().map((context) => context.close()));
   },
   advanceTime: async ({ browser, server }, use) => {
     await use(async (durationMs) => {
       server.clock.advanceTime(durationMs);
-      for (const page of browser.contexts().flatMap((context) => context.pages())) {
-        await page.evaluate(
-          (now) =>
-            localStorage.setItem('preview', JSON.stringify({ ...JSON.parse(localStorage.getItem('preview')), now })),
-          server.clock.getNow().toISOString(),
-        );
-      }
+      for (const page of listOpenPages(browser)) await updateDevice(page, { now: server.clock.getNow().toISOString() });
       await server.runScheduledTasks();
     });
   },

@@ -1,10 +1,10 @@
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 import type { TestPlayer } from '@streetball/server/test/factories/players';
 import type { TestServer } from '@streetball/server/test/test-server';
 
 export interface PhoneOptions {
   path?: string;
-  /** Overrides of the preview's simulated device state. */
+  /** Overrides of the simulated device state in `apps/mobile/dev/preview-settings.ts`. */
   device?: object;
   colorScheme?: 'dark' | 'light';
   width?: number;
@@ -47,4 +47,12 @@ export async function openPhone(
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   await page.goto(path);
   return page;
+}
+
+/** Changes the simulated device state of a running app. */
+export function updateDevice(page: Page, device: object) {
+  return page.evaluate((changes) => {
+    localStorage.setItem('preview', JSON.stringify({ ...JSON.parse(localStorage.getItem('preview')), ...changes }));
+    window.dispatchEvent(new Event('storage'));
+  }, device);
 }

@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
+import { pressButton, pressButtons } from './buttons';
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Types two scores of two digits each, the left one first, into an open and empty score sheet. */
-export async function typeScore(page: Page, leftScore: number, rightScore: number) {
-  for (const digit of `${leftScore}${rightScore}`) await pressButton(page, digit);
+/** Types both scores, the left one first, in the open score sheet of a match or a tournament game. */
+export async function typeScore(page: Page, scores: [number, number]) {
+  for (const [index, score] of scores.entries()) {
+    await page.getByRole('dialog').getByRole('radio').nth(index).click();
+    await pressButtons(page, ...String(score));
+  }
 }
 
 export async function submitScore(page: Page, ownScore: number, opponentScore: number) {
-  await typeScore(page, ownScore, opponentScore);
+  await typeScore(page, [ownScore, opponentScore]);
   await pressButton(page, 'Submit score');
 }

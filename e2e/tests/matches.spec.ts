@@ -8,8 +8,9 @@ import {
   TEST_SCORE,
 } from '@streetball/server/test/factories/matches';
 import { createTestPlayer } from '@streetball/server/test/factories/players';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { pressButton, submitScore } from '../support/score-entry';
+import { submitScore } from '../support/score-entry';
 
 /** Opens a started 1v1 on the phones of Ava and Ben, and submits Ava's 21–11 win. */
 async function openMatchAfterFirstScore(server, openApp) {

@@ -8,8 +8,8 @@ import {
   createTestRequest,
 } from '@streetball/server/test/factories/offers';
 import { createTestPlayer, UNDER_SIXTEEN_BIRTH_DATE } from '@streetball/server/test/factories/players';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/score-entry';
 import { completeProfileSetup, signInWithCode } from '../support/sign-in';
 
 const AGE_HEADING = { name: 'Ranked is 16+' };

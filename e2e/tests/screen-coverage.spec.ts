@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { APP_DIRECTORY } from '../../scripts/expo-cli';
+import { DATA_ROUTE_GROUPS, STATIC_ROUTES } from '../support/data-routes';
 import { expect, test } from '../support/fixtures';
 import { loadScenarioGroups } from '../support/load-scenarios';
 
@@ -14,4 +15,10 @@ test('every route of the app has a screenshot scenario', async () => {
   const coveredRoutes = groups.flatMap(({ scenarios }) => scenarios.map((scenario) => scenario.route));
 
   expect([...new Set(coveredRoutes)].sort()).toEqual(listAppRoutes().sort());
+});
+
+test('every route of the app is declared as either a data route or a static route', () => {
+  const dataRoutes = Object.values(DATA_ROUTE_GROUPS).flatMap((group) => group.map(({ route }) => route));
+
+  expect([...dataRoutes, ...STATIC_ROUTES].sort()).toEqual(listAppRoutes().sort());
 });

@@ -3,8 +3,9 @@ import { HOUR_MS } from '@streetball/core/rules/durations';
 import { createTestCourt } from '@streetball/server/test/factories/courts';
 import { createTestPlayer } from '@streetball/server/test/factories/players';
 import { createRecruitingTeam, createTestTeam } from '@streetball/server/test/factories/teams';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { pressButton, submitScore } from '../support/score-entry';
+import { submitScore } from '../support/score-entry';
 
 /** JayRock, DreDay and MikaB, who share a home court. */
 async function createThreeFriends(server) {

@@ -6,8 +6,9 @@ import {
   createOpenTournament,
   registerTestPlayer,
 } from '@streetball/server/test/factories/tournaments';
+import { pressSheetButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { pressSheetButton, typeScore } from '../support/tournament-actions';
+import { typeScore } from '../support/score-entry';
 
 /** In registration order, which is the seed order because every rating is equal. */
 const ENTRANT_NAMES = ['Ava', 'Ben', 'Cam', 'Dee', 'Eli', 'Fay', 'Gus', 'Hal', 'Ivy', 'Jay', 'Kit'];

@@ -1,9 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-// As on a phone: no focus outline, no scroll bars, and a multiline input that grows with its text.
-const BROWSER_STYLES =
-  'input, textarea { outline: none } textarea { field-sizing: content } * { scrollbar-width: none }';
+// As on a phone: no focus outline or scroll bars, a multiline input that grows with its text, and text that can be
+// narrower than its longest word.
+const BROWSER_STYLES = `
+  * { scrollbar-width: none }
+  input, textarea { outline: none }
+  textarea { field-sizing: content }
+  [dir="auto"] { min-width: 0 }
+`;
 
 /** Limits the preview to the width of a large phone. */
 export function PhoneFrame({ children }: PropsWithChildren): ReactNode {

@@ -1,6 +1,7 @@
 import type { ConnectivityAdapter, KeyValueStorage, LocationAdapter } from '../src/platform/capabilities';
 import type { Platform } from '../src/platform/platform';
 import { PreviewDateTimePicker } from './preview-date-time-picker';
+import { fetchWithSimulatedFault } from './preview-fetch';
 import { previewMap } from './preview-map';
 import { createPreviewPush } from './preview-push';
 import { getPreviewSettings, updatePreviewSettings } from './preview-settings';
@@ -37,7 +38,7 @@ const simulatedLocation: LocationAdapter = {
 export function createPreviewPlatform(): Platform {
   return {
     apiUrl: getPreviewSettings().apiUrl,
-    fetch: (url, init) => fetch(url, init),
+    fetch: fetchWithSimulatedFault,
     WebSocket,
     getNow: () => new Date(getPreviewSettings().now ?? Date.now()),
     createId: () => crypto.randomUUID(),

@@ -10,6 +10,10 @@ export interface PreviewSettings {
   locationPermission: PermissionStatus;
   pushPermission: PermissionStatus;
   isMapReachable: boolean;
+  /** The system's text size, where 2 is 200%. */
+  fontScale: number;
+  /** `pending` holds every API call, with no timeout, until the setting changes. `serverError` answers each with 500. */
+  apiFault: 'pending' | 'serverError' | null;
 }
 
 const DEFAULT_SETTINGS: PreviewSettings = {
@@ -20,6 +24,8 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   locationPermission: 'granted',
   pushPermission: 'undetermined',
   isMapReachable: true,
+  fontScale: 1,
+  apiFault: null,
 };
 
 export function getPreviewSettings(): PreviewSettings {
@@ -28,4 +34,10 @@ export function getPreviewSettings(): PreviewSettings {
 
 export function updatePreviewSettings(changes: Partial<PreviewSettings>): void {
   localStorage.setItem('preview', JSON.stringify({ ...getPreviewSettings(), ...changes }));
+}
+
+/** Calls `listener` on each `storage` event, which the browser sends for a change from another tab. */
+export function subscribeToPreviewSettings(listener: () => void): () => void {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
 }
