@@ -70,7 +70,9 @@ async function addSocialActivity(server: TestServer, { player, opponent }) {
   const reportId = await createTestReport(opponent, 'message', message.id);
   await createTestReport(player, 'user', opponent.id);
   const note = `${PROFILE.displayName} wrote "${text}"`;
-  await performTestAction(await createTestModerator(server), 'dismissReport', { reportId, note });
+  const moderator = await createTestModerator(server);
+  await performTestAction(moderator, 'dismissReport', { reportId, note });
+  await performTestAction(moderator, 'correctBirthDate', { playerId: player.id, birthDate: PROFILE.birthDate });
 
   const blockedPlayer = await createTestPlayer(server);
   await player.call('blockPlayer', { playerId: blockedPlayer.id });

@@ -28,7 +28,7 @@ async function deleteActivePlayer(server) {
   return activity;
 }
 
-describe('the player of these tests', () => {
+describe('createActivePlayer', () => {
   it('has a row in every column that a deletion erases', async ({ server }) => {
     const { player } = await createActivePlayer(server);
 

@@ -19,6 +19,14 @@ export const EXPORT_SECTIONS: Record<string, SectionQueryBuilder> = {
       .selectFrom('reports')
       .select(['targetType', 'targetId', 'reason', 'details', 'status', 'createdAt'])
       .where('reporterId', '=', userId),
+  // A dismissal would disclose a report, and a note can name its reporter.
+  moderationActions: (database, userId) =>
+    database
+      .selectFrom('moderationActions')
+      .select(['type', 'createdAt'])
+      .where('subjectId', '=', userId)
+      .where('type', '<>', 'dismiss_report')
+      .orderBy('sequenceNumber'),
   notificationPreferences: (database, userId) =>
     database.selectFrom('notificationPreferences').select(['category', 'isEnabled']).where('userId', '=', userId),
   notifications: (database, userId) =>
@@ -27,6 +35,14 @@ export const EXPORT_SECTIONS: Record<string, SectionQueryBuilder> = {
       .select(['category', 'title', 'body', 'createdAt', 'readAt'])
       .where('userId', '=', userId)
       .orderBy('sequenceNumber'),
+  homeCourtAlerts: (database, userId) =>
+    database.selectFrom('homeCourtAlerts').select('sentAt').where('userId', '=', userId),
+  channels: (database, userId) =>
+    database
+      .selectFrom('channelMembers')
+      .innerJoin('channels', 'channels.id', 'channelMembers.channelId')
+      .select(['channelId', 'kind', 'refId', 'lastReadSequenceNumber'])
+      .where('userId', '=', userId),
   messages: (database, userId) =>
     database
       .selectFrom('messages')
@@ -44,9 +60,16 @@ export const EXPORT_SECTIONS: Record<string, SectionQueryBuilder> = {
       .selectFrom('runs')
       .innerJoin('courts', 'courts.id', 'runs.courtId')
       .select(['runs.id', 'courts.name as courtName', 'startsAt', 'skillMin', 'skillMax', 'playerCap'])
-      .select(['note', 'seriesId', 'cancelledAt'])
+      .select(['note', 'seriesId', 'runs.createdAt', 'cancelledAt'])
       .where('hostId', '=', userId)
       .orderBy('startsAt'),
+  hostedRunSeries: (database, userId) =>
+    database
+      .selectFrom('runSeries')
+      .select(['id', 'courtId', 'firstStartsAt', 'skillMin', 'skillMax', 'playerCap'])
+      .select(['note', 'isHostPlaying', 'cancelledAt'])
+      .where('hostId', '=', userId)
+      .orderBy('firstStartsAt'),
   runAnnouncements: (database, userId) =>
     database
       .selectFrom('runAnnouncements')
@@ -63,6 +86,12 @@ export const EXPORT_SECTIONS: Record<string, SectionQueryBuilder> = {
       .orderBy('startsAt'),
   waitlistedRuns: (database, userId) =>
     database.selectFrom('runWaitlistEntries').select('runId').where('userId', '=', userId),
+  runRemovals: (database, userId) => database.selectFrom('runRemovals').select('runId').where('userId', '=', userId),
+  // `isPending` is omitted from both, because a block clears it.
+  sentRunInvitations: (database, userId) =>
+    database.selectFrom('runInvitations').select(['runId', 'userId as inviteeId']).where('inviterId', '=', userId),
+  receivedRunInvitations: (database, userId) =>
+    database.selectFrom('runInvitations').select(['runId', 'inviterId']).where('userId', '=', userId),
   teams: (database, userId) =>
     database
       .selectFrom('teamMembers')
@@ -73,13 +102,20 @@ export const EXPORT_SECTIONS: Record<string, SectionQueryBuilder> = {
   offers: (database, userId) =>
     database
       .selectFrom('offers')
-      .select(['id', 'format', 'courtId', 'posterTeamId', 'slots', 'status', 'createdAt'])
+      .select(['id', 'format', 'courtId', 'posterTeamId', 'playerIds', 'opponentUserId', 'opponentTeamId'])
+      .select(['slots', 'status', 'createdAt'])
       .where('posterUserId', '=', userId)
+      .orderBy('createdAt'),
+  receivedChallenges: (database, userId) =>
+    database
+      .selectFrom('offers')
+      .select(['id', 'posterUserId', 'courtId', 'slots', 'status', 'createdAt'])
+      .where('opponentUserId', '=', userId)
       .orderBy('createdAt'),
   offerRequests: (database, userId) =>
     database
       .selectFrom('offerRequests')
-      .select(['offerId', 'requesterTeamId', 'startsAt', 'message', 'status', 'createdAt'])
+      .select(['offerId', 'requesterTeamId', 'playerIds', 'startsAt', 'message', 'status', 'createdAt'])
       .where('requesterUserId', '=', userId)
       .orderBy('createdAt'),
   matches: (database, userId) =>
@@ -90,6 +126,23 @@ export const EXPORT_SECTIONS: Record<string, SectionQueryBuilder> = {
       .select(['matchId', 'format', 'courts.name as courtName', 'scheduledAt', 'status', 'side', 'scoreA', 'scoreB'])
       .where('userId', '=', userId)
       .orderBy('scheduledAt'),
+  scoreSubmissions: (database, userId) =>
+    database
+      .selectFrom('matchPlayers')
+      .innerJoin('matchSubmissions as submissions', (join) =>
+        join
+          .onRef('submissions.matchId', '=', 'matchPlayers.matchId')
+          .onRef('submissions.side', '=', 'matchPlayers.side'),
+      )
+      .select(['submissions.matchId', 'scoreA', 'scoreB', 'firstSubmittedAt'])
+      .where('userId', '=', userId)
+      .orderBy('firstSubmittedAt'),
+  ratings: (database, userId) =>
+    database
+      .selectFrom('ratings')
+      .select(['format', 'rating', 'winCount', 'lossCount'])
+      .where('format', '=', '1v1')
+      .where('competitorId', '=', userId),
   ratingChanges: (database, userId) =>
     database
       .selectFrom('ratingChanges')
@@ -106,14 +159,28 @@ export const EXPORT_SECTIONS: Record<string, SectionQueryBuilder> = {
   organisedTournaments: (database, userId) =>
     database
       .selectFrom('tournaments')
-      .select(['id', 'name', 'format', 'courtId', 'startsAt', 'size', 'status'])
+      .select(['id', 'name', 'format', 'courtId', 'startsAt', 'size', 'status', 'createdAt'])
       .where('organiserId', '=', userId)
       .orderBy('startsAt'),
   enteredTournaments: (database, userId) =>
     database
       .selectFrom('tournamentPlayers')
       .innerJoin('tournaments', 'tournaments.id', 'tournamentPlayers.tournamentId')
-      .select(['tournamentId', 'name', 'format', 'startsAt', 'status', 'entrantId', 'championId'])
+      .innerJoin('tournamentEntries as entries', (join) =>
+        join
+          .onRef('entries.tournamentId', '=', 'tournaments.id')
+          .onRef('entries.entrantId', '=', 'tournamentPlayers.entrantId'),
+      )
+      .select([
+        'entries.tournamentId',
+        'name',
+        'format',
+        'startsAt',
+        'status',
+        'entries.entrantId',
+        'seed',
+        'championId',
+      ])
       .where('userId', '=', userId)
       .orderBy('startsAt'),
 };
