@@ -23,3 +23,12 @@ export function buildParticipantSql(userId: string): RawBuilder<boolean> {
     where teams.captain_id = ${userId} and teams.archived_at is null and team_matches.format = '3v3'
   )`;
 }
+
+/** Holds unless the match would show an outsider where an under-16 plays, which a corrected birth date can cause. */
+export function buildListableSql(viewerId: string, now: Date): RawBuilder<boolean> {
+  return sql`(
+    select bool_or(users.id = ${viewerId}) or bool_and(users.sixteenth_birthday_at <= ${now})
+    from match_players join users on users.id = match_players.user_id
+    where match_players.match_id = matches.id
+  )`;
+}

@@ -6,7 +6,7 @@ import type { QueryContext } from '../../infrastructure/context';
 import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 import { buildEarlierTimeSql } from '../../infrastructure/database/time-sql';
 import type { Viewer } from '../../infrastructure/session';
-import { buildParticipantSql, buildPlayedBySql } from './match-conditions';
+import { buildListableSql, buildParticipantSql, buildPlayedBySql } from './match-conditions';
 import { buildMatchQuery, loadMatchRecords, type MatchQuery } from './match-records';
 import { findMatchSummaries, mapMatchSummary } from './match-summaries';
 
@@ -72,6 +72,7 @@ export async function listMatchHistory(
     query
       .where(buildPlayedBySql(kind, id))
       .where('status', '=', 'confirmed')
+      .where(buildListableSql(viewer.id, context.now))
       .where(isAfterCursor)
       .orderBy('scheduledAt', 'desc')
       .orderBy('matches.id', 'desc')

@@ -13,7 +13,7 @@ import {
   createTestOffer,
 } from '../../../test/factories/offers';
 import { createTestPlayer, signInTestPlayer, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
-import { createOpenTournament } from '../../../test/factories/tournaments';
+import { createOpenTournament, finishTestTournament } from '../../../test/factories/tournaments';
 import { it } from '../../../test/fixtures';
 
 async function correctBirthDate(server, player, birthDate = UNDER_SIXTEEN_BIRTH_DATE, overrides = {}) {
@@ -122,6 +122,36 @@ describe('a correction to under 16', () => {
     await correctBirthDate(server, playerA);
 
     expect(await playerB.call('getCourtLeaderboard', { courtId: court.id })).toMatchObject({ crownHolder: null });
+  });
+
+  it.for(['playerA', 'playerB'])('hides the match from an outsider in the history of %s', async (key, { server }) => {
+    const result = await createModeratedResult(server);
+    const outsider = await createTestPlayer(server);
+
+    await correctBirthDate(server, result.playerA);
+
+    expect(await outsider.call('listMatchHistory', { kind: 'player', id: result[key].id })).toMatchObject({
+      matches: [],
+    });
+  });
+
+  it('keeps the match in the history that the opponent sees', async ({ server }) => {
+    const { playerA, playerB, matchId } = await createModeratedResult(server);
+
+    await correctBirthDate(server, playerA);
+
+    expect(await playerB.call('listMatchHistory', { kind: 'player', id: playerB.id })).toMatchObject({
+      matches: [{ id: matchId }],
+    });
+  });
+
+  it("hides the player's title from other players", async ({ server }) => {
+    const { organiser, players, tournamentId } = await createOpenTournament(server, 2);
+    await finishTestTournament(organiser, tournamentId);
+
+    await correctBirthDate(server, players[0]);
+
+    expect(await organiser.call('getPlayer', { playerId: players[0].id })).toMatchObject({ titles: [] });
   });
 
   it.for([

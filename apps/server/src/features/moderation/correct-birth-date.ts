@@ -2,7 +2,7 @@ import { ApiError } from '@streetball/core/contract/api-error';
 import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import { hasReachedAge, MINIMUM_AGE } from '@streetball/core/rules/age';
 import type { ServerContext } from '../../infrastructure/context';
-import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
+import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/job';
 import type { Viewer } from '../../infrastructure/session';
 import { applyRosterChangeToMatches } from '../matches/apply-roster-change';
@@ -72,23 +72,5 @@ export function correctBirthDate(
         ? 'Ranked is 16+, so your offers, matches and tournament entries have ended. Runs, teams and chat stay open.'
         : 'You can check it in Settings.',
     });
-  });
-}
-
-/** Returns a player whom a correction took off the global leaderboard to it, from their sixteenth birthday. */
-export function relistPlayersOfAge(context: ServerContext): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const users = await transaction.database
-      .selectFrom('moderationActions')
-      .innerJoin('users', 'users.id', 'moderationActions.subjectId')
-      .innerJoin('ratings', (join) => join.onRef('competitorId', '=', 'users.id').on('format', '=', '1v1'))
-      .select('users.id')
-      .distinct()
-      .where('type', '=', 'correct_birth_date')
-      .where('isRetired', '=', true)
-      .where('deletedAt', 'is', null)
-      .where('sixteenthBirthdayAt', '<=', transaction.now)
-      .execute();
-    for (const user of users) await relistEligiblePlayer(transaction, user.id);
   });
 }

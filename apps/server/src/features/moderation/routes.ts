@@ -4,13 +4,14 @@ import { EVERY_HOUR } from '../../infrastructure/jobs/job';
 import { listAuditEntries } from './audit-log';
 import { blockUser } from './block-user';
 import { removeReportedMessage, renameTeam } from './content-actions';
-import { correctBirthDate, relistPlayersOfAge } from './correct-birth-date';
+import { correctBirthDate } from './correct-birth-date';
 import { editCourt, hideCourt, restoreCourt } from './court-actions';
 import { dismissReport } from './dismiss-report';
 import { getModerationCase, getReport } from './get-case';
 import { decideMatchDispute, reverseConfirmedMatch } from './match-actions';
 import { mergeCourt } from './merge-court';
 import { reinstatePlayer, resetDisplayName, suspendPlayer } from './player-actions';
+import { relistPlayersOfAge } from './relist-players-of-age';
 import { listReports } from './report-queue';
 import { searchModerationTargets } from './search-targets';
 

@@ -36,10 +36,15 @@ async function getSchedule(context: QueryContext, viewer: Viewer): Promise<Activ
  * that either one prevents is refused only when it is sent, with the same error for both causes.
  */
 export async function getPlayer(context: QueryContext, viewer: Viewer, playerId: string): Promise<PlayerPage> {
-  const { database } = context;
+  const { database, now } = context;
   const account = await database
     .selectFrom('users')
-    .select(['deletedAt', 'suspendedAt', buildBlockedBySql('users.id', viewer.id).as('isBlocked')])
+    .select([
+      'deletedAt',
+      'suspendedAt',
+      'sixteenthBirthdayAt',
+      buildBlockedBySql('users.id', viewer.id).as('isBlocked'),
+    ])
     .where('id', '=', playerId)
     .executeTakeFirst();
   const [player] = await findPublicPlayers(context, viewer, [playerId]);
@@ -49,11 +54,13 @@ export async function getPlayer(context: QueryContext, viewer: Viewer, playerId:
   if (account.suspendedAt) return { status: 'suspended', id: playerId, displayName: player.displayName, isBlocked };
 
   const isSelf = playerId === viewer.id;
+  // A title names a court. A player under 16 holds one only after a corrected birth date.
+  const areTitlesVisible = isSelf || account.sixteenthBirthdayAt <= now;
   const [rating, history, crowns, titles, runCount, disputeVoidCount, schedule] = await Promise.all([
     getRatingOverview(context, '1v1', playerId),
     listMatchHistory(context, viewer, { kind: 'player', id: playerId }, RECENT_MATCH_COUNT),
     findHeldCrowns(context, playerId),
-    findPlayerTitles(database, playerId),
+    areTitlesVisible ? findPlayerTitles(database, playerId) : [],
     countPlayedRuns(context, playerId),
     countDisputeVoids(database, 'player', playerId),
     isSelf ? getSchedule(context, viewer) : null,
