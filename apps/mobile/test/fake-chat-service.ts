@@ -105,6 +105,7 @@ export class FakeChatService implements ChatService {
     return {
       ...description,
       members: channel.members,
+      match: null,
       blockedPlayerIds,
       sendRefusalReason: blockedPlayerIds.includes(description.counterpart.id) ? 'blocked_by_viewer' : null,
       messages: channel.messages.slice(-MESSAGE_PAGE_SIZE),

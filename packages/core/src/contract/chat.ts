@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { MESSAGE_MAX_LENGTH } from '../rules/chat';
 import { HOUR_MS } from '../rules/durations';
 import { createIntegerSchema, createParagraphSchema, emptySchema, idSchema, timestampSchema } from './fields';
+import { matchSummarySchema } from './matches';
 import type { RouteTable } from './route-definition';
 import { playerSummarySchema } from './users';
 
@@ -54,6 +55,8 @@ export type ChannelSummary = v.InferOutput<typeof channelSummarySchema>;
 const threadSchema = v.object({
   ...channelSchema.entries,
   members: v.array(playerSummarySchema),
+  /** Null unless this is a match channel. */
+  match: v.nullable(matchSummarySchema),
   /** The players whose messages the app collapses. */
   blockedPlayerIds: v.array(idSchema),
   /** A block by the other player is never reported here, because a blocked player is not told. */

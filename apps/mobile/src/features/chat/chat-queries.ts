@@ -32,6 +32,6 @@ export function useChannels(): UseQueryResult<ChannelSummary[]> {
 
 export function useThread(channelId: string): UseQueryResult<Thread> {
   const { service } = useChat();
-  const topics: QueryTopic[] = [`channel:${channelId}`, 'account:blocks'];
+  const topics: QueryTopic[] = [`channel:${channelId}`, 'account:blocks', 'account:ranked'];
   return useChatQuery(getThreadQueryKey(channelId), () => fetchThread(service, channelId), topics);
 }

@@ -62,7 +62,7 @@ function ThreadView({ thread }: { thread: Thread }): ReactNode {
         }
         isScrollable={false}
       >
-        {thread.kind === 'match' && thread.refId !== null ? <ThreadMatchCard matchId={thread.refId} /> : <Divider />}
+        {thread.match ? <ThreadMatchCard match={thread.match} /> : <Divider />}
         <MessageList thread={thread} listRef={listRef} />
         <ThreadFooter thread={thread} onQueued={handleQueuedMessage} />
       </Screen>

@@ -15,7 +15,7 @@ function getSendRefusalReason(
   return blockedPlayerIds.includes(recipient.id) ? 'blocked_by_viewer' : null;
 }
 
-export async function getThread(database: Database, viewer: Viewer, channelId: string): Promise<Thread> {
+export async function getThread(database: Database, viewer: Viewer, channelId: string): Promise<Omit<Thread, 'match'>> {
   const { lastSequenceNumber, ...channel } = await getMembership(database, channelId, viewer.id);
   const [{ counterpart }, members, blocks, messages] = await Promise.all([
     database

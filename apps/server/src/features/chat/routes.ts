@@ -1,7 +1,7 @@
 import type { Feature } from '../../infrastructure/feature';
 import { handleCommandRoute, handleRoute } from '../../infrastructure/http/route-handler';
 import { handleJob } from '../../infrastructure/jobs/job';
-import { getThread, listMessages } from './get-thread';
+import { listMessages } from './get-thread';
 import { listChannels } from './list-channels';
 import { markChannelRead } from './mark-channel-read';
 import { findMemberIds } from './membership';
@@ -18,7 +18,6 @@ export const chatFeature: Feature = {
     handleRoute('openDirectChannel', async ({ context, viewer, input }) => ({
       channelId: await openDirectChannel(context, viewer, input.playerId),
     })),
-    handleRoute('getThread', ({ context, viewer, input }) => getThread(context.database, viewer, input.channelId)),
     handleRoute('listMessages', async ({ context, viewer, input }) => ({
       messages: await listMessages(context.database, viewer, input),
     })),

@@ -4,6 +4,7 @@ import { handleRoute } from '../../infrastructure/http/route-handler';
 import { EVERY_MINUTE } from '../../infrastructure/jobs/job';
 import { cancelMatch } from './cancel-match';
 import { getMatch } from './get-match';
+import { getThreadWithMatch } from './get-thread-with-match';
 import { markMatchResultSeen } from './mark-result-seen';
 import { listMatchHistory } from './match-lists';
 import { processMatchTimers } from './process-match-timers';
@@ -16,6 +17,9 @@ export const matchesFeature: Feature = {
   routes: [
     handleRoute('getMatch', ({ context, viewer, input }) =>
       getMatch(createQueryContext(context), viewer, input.matchId),
+    ),
+    handleRoute('getThread', ({ context, viewer, input }) =>
+      getThreadWithMatch(createQueryContext(context), viewer, input.channelId),
     ),
     handleRoute('listMatchHistory', ({ context, viewer, input }) =>
       listMatchHistory(createQueryContext(context), viewer, input),
