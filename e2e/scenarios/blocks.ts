@@ -19,4 +19,15 @@ export const scenarios: Scenario[] = [
       return openApp(player, { path: PATH });
     },
   },
+  {
+    name: 'unblock-confirmation',
+    route: 'settings/blocked',
+    async open({ openApp, signInAs }) {
+      const player = await signInAs('Rook');
+      await player.call('blockPlayer', { playerId: (await signInAs('Buckets')).id });
+      const page = await openApp(player, { path: PATH });
+      await page.getByRole('button', { name: 'Unblock Buckets' }).click();
+      return page;
+    },
+  },
 ];

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { createTestMessage } from '@streetball/server/test/factories/chat';
+import { createTestPlayer } from '@streetball/server/test/factories/players';
 import { randomUUID } from 'node:crypto';
 import { disconnectThread, getComposer, sendChatMessage } from '../support/chat';
 import type { Scenario, ScenarioContext } from '../support/scenario';
@@ -19,11 +21,38 @@ async function blockPlayer({ signInAs }: ScenarioContext, blockerName, blockedNa
   await (await signInAs(blockerName)).call('blockPlayer', { playerId: (await signInAs(blockedName)).id });
 }
 
+function openTeamThread(context: ScenarioContext) {
+  return openThread(context, ({ kind, lastMessage }) => kind === 'team' && lastMessage?.kind === 'text');
+}
+
+async function sendRefusedMessage(context: ScenarioContext) {
+  await blockPlayer(context, 'Lefty', 'JayRock');
+  const page = await openDirectThread(context, 'Lefty');
+  await sendChatMessage(page, 'Are you coming tonight?');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  return page;
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'list',
     route: 'chats',
     open: async ({ openApp, signInAs }) => openApp(await signInAs('JayRock'), { path: '/chats' }),
+  },
+  {
+    name: 'new-message',
+    route: 'chats',
+    async open({ openApp, signInAs }) {
+      const page = await openApp(await signInAs('JayRock'), { path: '/chats' });
+      await page.getByRole('button', { name: 'New message' }).click();
+      await expect(page.getByText('From your recent runs')).toBeVisible();
+      return page;
+    },
+  },
+  {
+    name: 'match-empty',
+    route: THREAD_ROUTE,
+    open: (context) => openThread(context, ({ kind, lastMessage }) => kind === 'match' && lastMessage === null),
   },
   {
     name: 'match-offline',
@@ -39,11 +68,7 @@ export const scenarios: Scenario[] = [
       return page;
     },
   },
-  {
-    name: 'team',
-    route: THREAD_ROUTE,
-    open: (context) => openThread(context, ({ kind, lastMessage }) => kind === 'team' && lastMessage?.kind === 'text'),
-  },
+  { name: 'team', route: THREAD_ROUTE, open: openTeamThread },
   { name: 'direct', route: THREAD_ROUTE, open: (context) => openDirectThread(context, 'MikaB') },
   {
     name: 'options',
@@ -56,14 +81,45 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'refused',
+    name: 'message-actions',
     route: THREAD_ROUTE,
     async open(context) {
-      await blockPlayer(context, 'Lefty', 'JayRock');
-      const page = await openDirectThread(context, 'Lefty');
-      await sendChatMessage(page, 'Are you coming tonight?');
-      await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+      const page = await openDirectThread(context, 'MikaB');
+      await page.getByRole('button', { name: /Post an offer/ }).hover();
+      await page.mouse.down();
+      await expect(page.getByRole('button', { name: 'Report message' })).toBeVisible();
       return page;
+    },
+  },
+  { name: 'refused', route: THREAD_ROUTE, open: sendRefusedMessage },
+  {
+    name: 'list-with-refused-message',
+    route: 'chats',
+    async open(context) {
+      const page = await sendRefusedMessage(context);
+      await page.goto('/chats');
+      await expect(page.getByText('1 message not sent')).toBeVisible();
+      return page;
+    },
+  },
+  {
+    name: 'team-with-blocked-player',
+    route: THREAD_ROUTE,
+    async open(context) {
+      await blockPlayer(context, 'JayRock', 'Priya');
+      return openTeamThread(context);
+    },
+  },
+  {
+    name: 'deleted-player',
+    route: THREAD_ROUTE,
+    async open({ server, openApp, signInAs }) {
+      const [viewer, sender] = [await signInAs('JayRock'), await createTestPlayer(server)];
+      const { channelId } = await sender.call('openDirectChannel', { playerId: viewer.id });
+      await createTestMessage(server, sender, channelId, 'Last run before I move');
+      await createTestMessage(server, viewer, channelId, 'Good luck out there');
+      await sender.call('deleteAccount');
+      return openApp(viewer, { path: `/chats/${channelId}` });
     },
   },
   {

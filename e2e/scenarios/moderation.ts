@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
+import { performTestAction } from '@streetball/server/test/factories/moderation';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
 const REPORT_ROUTE = 'moderation/reports/[reportId]';
+const COURT_FORM_ROUTE = 'moderation/courts/[courtId]/edit';
 
 async function openAsModerator({ openApp, signInAs }: ScenarioContext, path: string) {
   return openApp(await signInAs('Ref Rae'), { path });
@@ -28,6 +30,10 @@ function openCase(context: ScenarioContext, targetType: string, targetId: string
   return openAsModerator(context, `/moderation/case?targetType=${targetType}&targetId=${targetId}`);
 }
 
+async function openCourtForm(context: ScenarioContext) {
+  return openAsModerator(context, `/moderation/courts/${await context.getCourtId('The Cage')}/edit`);
+}
+
 export const scenarios: Scenario[] = [
   { name: 'queue', route: 'moderation', open: (context) => openSegment(context, 'Open') },
   { name: 'closed', route: 'moderation', open: (context) => openSegment(context, 'Closed') },
@@ -49,6 +55,24 @@ export const scenarios: Scenario[] = [
     name: 'birth-date',
     route: REPORT_ROUTE,
     open: async (context) => pressButton(await openReport(context, 'user'), 'Correct date of birth'),
+  },
+  {
+    name: 'birth-date-under-13',
+    route: REPORT_ROUTE,
+    async open(context) {
+      const page = await pressButton(await openReport(context, 'user'), 'Correct date of birth');
+      await pressButton(page, 'Date of birth: Pick a date');
+      await page.getByLabel('Picked date').fill('2016-05-01');
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Save date of birth');
+      await expect(page.getByRole('button', { name: 'Delete the account' })).toBeVisible();
+      return page;
+    },
+  },
+  {
+    name: 'search-start',
+    route: 'moderation/search',
+    open: (context) => openAsModerator(context, '/moderation/search'),
   },
   {
     name: 'search',
@@ -83,10 +107,52 @@ export const scenarios: Scenario[] = [
       return pressButton(await openCase(context, 'match', id), 'Decide dispute');
     },
   },
+  { name: 'edit-court', route: COURT_FORM_ROUTE, open: openCourtForm },
   {
-    name: 'edit-court',
-    route: 'moderation/courts/[courtId]/edit',
-    open: async (context) =>
-      openAsModerator(context, `/moderation/courts/${await context.getCourtId('The Cage')}/edit`),
+    name: 'move-pin',
+    route: COURT_FORM_ROUTE,
+    async open(context) {
+      const page = await openCourtForm(context);
+      await page.getByRole('switch', { name: 'Move the pin' }).click();
+      return page;
+    },
+  },
+  {
+    name: 'rename-team',
+    route: 'moderation/case',
+    async open(context) {
+      const teams = context.server.database.selectFrom('teams').select('id');
+      const { id } = await teams.where('name', '=', 'No Fouls').executeTakeFirstOrThrow();
+      const page = await pressButton(await openCase(context, 'team', id), 'Rename team');
+      await page.getByLabel('New name').fill('X');
+      return page;
+    },
+  },
+  {
+    name: 'conflict-of-interest',
+    route: 'moderation/case',
+    open: async (context) => openCase(context, 'user', (await context.signInAs('Ref Rae')).id),
+  },
+  {
+    name: 'hidden-court',
+    route: 'moderation/case',
+    async open(context) {
+      const courtId = await context.getCourtId('Norris Square');
+      await performTestAction(await context.signInAs('Ref Rae'), 'hideCourt', {
+        courtId,
+        note: 'Closed for building work.',
+      });
+      return openCase(context, 'court', courtId);
+    },
+  },
+  {
+    name: 'empty-queue',
+    route: 'moderation',
+    async open(context) {
+      const moderator = await context.signInAs('Ref Rae');
+      const { reports } = await moderator.call('listReports', { status: 'open' });
+      for (const { id } of reports) await performTestAction(moderator, 'dismissReport', { reportId: id });
+      return openSegment(context, 'Open');
+    },
   },
 ];

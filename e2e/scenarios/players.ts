@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { performTestAction } from '@streetball/server/test/factories/moderation';
-import { createTestPlayer } from '@streetball/server/test/factories/players';
+import { createTestPlayer, UNDER_SIXTEEN_BIRTH_DATE } from '@streetball/server/test/factories/players';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
 const PROFILE_ROUTE = 'players/[playerId]';
@@ -33,6 +33,19 @@ export const scenarios: Scenario[] = [
     name: 'own-profile-under-16',
     route: 'profile',
     open: async ({ openApp, signInAs }) => openApp(await signInAs('Lil Theo'), { path: '/profile' }),
+  },
+  {
+    name: 'own-profile-under-16-without-home-court',
+    route: 'profile',
+    open: async ({ server, openApp }) =>
+      openApp(await createTestPlayer(server, { displayName: 'Junior', birthDate: UNDER_SIXTEEN_BIRTH_DATE }), {
+        path: '/profile',
+      }),
+  },
+  {
+    name: 'own-profile-moderator',
+    route: 'profile',
+    open: async ({ openApp, signInAs }) => openApp(await signInAs('Ref Rae'), { path: '/profile' }),
   },
   { name: 'profile', route: PROFILE_ROUTE, open: (context) => openProfile(context, 'JayRock', 'MikaB') },
   {
@@ -70,6 +83,15 @@ export const scenarios: Scenario[] = [
       const { id } = await createTestPlayer(server, { displayName: 'Loudmouth' });
       await performTestAction(await signInAs('Ref Rae'), 'suspendPlayer', { playerId: id });
       return openApp(await signInAs('JayRock'), { path: `/players/${id}` });
+    },
+  },
+  {
+    name: 'profile-deleted',
+    route: PROFILE_ROUTE,
+    async open({ server, openApp, signInAs }) {
+      const player = await createTestPlayer(server);
+      await player.call('deleteAccount');
+      return openApp(await signInAs('JayRock'), { path: `/players/${player.id}` });
     },
   },
   {

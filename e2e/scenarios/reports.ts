@@ -17,6 +17,17 @@ export const scenarios: Scenario[] = [
   },
   { name: 'player', route: 'report', open: openPlayerReport },
   {
+    name: 'details-missing',
+    route: 'report',
+    async open(context) {
+      const page = await openPlayerReport(context);
+      await page.getByRole('radio', { name: 'Something else' }).click();
+      await page.getByRole('button', { name: 'Send report' }).click();
+      await page.getByText('Tell us what is wrong').scrollIntoViewIfNeeded();
+      return page;
+    },
+  },
+  {
     name: 'sent',
     route: 'report',
     async open(context) {

@@ -6,7 +6,6 @@ import { courtErrorStatuses } from './courts';
 import { matchErrorStatuses } from './matches';
 import { moderationErrorStatuses } from './moderation';
 import { offerErrorStatuses } from './offers';
-import { reportErrorStatuses } from './reports';
 import { runErrorStatuses } from './runs';
 import { teamErrorStatuses } from './teams';
 import { tournamentErrorStatuses } from './tournaments';
@@ -32,7 +31,6 @@ export const ERROR_STATUSES = {
   ...userErrorStatuses,
   ...authErrorStatuses,
   ...blockErrorStatuses,
-  ...reportErrorStatuses,
   ...chatErrorStatuses,
   ...teamErrorStatuses,
   ...runErrorStatuses,

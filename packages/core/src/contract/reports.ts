@@ -41,5 +41,3 @@ export const reportRoutes = {
     output: emptySchema,
   },
 } as const satisfies RouteTable;
-
-export const reportErrorStatuses = {} as const;

@@ -10,7 +10,6 @@ import { courtErrorTexts } from './courts';
 import { matchErrorTexts } from './matches';
 import { moderationErrorTexts } from './moderation';
 import { offerErrorTexts } from './offers';
-import { reportErrorTexts } from './reports';
 import { runErrorTexts } from './runs';
 import { teamErrorTexts } from './teams';
 import { tournamentErrorTexts } from './tournaments';
@@ -26,7 +25,6 @@ export const ERROR_TEXTS: Record<ErrorCode | NetworkError['code'], string> = {
   ...authErrorTexts,
   ...runErrorTexts,
   ...blockErrorTexts,
-  ...reportErrorTexts,
   ...chatErrorTexts,
   ...teamErrorTexts,
   ...matchErrorTexts,

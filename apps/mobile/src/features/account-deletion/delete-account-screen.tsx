@@ -1,9 +1,9 @@
 import { ERASED_DATA_DESCRIPTIONS, RETAINED_DATA_DESCRIPTIONS } from '@streetball/core/rules/account-deletion';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon, type IconComponent } from '../../ui/icon';
@@ -42,7 +42,7 @@ function DescriptionList({ title, descriptions, icon, iconColor }: DescriptionLi
 }
 
 export function DeleteAccountScreen(): ReactNode {
-  const { id, displayName, email } = useProfile();
+  const { displayName, email } = useProfile();
   const { endSession } = useSession();
   const { showConfirmation } = useSheets();
   const deleteAccount = useApiMutation('deleteAccount', {
@@ -80,7 +80,7 @@ export function DeleteAccountScreen(): ReactNode {
           Deleting is immediate and can’t be undone. You can take a copy of your data first.
         </Text>
         <ListCard>
-          <ListRow leading={<Avatar id={id} name={displayName} />} title={displayName} subtitle={email} />
+          <ListRow icon={UserCircleIcon} title={displayName} subtitle={email} />
           <ExportDataRow />
         </ListCard>
       </Column>

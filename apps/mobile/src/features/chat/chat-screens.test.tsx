@@ -30,6 +30,17 @@ describe('ChatsScreen', () => {
     expect(await screen.findByRole('button', { name: 'Find a player' })).toBeOnTheScreen();
   });
 
+  it('opens the thread of the player who is picked for a new message', async () => {
+    const { viewer, other, channelId } = createConversation();
+    const searchPlayers = () => ({ players: [{ ...other.player, skillLevel: 4, homeCourt: null }] });
+    await renderChat('/chats', viewer, { searchPlayers, openDirectChannel: () => ({ channelId }) });
+    fireEvent.press(await screen.findByRole('button', { name: 'New message' }));
+
+    fireEvent.press(await screen.findByText('DreDay'));
+
+    expect(await screen.findByRole('button', { name: 'Open DreDay' })).toBeOnTheScreen();
+  });
+
   it('shows the last message and the unread count of a channel', async () => {
     const { viewer, receiveText } = createConversation('Glass Cleaners');
     await receiveText('Practice at 6');

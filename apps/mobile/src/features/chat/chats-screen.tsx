@@ -3,7 +3,7 @@ import type { ChannelSummary } from '@streetball/core/contract/chat';
 import { router } from 'expo-router';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { formatCount } from '../../ui/format';
@@ -17,10 +17,7 @@ import { useRefreshControl } from '../../ui/use-refresh-control';
 import { ChannelRow } from './channel-row';
 import { useOutboxEntries } from './chat-provider';
 import { useChannels } from './chat-queries';
-
-function openPlayerSearch(): void {
-  router.push('/players/search');
-}
+import { NewMessageSheet } from './new-message-sheet';
 
 /** A refused message can belong to a channel that is not listed: a new direct channel, or one that the player has left. */
 function RefusedMessagesNotice(): ReactNode {
@@ -65,29 +62,37 @@ function ChannelList({
 
 export function ChatsScreen(): ReactNode {
   const query = useChannels();
-  const header = {
-    kind: 'tab',
-    title: 'Chats',
-    actions: <IconButton label="New message" icon={NotePencilIcon} variant="primary" onPress={openPlayerSearch} />,
-  } as const;
-
-  if (query.data && query.data.length > 0) {
-    return (
-      <Screen {...header} isScrollable={false}>
-        <ChannelList channels={query.data} onRefresh={query.refetch} />
-      </Screen>
-    );
-  }
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
+  const channels = query.data ?? [];
   return (
-    <Screen {...header} onRefresh={query.refetch}>
-      <RefusedMessagesNotice />
-      <QueryView query={query}>
-        {() => (
-          <EmptyState title="No chats yet" message="Message a player. Your teams and matches get a chat of their own.">
-            <Button label="Find a player" onPress={openPlayerSearch} />
-          </EmptyState>
+    <>
+      <Screen
+        kind="tab"
+        title="Chats"
+        actions={<IconButton label="New message" icon={NotePencilIcon} variant="primary" onPress={openSheet} />}
+        isScrollable={channels.length === 0}
+        onRefresh={query.refetch}
+      >
+        {channels.length > 0 ? (
+          <ChannelList channels={channels} onRefresh={query.refetch} />
+        ) : (
+          <>
+            <RefusedMessagesNotice />
+            <QueryView query={query}>
+              {() => (
+                <EmptyState
+                  title="No chats yet"
+                  message="Message a player. Your teams and matches get a chat of their own."
+                >
+                  <Button label="Find a player" onPress={openSheet} />
+                </EmptyState>
+              )}
+            </QueryView>
+          </>
         )}
-      </QueryView>
-    </Screen>
+      </Screen>
+      {isSheetOpen && <NewMessageSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }

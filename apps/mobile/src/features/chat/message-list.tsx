@@ -2,8 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Thread } from '@streetball/core/contract/chat';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
-import { useMemo, useState, type ReactNode, type RefObject } from 'react';
-import { ActivityIndicator, type NativeScrollEvent } from 'react-native';
+import { useEffect, useMemo, useState, type ReactNode, type RefObject } from 'react';
+import { ActivityIndicator, Keyboard, type NativeScrollEvent } from 'react-native';
 import { usePlatform } from '../../platform/platform';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -11,7 +11,7 @@ import { Column } from '../../ui/layout';
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE, useTheme } from '../../ui/theme';
 import { useOutboxEntries } from './chat-provider';
 import { ThreadRowView } from './thread-row-view';
-import { buildThreadRows, type ThreadRow } from './thread-rows';
+import { buildThreadRows, createLocalDateGetter, type ThreadRow } from './thread-rows';
 import { useMessageHistory, type MessageHistory } from './use-message-history';
 import { useThreadActions } from './use-thread-actions';
 
@@ -20,6 +20,12 @@ const SCROLL_POSITION_OPTIONS = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
   animateAutoScrollToBottom: false,
+};
+
+const EMPTY_THREAD_TEXTS: Record<Thread['kind'], string> = {
+  dm: 'Say hello and set up a game.',
+  team: 'Everyone on the roster sees what you write here.',
+  match: 'Settle the details: which hoop, and what you play to.',
 };
 
 function isScrolledIntoHistory({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): boolean {
@@ -50,15 +56,25 @@ export function MessageList({ thread, listRef }: MessageListProps): ReactNode {
   const history = useMessageHistory(thread);
   const entries = useOutboxEntries();
   const [isInHistory, setIsInHistory] = useState(false);
+  const getLocalDate = useMemo(() => createLocalDateGetter(timeZone), [timeZone]);
   const rows = useMemo(() => {
     const channelEntries = entries.filter((entry) => entry.channelId === thread.id);
-    return buildThreadRows(history.messages, channelEntries, timeZone);
-  }, [history.messages, entries, thread.id, timeZone]);
+    return buildThreadRows(history.messages, channelEntries, getLocalDate);
+  }, [history.messages, entries, thread.id, getLocalDate]);
+
+  // FlashList follows a shrinking viewport only in small steps, so dropped frames can leave its end behind the keyboard.
+  useEffect(() => {
+    if (isInHistory) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      listRef.current?.scrollToEnd({ animated: false }),
+    );
+    return () => subscription.remove();
+  }, [isInHistory, listRef]);
 
   if (rows.length === 0) {
     return (
       <Column flex={1}>
-        <EmptyState icon={ChatCircleIcon} title="No messages yet" message="Say hello and set up a game." />
+        <EmptyState icon={ChatCircleIcon} title="No messages yet" message={EMPTY_THREAD_TEXTS[thread.kind]} />
       </Column>
     );
   }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { buildThreadRows } from './thread-rows';
+import { buildThreadRows, createLocalDateGetter } from './thread-rows';
 
-const TIME_ZONE = 'America/New_York';
+const getLocalDate = createLocalDateGetter('America/New_York');
 
 function buildMessage(senderId: string, createdAt: string) {
   return { id: randomUUID(), kind: 'text', sender: { id: senderId }, createdAt };
@@ -15,7 +15,7 @@ describe('buildThreadRows', () => {
   ])('sets isFirstOfGroup for %s', (_, senderId, createdAt, isFirstOfGroup) => {
     const messages = [buildMessage('jay', '2027-01-10T18:00:00Z'), buildMessage(senderId, createdAt)];
 
-    expect(buildThreadRows(messages, [], TIME_ZONE)[1]).toMatchObject({ isFirstOfGroup });
+    expect(buildThreadRows(messages, [], getLocalDate)[1]).toMatchObject({ isFirstOfGroup });
   });
 
   it('shows the time before a pause and on the last message', () => {
@@ -24,7 +24,7 @@ describe('buildThreadRows', () => {
     const rows = buildThreadRows(
       times.map((time) => buildMessage('jay', time)),
       [],
-      TIME_ZONE,
+      getLocalDate,
     );
 
     expect(rows.map((row) => row.isTimeShown)).toEqual([false, true, true]);
@@ -36,7 +36,7 @@ describe('buildThreadRows', () => {
     const rows = buildThreadRows(
       times.map((time) => buildMessage('jay', time)),
       [],
-      TIME_ZONE,
+      getLocalDate,
     );
 
     expect(rows.map((row) => row.isFirstOfDay)).toEqual([true, false, true]);
@@ -45,7 +45,7 @@ describe('buildThreadRows', () => {
   it('shows a stored message once while its outbox entry awaits the acknowledgement', () => {
     const message = buildMessage('jay', '2027-01-10T18:00:00Z');
 
-    const rows = buildThreadRows([message], [{ ...message, refusalCode: null }], TIME_ZONE);
+    const rows = buildThreadRows([message], [{ ...message, refusalCode: null }], getLocalDate);
 
     expect(rows.map((row) => row.kind)).toEqual(['message']);
   });

@@ -26,19 +26,24 @@ function getGroupKey(content: RowContent): string {
   return kind === 'text' && sender ? sender.id : id;
 }
 
-// A memoisation cache: without it, each new message would convert the time of every loaded one again.
-const localDates = new WeakMap<object, { timeZone: string; date: string }>();
+type LocalDateGetter = (source: Message | OutboxEntry) => string;
 
-function getLocalDate(source: { createdAt: string }, timeZone: string): string {
-  const cached = localDates.get(source);
-  if (cached?.timeZone === timeZone) return cached.date;
-  const { date } = getWallClock(source.createdAt, timeZone);
-  localDates.set(source, { timeZone, date });
-  return date;
+/** Memoised, or each new message would convert the time of every loaded one again. */
+export function createLocalDateGetter(timeZone: string): LocalDateGetter {
+  const dates = new WeakMap<object, string>();
+  return (source) => {
+    const date = dates.get(source) ?? getWallClock(source.createdAt, timeZone).date;
+    dates.set(source, date);
+    return date;
+  };
 }
 
 /** Lists the stored messages, followed by the outbox entries that are not among them. */
-export function buildThreadRows(messages: Message[], entries: OutboxEntry[], timeZone: string): ThreadRow[] {
+export function buildThreadRows(
+  messages: Message[],
+  entries: OutboxEntry[],
+  getLocalDate: LocalDateGetter,
+): ThreadRow[] {
   const storedIds = new Set(messages.map((message) => message.id));
   const items = [
     ...messages.map((message): RowContent => ({ kind: 'message', message })),
@@ -49,7 +54,7 @@ export function buildThreadRows(messages: Message[], entries: OutboxEntry[], tim
       content,
       id: source.id,
       createdAt: source.createdAt,
-      date: getLocalDate(source, timeZone),
+      date: getLocalDate(source),
       groupKey: getGroupKey(content),
     };
   });

@@ -8,10 +8,12 @@ import { CHANNELS_QUERY_KEY } from './chat-queries';
 interface DirectMessageOpener {
   /** Opens the thread with the player, or shows a toast when that is refused. */
   openDirectMessage: (playerId: string) => void;
-  isPending: boolean;
+  /** The player whose thread is being opened. */
+  pendingPlayerId: string | null;
 }
 
-export function useOpenDirectMessage(): DirectMessageOpener {
+/** `onOpen` is called just before the navigation. */
+export function useOpenDirectMessage(onOpen?: () => void): DirectMessageOpener {
   const { service } = useChat();
   const queryClient = useQueryClient();
 
@@ -22,10 +24,13 @@ export function useOpenDirectMessage(): DirectMessageOpener {
     return channel?.id ?? service.openDirectChannel(playerId);
   }
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, variables } = useMutation({
     mutationFn: getChannelId,
-    onSuccess: (channelId) => router.navigate(`/chats/${channelId}`),
+    onSuccess(channelId) {
+      onOpen?.();
+      router.navigate(`/chats/${channelId}`);
+    },
     onError: showErrorToast,
   });
-  return { openDirectMessage: mutate, isPending };
+  return { openDirectMessage: mutate, pendingPlayerId: isPending ? variables : null };
 }

@@ -8,19 +8,12 @@ import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useSheets, type SheetAction } from '../../ui/sheets-provider';
 import { useBlockPlayer } from '../blocks/use-block-player';
+import { openReportForm } from '../reports/open-report-form';
 import { isGroupChannel } from './message-texts';
 
 interface ThreadActions {
   showThreadActions: () => void;
   showMessageActions: (messageId: string, sender: PlayerSummary) => void;
-}
-
-function createReportAction(label: string, targetType: 'user' | 'message' | 'team', targetId: string): SheetAction {
-  return {
-    label,
-    icon: FlagIcon,
-    onPress: () => router.push({ pathname: '/report', params: { targetType, targetId } }),
-  };
 }
 
 function createProfileAction(playerId: string): SheetAction {
@@ -47,16 +40,20 @@ export function useThreadActions(thread: Thread): ThreadActions {
       return [
         { label: 'View team', icon: UsersThreeIcon, onPress: () => router.push(`/teams/${counterpart.id}`) },
         {
-          ...createReportAction('Report team', 'team', counterpart.id),
+          label: 'Report team',
           description: 'To report or block one player, hold their message',
+          icon: FlagIcon,
+          onPress: () => openReportForm('team', counterpart.id),
         },
       ];
     }
     return [
       createProfileAction(counterpart.id),
       {
-        ...createReportAction(`Report ${counterpart.name}`, 'user', counterpart.id),
+        label: `Report ${counterpart.name}`,
         description: 'To report one message, hold it',
+        icon: FlagIcon,
+        onPress: () => openReportForm('user', counterpart.id),
       },
       createBlockAction({ id: counterpart.id, displayName: counterpart.name }),
     ];
@@ -75,7 +72,7 @@ export function useThreadActions(thread: Thread): ThreadActions {
     showMessageActions: (messageId, sender) =>
       showActions(sender.displayName, [
         createProfileAction(sender.id),
-        createReportAction('Report message', 'message', messageId),
+        { label: 'Report message', icon: FlagIcon, onPress: () => openReportForm('message', messageId, sender.id) },
         createBlockAction(sender),
       ]),
   };

@@ -33,6 +33,7 @@ interface ActionSheetProps<Name extends ModerationActionName> extends PropsWithC
   confirmLabel: string;
   successText: string;
   isDestructive?: boolean;
+  onSuccess?: () => void;
   onRefusal?: Partial<Record<ErrorCode, (error: ApiError) => void>>;
 }
 
@@ -50,6 +51,7 @@ export function ActionSheet<Name extends ModerationActionName>(
     onSuccess() {
       onClose();
       showToast(props.successText);
+      props.onSuccess?.();
     },
     onRefusal,
   });
@@ -70,9 +72,9 @@ export function ActionSheet<Name extends ModerationActionName>(
   );
 }
 
-/** A list row that opens its ActionSheet. */
+/** A list row that opens its ActionSheet. `isInputDestructive` marks the sheet's button, and not the row, as destructive. */
 export function ActionRow<Name extends ModerationActionName>(
-  props: ActionSheetProps<Name> & { label: string; icon: IconComponent },
+  props: ActionSheetProps<Name> & { label: string; icon: IconComponent; isInputDestructive?: boolean },
 ): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -84,7 +86,13 @@ export function ActionRow<Name extends ModerationActionName>(
         iconColor={props.isDestructive ? 'danger' : 'textMuted'}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ActionSheet {...props} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <ActionSheet
+          {...props}
+          isDestructive={props.isDestructive ?? props.isInputDestructive}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -33,6 +33,7 @@ function MergeAction({ court }: { court: ModeratedCourt }): ReactNode {
       input={destinationCourtId === undefined ? null : { courtId: court.id, destinationCourtId }}
       label={label}
       icon={ArrowsMergeIcon}
+      isDestructive
       title="Merge court"
       consequence={`${court.name} leaves the map. Its runs, offers, matches, results, tournaments and regulars move to the court you pick. This can’t be undone.`}
       confirmLabel={destinationCourtId === undefined ? 'Pick a court first' : 'Merge'}

@@ -1,4 +1,5 @@
 import type { ModeratedCourt } from '@streetball/core/contract/moderation-views';
+import type { Coordinates } from '@streetball/core/rules/geography';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
@@ -23,6 +24,7 @@ const TITLE = 'Edit court';
 
 function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportId?: string }): ReactNode {
   const [isPinShown, setIsPinShown] = useState(false);
+  const [isPinMissing, setIsPinMissing] = useState(false);
   const form = useRouteForm('editCourt', {
     id: usePlatform().createId(),
     courtId: court.id,
@@ -46,11 +48,19 @@ function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportI
       navigateBack();
     },
   });
-  const submitForm = form.handleSubmit((input) => editCourt.mutate(input));
+  const submitForm = form.handleSubmit((input) => {
+    if (isPinShown && input.position === undefined) setIsPinMissing(true);
+    else editCourt.mutate(input);
+  });
+
+  function changePosition(position: Coordinates | null): void {
+    setIsPinMissing(false);
+    form.setValue('position', position ?? undefined, CHANGE_OPTIONS);
+  }
 
   function togglePin(isShown: boolean): void {
     setIsPinShown(isShown);
-    form.setValue('position', undefined);
+    changePosition(null);
   }
 
   return (
@@ -67,7 +77,8 @@ function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportI
       {isPinShown && (
         <PinDropField
           initialCenter={{ lat: court.lat, lng: court.lng }}
-          onChange={(position) => form.setValue('position', position ?? undefined, CHANGE_OPTIONS)}
+          error={isPinMissing ? 'Zoom in and move the pin onto the court' : undefined}
+          onChange={changePosition}
         />
       )}
       <HoopCountField

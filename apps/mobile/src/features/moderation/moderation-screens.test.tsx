@@ -70,6 +70,17 @@ describe('ModerationScreen', () => {
 });
 
 describe('ReportDetailScreen', () => {
+  it('returns to the queue after a dismissal', async () => {
+    const listReports = () => ({ reports: [REPORT], nextCursor: null });
+    await renderAsModerator('/moderation', { listReports, getReport, dismissReport: () => ({}) });
+    await pressButton(/Harassment or threats/);
+    await pressButton('Dismiss report');
+
+    await pressButton('Dismiss');
+
+    expect(await screen.findByRole('tab', { name: 'Audit log' })).toBeOnTheScreen();
+  });
+
   it('sends an action with its report and note', async () => {
     const { api } = await renderAsModerator(`/moderation/reports/${REPORT.id}`, {
       getReport,
@@ -116,7 +127,32 @@ describe('ModerationSearchScreen', () => {
   });
 });
 
-describe('the court edit screen', () => {
+describe('ModerateCourtScreen', () => {
+  async function renderMovedPin(region) {
+    const routes = { getModerationCase: () => buildCase(COURT), editCourt: () => ({}) };
+    const app = await renderAsModerator(`/moderation/courts/${COURT.id}/edit`, routes);
+    fireEvent.press(await screen.findByRole('switch', { name: 'Move the pin' }));
+    fireEvent(screen.getByTestId('map'), 'regionChange', region);
+    return app;
+  }
+
+  it('sends the position of a moved pin', async () => {
+    const { api } = await renderMovedPin({ lat: 40, lng: -75, lngDelta: 0.004 });
+
+    await pressButton('Save changes');
+
+    await waitFor(() => expect(api.getInputs('editCourt')).toMatchObject([{ position: { lat: 40, lng: -75 } }]));
+  });
+
+  it('refuses a pin on a map that is zoomed out', async () => {
+    const { api } = await renderMovedPin({ lat: 40, lng: -75, lngDelta: 1 });
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Zoom in and move the pin onto the court');
+    expect(api.getInputs('editCourt')).toEqual([]);
+  });
+
   it('leaves unknown details and the position unchanged', async () => {
     const routes = { getModerationCase: () => buildCase(COURT), editCourt: () => ({}) };
     const { api } = await renderAsModerator(`/moderation/courts/${COURT.id}/edit`, routes);

@@ -61,6 +61,7 @@ function BirthDateAction({ user }: { user: ModeratedUser }): ReactNode {
       consequence={`If this makes ${user.displayName} younger than 16, their offers, open matches, tournament entries and court points end, and their location is erased.`}
       confirmLabel={isUnderage ? 'Delete the account' : dateLabel}
       successText={isUnderage ? 'The account is being deleted' : 'Date of birth corrected'}
+      isInputDestructive={isUnderage}
       onRefusal={{ below_minimum_age: () => setUnderageDate(birthDate) }}
     >
       <Field label="Date of birth">

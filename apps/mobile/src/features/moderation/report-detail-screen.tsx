@@ -54,6 +54,7 @@ function DismissButton(): ReactNode {
           consequence="Nothing changes, and the reporter is told that no further action is needed."
           confirmLabel="Dismiss"
           successText="Report dismissed"
+          onSuccess={navigateBack}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -10,7 +10,7 @@ import { ReportIdContext } from './action-sheet';
 import { describeScore } from './match-actions';
 import { openCase } from './open-case';
 import { useDayAndTimeText } from './record-rows';
-import { ModeratedCourtRow, ModeratedUserRow } from './target-rows';
+import { ModeratedCourtRow, ModeratedUserRow, TargetIcon } from './target-rows';
 
 const MATCH_STATUS_TEXTS: Record<ModeratedMatch['status'], string> = {
   scheduled: 'Scheduled',
@@ -27,7 +27,7 @@ function PartyRow({ player, subtitle }: { player: PlayerSummary; subtitle: strin
     <ListRow
       title={player.displayName}
       subtitle={subtitle}
-      leading={<Avatar id={player.id} name={player.displayName} size={36} />}
+      leading={<Avatar id={player.id} name={player.displayName} />}
       onPress={() => openCase('user', player.id, reportId)}
     />
   );
@@ -47,7 +47,7 @@ function MatchCard({ match }: { match: ModeratedMatch }): ReactNode {
       <ListRow
         title={match.status === 'confirmed' && match.score ? describeScore(match, match.score) : statusText}
         subtitle={joinDetails(match.format, match.courtName, timeText)}
-        icon={SwordIcon}
+        leading={<TargetIcon icon={SwordIcon} />}
         onPress={() => router.push(`/matches/${match.id}`)}
       />
       {(['a', 'b'] as const).flatMap((side) =>
@@ -89,7 +89,7 @@ export function TargetCard({ target }: Pick<ModerationCase, 'target'>): ReactNod
         <ListRow
           title={target.name}
           subtitle="Team"
-          leading={<Avatar id={target.id} name={target.name} kind="team" size={36} />}
+          leading={<Avatar id={target.id} name={target.name} kind="team" />}
           onPress={() => router.push(`/teams/${target.id}`)}
         />
         <PartyRow player={target.captain} subtitle="Captain" />

@@ -4,7 +4,7 @@ import { getSkillLabel } from '@streetball/core/rules/skill';
 import { router } from 'expo-router';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -18,10 +18,10 @@ import { Text } from '../../ui/text';
 import { RADII } from '../../ui/theme';
 import { IconTile } from '../../ui/tile';
 import { useProfile } from '../auth/account-provider';
-import { MyScheduleSection } from '../profile/my-schedule-section';
 import { RatingCard } from '../ratings/rating-card';
 import { StatisticsCard } from '../ratings/statistics-card';
 import { TitleList } from '../tournaments/title-list';
+import { MyScheduleSection } from './my-schedule-section';
 import { RecentMatchesSection } from './recent-matches-section';
 
 const AVATAR_SIZE = 80;
@@ -73,8 +73,8 @@ function InactivePlayer({ page }: { page: Exclude<PlayerPage, ActivePlayerPage> 
   );
 }
 
-/** The content of a profile, for a Screen. */
-export function PlayerProfile({ page }: { page: PlayerPage }): ReactNode {
+/** The content of a profile, for a Screen. Children appear below the name. */
+export function PlayerProfile({ page, children }: PropsWithChildren<{ page: PlayerPage }>): ReactNode {
   const { isUnderSixteen } = useProfile();
   if (page.status !== 'active') return <InactivePlayer page={page} />;
   const { rating, runCount, crowns, titles, schedule } = page;
@@ -82,6 +82,7 @@ export function PlayerProfile({ page }: { page: PlayerPage }): ReactNode {
     <Column gap={20}>
       <Column gap={14}>
         <PlayerHeader player={page} />
+        {children}
         <StatisticsCard
           overview={rating}
           statistics={[

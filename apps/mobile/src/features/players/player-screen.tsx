@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
-import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
+import { GavelIcon } from 'phosphor-react-native/src/icons/Gavel';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
 import type { ReactNode } from 'react';
@@ -17,6 +17,7 @@ import { useProfile } from '../auth/account-provider';
 import { useBlockPlayer } from '../blocks/use-block-player';
 import { useOpenDirectMessage } from '../chat/use-open-direct-message';
 import { openCase } from '../moderation/open-case';
+import { openReportForm } from '../reports/open-report-form';
 import { PlayerProfile, PlayerProfileSkeleton } from './player-profile';
 import { usePlayerPage } from './use-player-page';
 
@@ -30,12 +31,12 @@ function PlayerMenuButton({ page }: { page: Exclude<PlayerPage, { status: 'delet
 
   function showMenu(): void {
     showActions(displayName, [
-      isModerator && { label: 'Moderate', icon: GearIcon, onPress: () => openCase('user', id) },
+      isModerator && { label: 'Moderate', icon: GavelIcon, onPress: () => openCase('user', id) },
       {
         label: 'Report',
         description: 'Tell the moderators',
         icon: FlagIcon,
-        onPress: () => router.push({ pathname: '/report', params: { targetType: 'user', targetId: id } }),
+        onPress: () => openReportForm('user', id),
       },
       page.isBlocked
         ? { label: 'Unblock', icon: ProhibitIcon, onPress: () => unblockPlayer(page) }
@@ -66,7 +67,7 @@ function BlockedFooter({ player }: { player: ActivePlayerPage }): ReactNode {
 
 function ContactFooter({ player }: { player: ActivePlayerPage }): ReactNode {
   const { isUnderSixteen } = useProfile();
-  const { openDirectMessage, isPending } = useOpenDirectMessage();
+  const { openDirectMessage, pendingPlayerId } = useOpenDirectMessage();
   return (
     <Row>
       <Button
@@ -74,7 +75,7 @@ function ContactFooter({ player }: { player: ActivePlayerPage }): ReactNode {
         icon={ChatCircleIcon}
         variant={isUnderSixteen ? 'primary' : 'secondary'}
         flex={1}
-        isLoading={isPending}
+        isLoading={pendingPlayerId !== null}
         onPress={() => openDirectMessage(player.id)}
       />
       <Button

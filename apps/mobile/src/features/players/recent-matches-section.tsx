@@ -13,7 +13,7 @@ import { MatchRow } from '../matches/match-row';
 
 function NoMatches({ isSelf }: { isSelf: boolean }): ReactNode {
   const { isUnderSixteen } = useProfile();
-  if (!isSelf) return <Text color="textMuted">No ranked matches yet.</Text>;
+  if (!isSelf) return <Text color="textMuted">No ranked matches to show.</Text>;
   if (isUnderSixteen)
     return <Notice icon={SwordIcon} title="Ranked is 16+" message="Until then, runs and teams are all yours." />;
   return (

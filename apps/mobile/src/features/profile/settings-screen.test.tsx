@@ -15,12 +15,18 @@ describe('SettingsScreen', () => {
     await waitFor(() => expect(getStoredText()).not.toContain(profile.id));
   });
 
-  it('hides the name at courts', async () => {
+  it('sets isPresenceHidden from its switch', async () => {
     const { api } = await renderApp('/settings', { routes: { updateProfile: () => buildProfile() } });
 
     fireEvent.press(await screen.findByRole('switch', { name: 'Show my name at courts' }));
 
     await waitFor(() => expect(api.getInputs('updateProfile')).toEqual([{ isPresenceHidden: true }]));
+  });
+
+  it('explains the hidden name to a player under 16', async () => {
+    await renderApp('/settings', { profile: buildProfile({ isUnderSixteen: true }) });
+
+    expect(await screen.findByText('Your name is hidden at courts')).toBeOnTheScreen();
   });
 
   it('opens the privacy page on the server', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
-import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { GavelIcon } from 'phosphor-react-native/src/icons/Gavel';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -74,18 +75,26 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/settings/edit')}
         />
         <ListRow icon={BellIcon} title="Notifications" onPress={() => router.push('/settings/notifications')} />
-        {isModerator && <ListRow icon={FlagIcon} title="Moderation" onPress={() => router.push('/moderation')} />}
+        {isModerator && <ListRow icon={GavelIcon} title="Moderation" onPress={() => router.push('/moderation')} />}
       </ListCard>
       <Field label="Privacy and safety">
         <ListCard>
-          {!isUnderSixteen && <PresenceSwitch />}
+          {isUnderSixteen ? (
+            <ListRow
+              icon={EyeSlashIcon}
+              title="Your name is hidden at courts"
+              subtitle="Until you’re 16, you’re counted in who’s playing but not named."
+            />
+          ) : (
+            <PresenceSwitch />
+          )}
           <ListRow icon={ProhibitIcon} title="Blocked players" onPress={() => router.push('/settings/blocked')} />
           <ExportDataRow />
           <ListRow
             icon={TrashIcon}
             iconColor="danger"
             titleColor="danger"
-            title="Delete my data"
+            title="Delete my account and data"
             onPress={() => router.push('/settings/delete-account')}
           />
         </ListCard>

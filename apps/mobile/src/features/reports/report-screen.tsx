@@ -46,13 +46,15 @@ function BlockReportedPlayerButton({ playerId }: { playerId: string }): ReactNod
 }
 
 function ReportSent({ target, title }: { target: ReportTarget; title: string }): ReactNode {
+  const { senderId } = useLocalSearchParams<{ senderId?: string }>();
+  const reportedPlayerId = target.targetType === 'user' ? target.targetId : senderId;
   return (
     <Screen
       kind="form"
       title={title}
       footer={
         <>
-          {target.targetType === 'user' && <BlockReportedPlayerButton playerId={target.targetId} />}
+          {reportedPlayerId !== undefined && <BlockReportedPlayerButton playerId={reportedPlayerId} />}
           <Button label="Done" onPress={navigateBack} />
         </>
       }

@@ -1,7 +1,7 @@
+import type { CourtActivity } from '@streetball/core/contract/court-activity';
 import { router } from 'expo-router';
 import { BasketballIcon } from 'phosphor-react-native/src/icons/Basketball';
 import type { ReactNode } from 'react';
-import type { CourtActivity } from '@streetball/core/contract/court-activity';
 import { List } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
