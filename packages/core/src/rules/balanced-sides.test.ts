@@ -66,6 +66,14 @@ describe('balanceSides', () => {
     );
   });
 
+  it('balances the players of one side after the other side has left', () => {
+    const players = createPlayers([5, 1, 5, 1]).map((player) => ({ ...player, sideIndex: 0 }));
+
+    const sides = balanceSides(players, () => 0);
+
+    expect(sides.map((side) => side.reduce((sum, player) => sum + player.skillLevel, 0))).toEqual([6, 6]);
+  });
+
   it('reshuffles two players into the only split', () => {
     const players = createPlayers([3, 3]).map((player) => ({ ...player, sideIndex: player.id }));
 

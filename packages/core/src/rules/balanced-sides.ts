@@ -21,7 +21,10 @@ function calculateAverageStrength(players: SidePlayer[]): number {
 }
 
 function isCurrentSplit(sides: SidePlayer[][]): boolean {
-  return sides.every((side) => side.every(({ sideIndex }) => sideIndex !== null && sideIndex === side[0]?.sideIndex));
+  const sideIndexes = sides.map((side) => side[0]?.sideIndex ?? null);
+  // After a whole side has left, every player has the same index, and any split is a new one.
+  if (sideIndexes.includes(null) || new Set(sideIndexes).size < sides.length) return false;
+  return sides.every((side, index) => side.every((player) => player.sideIndex === sideIndexes[index]));
 }
 
 /** The current split has an infinite cost, so that a reshuffle never returns it while another exists. */

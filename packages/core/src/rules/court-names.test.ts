@@ -10,6 +10,7 @@ describe('areCourtNamesSimilar', () => {
     ['St. Mary’s Park', 'Saint Marys'],
     ['P.S. 11 North', 'PS11 Playground North'],
     ['Basketball Court', 'Rucker Park'],
+    ['Pier Court 01', 'Pier Court 1'],
     [null, 'Rucker Park'],
     ['Парк Горького', 'парк горьково'],
     ['代々木公園', '代々木公園コート'],
@@ -22,6 +23,10 @@ describe('areCourtNamesSimilar', () => {
     ['Court A', 'Court B'],
     ['Lincoln Park North', 'Lincoln Park South'],
     ['Pier 2 Court One', 'Pier 2 Court #3'],
+    ['Lincoln Court D', 'Lincoln Court E'],
+    ['Lincoln Court I', 'Lincoln Court II'],
+    ['Лужники корт А', 'Лужники корт Б'],
+    ['ملعب الحديقة ١', 'ملعب الحديقة ٢'],
     ['Rucker Park', 'Dyckman Park'],
     ['Парк Горького', 'Сокольники'],
   ])('treats %s and %s as distinct', (name, otherName) => {

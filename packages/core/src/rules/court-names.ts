@@ -51,12 +51,18 @@ const NORMALIZED_TOKENS = new Map([
   }),
 ]);
 
+/** A letter after "court" labels that court, so the E of "Court E" is not "east". */
+function normalizeToken(token: string, previousToken: string | undefined): string {
+  if (previousToken === 'court' && token.length === 1) return token;
+  return NORMALIZED_TOKENS.get(token) ?? token.replace(/^0+(?=\d)/, '');
+}
+
 function getDistinctiveTokens(name: string): string[] {
   // Dotted initials are joined first, so that the S of "P.S. 11" is not read as "south".
   const text = name.replace(/\b(\p{L})\.(?=\p{L}\b)/gu, '$1');
   return tokenizeText(text)
-    .flatMap((token) => token.replace(/^(\d+)(st|nd|rd|th)$/, '$1').match(/\d+|\D+/g) ?? [])
-    .map((token) => NORMALIZED_TOKENS.get(token) ?? token)
+    .flatMap((token) => token.replace(/^(\d+)(st|nd|rd|th)$/, '$1').match(/\p{Nd}+|\P{Nd}+/gu) ?? [])
+    .map((token, index, tokens) => normalizeToken(token, tokens[index - 1]))
     .filter((token) => !GENERIC_WORDS.has(token));
 }
 
@@ -66,8 +72,9 @@ function isSubset(tokens: string[], otherTokens: string[]): boolean {
 
 function haveDifferingQualifiers(tokens: string[], otherTokens: string[]): boolean {
   const qualifierKinds = [
-    (token: string): boolean => /^\d+$/.test(token),
-    (token: string): boolean => /^[a-z]$/.test(token),
+    (token: string): boolean => /^\p{Nd}+$/u.test(token),
+    // A single letter or a Roman numeral.
+    (token: string): boolean => /^(\p{Ll}|x?(i[vx]|v?i{1,3}|v))$/u.test(token),
     (token: string): boolean => DIRECTIONS.has(token),
   ];
   return qualifierKinds.some((isQualifier) => {
@@ -91,6 +98,10 @@ function calculateTrigramSimilarity(tokens: string[], otherTokens: string[]): nu
   const otherTrigrams = getTrigrams(otherTokens);
   const sharedCount = [...trigrams].filter((trigram) => otherTrigrams.has(trigram)).length;
   return sharedCount / (trigrams.size + otherTrigrams.size - sharedCount);
+}
+
+export function isGenericCourtName(name: string): boolean {
+  return getDistinctiveTokens(name).length === 0;
 }
 
 /** A null name, or one of generic words only, has no tokens and therefore matches every name. */

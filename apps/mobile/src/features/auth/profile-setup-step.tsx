@@ -20,6 +20,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useSheets } from '../../ui/sheets-provider';
 import { SwitchRow } from '../../ui/switch-row';
+import { showErrorToast, showToast } from '../../ui/toast';
 import { CourtField } from '../courts/court-field';
 import { DisplayNameField, SkillLevelField } from '../profile/profile-fields';
 import { useSession } from './session-provider';
@@ -60,14 +61,33 @@ export function ProfileSetupStep({ token }: { token: string }): ReactNode {
       },
     },
   });
-  const submitForm = form.handleSubmit((input) => signUp.mutate({ ...input, homeCourtId: homeCourt?.id ?? null }));
+  const submitForm = form.handleSubmit(
+    (input) => signUp.mutate({ ...input, homeCourtId: homeCourt?.id ?? null }),
+    (fieldErrors) => {
+      // On a small phone the last field is out of view, and the press would seem to do nothing.
+      if (Object.keys(fieldErrors).length === 1 && fieldErrors.hasAcceptedRules) {
+        showToast('One more step: the community rules', InfoIcon);
+      }
+    },
+  );
+
+  function cancelSignUp(): void {
+    showConfirmation({
+      title: 'Stop signing up?',
+      message: 'What you entered here won’t be saved, and you’ll need a new code to come back.',
+      confirmLabel: 'Stop',
+      cancelLabel: 'Keep going',
+      isDestructive: true,
+      onConfirm: () => void endSession(),
+    });
+  }
 
   return (
     <Screen
       kind="tab"
       title="Your profile"
       gap={20}
-      actions={<IconButton label="Cancel sign-up" icon={XIcon} onPress={() => void endSession()} />}
+      actions={<IconButton label="Cancel sign-up" icon={XIcon} onPress={cancelSignUp} />}
       footer={
         <Column style={{ paddingBottom: useSafeAreaInsets().bottom }}>
           <Button label="Start playing" isLoading={signUp.isPending} onPress={() => void submitForm()} />
@@ -108,7 +128,7 @@ export function ProfileSetupStep({ token }: { token: string }): ReactNode {
             value={hasAcceptedRules}
             onChange={(value) => form.setValue('hasAcceptedRules', value, { shouldValidate: true })}
           />
-          <ListRow title="Read the rules" onPress={() => void openUrl(`${apiUrl}/rules`)} />
+          <ListRow title="Read the rules" onPress={() => void openUrl(`${apiUrl}/rules`).catch(showErrorToast)} />
         </ListCard>
       </Field>
     </Screen>

@@ -8,21 +8,11 @@ import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
 import { useSheets } from '../../ui/sheets-provider';
 import { showErrorToast } from '../../ui/toast';
+import { formatPreciseDistance } from '../location/format-distance';
 import { useLocation } from '../location/location-provider';
 
 /** Wider than its neighbours in the row, so that the label fits on one line at 320 points. */
 const BUTTON_FLEX = 1.3;
-
-const FOOT_METERS = 0.3048;
-const MILE_METERS = 1609.344;
-
-/** Finer than a list's distance, because the check-in radius is a fraction of a kilometre. */
-function formatWalkingDistance(distanceMeters: number, unit: 'kilometers' | 'miles'): string {
-  if (unit === 'kilometers')
-    return distanceMeters < 1000 ? `${distanceMeters} m` : `${(distanceMeters / 1000).toFixed(1)} km`;
-  if (distanceMeters < MILE_METERS / 2) return `${Math.round(distanceMeters / FOOT_METERS)} ft`;
-  return `${(distanceMeters / MILE_METERS).toFixed(1)} mi`;
-}
 
 interface CheckInButtonProps {
   court: CourtSummary;
@@ -39,8 +29,8 @@ export function CheckInButton({ court, presence }: CheckInButtonProps): ReactNod
     onSuccess: () => haptics.playFeedback('success'),
     onRefusal: {
       too_far_from_court({ details }) {
-        const distance = formatWalkingDistance(Number(details?.distanceMeters), distanceUnit);
-        const radius = formatWalkingDistance(CHECK_IN_RADIUS_METERS, distanceUnit);
+        const distance = formatPreciseDistance(Number(details?.distanceMeters), distanceUnit);
+        const radius = formatPreciseDistance(CHECK_IN_RADIUS_METERS, distanceUnit);
         showConfirmation({
           title: 'Not at the court yet',
           message: `You’re ${distance} from ${court.name}. Check in once you’re within ${radius}. If you’re there now, turn on precise location for Streetball.`,

@@ -79,7 +79,7 @@ export function CourtHeader({ court }: { court: Court }): ReactNode {
           {court.name}
         </Text>
         <Text variant="caption" size={14} color="onColor">
-          {joinDetails(detailsText, isHomeCourt && 'Your home court')}
+          {joinDetails(detailsText, isHomeCourt && 'Your\u00a0home\u00a0court')}
         </Text>
       </Column>
     </Column>

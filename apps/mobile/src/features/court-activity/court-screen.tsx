@@ -14,7 +14,8 @@ import { Notice } from '../../ui/notice';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryScreen } from '../../ui/query-view';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { getCourtColor, SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { useNow } from '../../ui/use-now';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { BusyHoursChart } from '../check-ins/busy-hours-chart';
 import { WhoIsPlaying } from '../check-ins/who-is-playing';
@@ -22,15 +23,20 @@ import { useCourtPage } from '../courts/court-queries';
 import { OfferCard } from '../offers/offer-card';
 import { CourtLeaderboard } from '../ratings/court-leaderboard';
 import { CrownCard } from '../ratings/crown-card';
+import { selectActiveRuns } from '../runs/run-timing';
 import { CourtAboutSection } from './court-about-section';
 import { CourtActions } from './court-actions';
 import { CourtHeader } from './court-header';
+import { CourtPinnedHeader } from './court-pinned-header';
 import { buildScheduledItems, ScheduledRow } from './scheduled-items';
+
+/** The scroll offset at which the header's buttons are out of view. */
+const HEADER_CONTROLS_OFFSET = 52;
 
 function CourtTabs({ page }: { page: CourtPage }): ReactNode {
   const { court, leaderboard, offers } = page;
   const [tab, setTab] = useState(leaderboard.standings.length > 0 ? 'leaderboard' : 'upcoming');
-  const items = buildScheduledItems(page);
+  const items = buildScheduledItems({ ...page, runs: selectActiveRuns(page.runs, useNow()) });
   const upcomingCount = items.length + offers.length;
   const options = [
     { value: 'leaderboard', label: 'Leaderboard' },
@@ -74,12 +80,19 @@ function CourtPageView({ page, onRefresh }: { page: CourtPage; onRefresh: () => 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [areControlsHidden, setAreControlsHidden] = useState(false);
+
+  function trackScrollOffset(offset: number): void {
+    setIsScrolled(Math.abs(offset) >= 1);
+    setAreControlsHidden(offset >= HEADER_CONTROLS_OFFSET);
+  }
+
   return (
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       {useIsFocused() && <StatusBar style="light" />}
       <ScrollView
         refreshControl={useRefreshControl(onRefresh, insets.top)}
-        onScroll={({ nativeEvent }) => setIsScrolled(Math.abs(nativeEvent.contentOffset.y) >= 1)}
+        onScroll={({ nativeEvent }) => trackScrollOffset(nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
       >
         <CourtHeader court={court} />
@@ -102,18 +115,7 @@ function CourtPageView({ page, onRefresh }: { page: CourtPage; onRefresh: () => 
           <CourtAboutSection court={court} />
         </Column>
       </ScrollView>
-      {/* The header is the status bar's background until it moves. */}
-      {isScrolled && (
-        <View
-          style={{
-            position: 'absolute',
-            top: 0,
-            width: '100%',
-            height: insets.top,
-            backgroundColor: getCourtColor(court.id),
-          }}
-        />
-      )}
+      {isScrolled && <CourtPinnedHeader court={court} hasControls={areControlsHidden} />}
     </View>
   );
 }

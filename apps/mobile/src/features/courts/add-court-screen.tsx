@@ -7,6 +7,7 @@ import { useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { navigateBack } from '../../ui/screen-header';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useNearbyCenter } from '../location/use-nearby-center';
@@ -23,6 +24,7 @@ function useInitialCenter(): Coordinates | null {
 
 export function AddCourtScreen(): ReactNode {
   const { createId, haptics, map } = usePlatform();
+  const { origin } = useLocalSearchParams<{ origin?: 'picker' }>();
   const initialCenter = useInitialCenter();
   const [duplicateError, setDuplicateError] = useState<ApiError | null>(null);
   const form = useRouteForm('addCourt', {
@@ -38,11 +40,17 @@ export function AddCourtScreen(): ReactNode {
     onSuccess(court) {
       haptics.playFeedback('success');
       showToast('Court added');
-      router.replace(`/courts/${court.id}`);
+      if (origin === 'picker') navigateBack();
+      else router.replace(`/courts/${court.id}`);
     },
     fieldsByErrorCode: { name_not_allowed: 'name' },
     onRefusal: { court_already_listed: setDuplicateError },
   });
+
+  function saveCourt(): void {
+    setDuplicateError(null);
+    submitForm();
+  }
 
   function changePosition(position: Coordinates | null): void {
     // NaN fails validation, which reports the missing pin on submit.
@@ -58,14 +66,7 @@ export function AddCourtScreen(): ReactNode {
       footer={
         <>
           {duplicateError && <AlreadyListedNotice error={duplicateError} />}
-          <Button
-            label="Save court"
-            isLoading={isSubmitting}
-            onPress={() => {
-              setDuplicateError(null);
-              submitForm();
-            }}
-          />
+          <Button label="Save court" isLoading={isSubmitting} onPress={saveCourt} />
         </>
       }
     >

@@ -1,10 +1,12 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
+import { router, useFocusEffect } from 'expo-router';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { IconButton } from '../../ui/button';
 import { Field, SelectButton } from '../../ui/field';
 import { Column, Row } from '../../ui/layout';
+import { useOptionalProfile } from '../auth/account-provider';
 import { CourtSearchSheet } from './court-search-sheet';
 
 interface CourtFieldProps {
@@ -17,7 +19,16 @@ interface CourtFieldProps {
 }
 
 export function CourtField({ label = 'Court', value, error, onChange, onClear }: CourtFieldProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const hasAccount = useOptionalProfile() !== null;
+  const [sheetState, setSheetState] = useState<'closed' | 'open' | 'suspended'>('closed');
+  // The sheet reopens after the Add court screen, and then lists the new court.
+  useFocusEffect(useCallback(() => setSheetState((state) => (state === 'suspended' ? 'open' : state)), []));
+
+  function openAddCourt(): void {
+    setSheetState('suspended');
+    router.push('/courts/new?origin=picker');
+  }
+
   return (
     <Field label={label} error={error}>
       <Row>
@@ -27,17 +38,18 @@ export function CourtField({ label = 'Court', value, error, onChange, onClear }:
             icon={MapPinIcon}
             value={value?.name ?? null}
             placeholder="Pick a court"
-            onPress={() => setIsOpen(true)}
+            onPress={() => setSheetState('open')}
           />
         </Column>
         {value && onClear && <IconButton label="Remove court" icon={XIcon} onPress={onClear} />}
       </Row>
-      {isOpen && (
+      {sheetState === 'open' && (
         <CourtSearchSheet
           title="Pick a court"
-          onClose={() => setIsOpen(false)}
+          onAddCourt={hasAccount ? openAddCourt : undefined}
+          onClose={() => setSheetState('closed')}
           onSelect={(court) => {
-            setIsOpen(false);
+            setSheetState('closed');
             onChange(court);
           }}
         />

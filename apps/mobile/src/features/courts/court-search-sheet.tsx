@@ -1,36 +1,81 @@
 import { COURT_NAME_MAX_LENGTH, type CourtSummary } from '@streetball/core/contract/courts';
-import type { Coordinates } from '@streetball/core/rules/geography';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useApiQuery } from '../../api/use-api-query';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Sheet } from '../../ui/sheet';
 import { SearchField } from '../../ui/text-field';
 import { useDebouncedValue } from '../../ui/use-debounced-value';
+import { useLocation } from '../location/location-provider';
 import { useNearbyCenter } from '../location/use-nearby-center';
 import { CourtRow } from './court-row';
 
-type CourtSearchSheetProps = PropsWithChildren<{
-  title: string;
-  /** Defaults to the device's position or the home court. */
-  center?: Coordinates | null;
-  onSelect: (court: CourtSummary) => void;
-  onClose: () => void;
-}>;
+function NoCourtsState({ hasSearchText }: { hasSearchText: boolean }): ReactNode {
+  const { permission, requestPermission } = useLocation();
+  const nearbyCenter = useNearbyCenter();
+  if (hasSearchText) {
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title="No court by that name"
+        message="Check the spelling, or try one word of it."
+      />
+    );
+  }
+  if (nearbyCenter) {
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title="No courts near you yet"
+        message="Type a name to look further away."
+      />
+    );
+  }
+  if (permission !== 'undetermined') {
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title="Find your court"
+        message="Type the name of a park, gym or playground."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={MagnifyingGlassIcon}
+      title="Find your court"
+      message="Type its name, or use your location to list the courts around you. Other players never see it."
+    >
+      <Button
+        label="Use my location"
+        variant="secondary"
+        icon={NavigationArrowIcon}
+        onPress={() => void requestPermission()}
+      />
+    </EmptyState>
+  );
+}
 
-/** Lists nearby courts until a name is typed. Children appear below the results. */
-export function CourtSearchSheet({ title, center, onSelect, onClose, children }: CourtSearchSheetProps): ReactNode {
+interface CourtSearchSheetProps {
+  title: string;
+  onSelect: (court: CourtSummary) => void;
+  /** Absent during profile setup, which has no account yet. */
+  onAddCourt?: () => void;
+  onClose: () => void;
+}
+
+/** Lists nearby courts until a name is typed. */
+export function CourtSearchSheet({ title, onSelect, onAddCourt, onClose }: CourtSearchSheetProps): ReactNode {
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
   const nearbyCenter = useNearbyCenter();
-  const query = useApiQuery(
-    'searchCourts',
-    { query: searchText, ...(center ?? nearbyCenter) },
-    { keepsPreviousData: true },
-  );
+  const query = useApiQuery('searchCourts', { query: searchText, ...nearbyCenter }, { keepsPreviousData: true });
 
   return (
     <Sheet title={title} onClose={onClose} isTall isScrollable={false}>
@@ -45,15 +90,7 @@ export function CourtSearchSheet({ title, center, onSelect, onClose, children }:
         <QueryView query={query}>
           {({ courts }) =>
             courts.length === 0 ? (
-              <EmptyState
-                icon={MagnifyingGlassIcon}
-                title={searchText === '' ? 'Find your court' : 'No court by that name'}
-                message={
-                  searchText === ''
-                    ? 'Type the name of a park, gym or playground.'
-                    : 'Check the spelling, or add it from the map.'
-                }
-              />
+              <NoCourtsState hasSearchText={searchText !== ''} />
             ) : (
               <List>
                 {courts.map((court) => (
@@ -63,8 +100,8 @@ export function CourtSearchSheet({ title, center, onSelect, onClose, children }:
             )
           }
         </QueryView>
-        {children}
       </ScrollView>
+      {onAddCourt && <Button label="Add a missing court" variant="secondary" icon={PlusIcon} onPress={onAddCourt} />}
     </Sheet>
   );
 }

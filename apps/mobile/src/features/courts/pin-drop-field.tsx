@@ -39,7 +39,7 @@ export function PinDropField({ initialCenter, error, onChange }: PinDropFieldPro
   const [isAtDevice, setIsAtDevice] = useState(false);
 
   function moveToDevice(): void {
-    void requestPosition('It drops the pin where you are standing.', (devicePosition) => {
+    void requestPosition('Your location drops the pin where you are standing.', (devicePosition) => {
       mapRef.current?.moveToRegion({ ...devicePosition, lngDelta: STREET_LNG_DELTA });
       setIsAtDevice(true);
       onChange(devicePosition);

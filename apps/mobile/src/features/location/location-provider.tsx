@@ -79,7 +79,7 @@ export function LocationProvider({ children }: PropsWithChildren): ReactNode {
         const isDenied = permission === 'denied';
         showConfirmation({
           title: isDenied ? 'Location is off for Streetball' : 'Use your location?',
-          message: `${reason} Other players never see your exact position.`,
+          message: `${reason} Other players never see it.`,
           confirmLabel: isDenied ? 'Open Settings' : 'Continue',
           cancelLabel: 'Not now',
           onConfirm: () =>

@@ -13,8 +13,11 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { useTheme } from '../../ui/theme';
+import { useNow } from '../../ui/use-now';
+import { useProfile } from '../auth/account-provider';
 import { CourtSearchSheet } from '../courts/court-search-sheet';
 import { useLocation } from '../location/location-provider';
+import { selectActiveRuns } from '../runs/run-timing';
 import { applyFilters, DEFAULT_FILTERS } from './activity-filters';
 import { ClusteredPins } from './clustered-pins';
 import { MapActions } from './map-actions';
@@ -35,6 +38,8 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
   const { MapView, isSupported } = usePlatform().map;
   const { colors } = useTheme();
   const { position } = useLocation();
+  const { homeCourt } = useProfile();
+  const nowMs = useNow().getTime();
   const isOnline = useIsOnline();
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
   const safeAreaTop = useSafeAreaInsets().top;
@@ -50,7 +55,11 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const query = useMapArea(region);
-  const area = useMemo(() => query.data && applyFilters(query.data, filters), [query.data, filters]);
+  const area = useMemo(
+    () =>
+      query.data && applyFilters({ ...query.data, runs: selectActiveRuns(query.data.runs, new Date(nowMs)) }, filters),
+    [query.data, filters, nowMs],
+  );
   const activityItems = useMemo(() => (area ? buildActivityItems(area) : []), [area]);
   const items = useMemo(() => [...activityItems, ...(area ? buildCourtItems(area) : [])], [activityItems, area]);
 
@@ -60,15 +69,25 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
   }, []);
   const moveToCenter = ({ lat, lng }: Coordinates): void =>
     moveToRegion({ lat, lng, lngDelta: NEIGHBORHOOD_LNG_DELTA });
-  const openAddCourt = (): void =>
-    router.push({ pathname: '/courts/new', params: { lat: region.lat, lng: region.lng } });
   useLatePosition(region, moveToCenter);
+
+  function openAddCourt(): void {
+    setIsSearchOpen(false);
+    router.push({ pathname: '/courts/new', params: { lat: region.lat, lng: region.lng } });
+  }
+
+  /** The form starts at the home court, else at the court nearest to the centre. */
+  function openCreateRun(): void {
+    const nearestCourt = homeCourt ? undefined : area?.courts[0];
+    router.push(nearestCourt ? `/runs/new?courtId=${nearestCourt.id}` : '/runs/new');
+  }
 
   function toggleList(): void {
     setMapRegion(region);
     setView(view === 'map' ? 'list' : 'map');
   }
 
+  const actionProps = { onHostRun: area?.courts.length === 0 ? null : openCreateRun, onLocate: moveToCenter };
   const header = (
     <Column gap={8}>
       {view === 'mapUnavailable' && (
@@ -82,7 +101,8 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
           query={query}
           area={area}
           hasActivity={activityItems.length > 0}
-          isFiltered={Object.values(filters).includes(false)}
+          onResetFilters={Object.values(filters).includes(false) ? () => setFilters(DEFAULT_FILTERS) : null}
+          onHostRun={openCreateRun}
           onAddCourt={openAddCourt}
         />
       </Section>
@@ -114,18 +134,19 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
       {view === 'map' ? (
         <>
           {/* The offset leaves the map provider's logo and legal link visible. */}
-          <MapActions bottom={sheetHeight + 32} onLocate={moveToCenter} />
+          <MapActions {...actionProps} style={{ position: 'absolute', bottom: sheetHeight + 32, width: '100%' }} />
           <NearbySheet restingHeight={sheetHeight} header={header} items={items} />
         </>
       ) : (
         <>
           <NearbyList header={header} items={items} onRefresh={query.refetch} />
-          <MapActions bottom={12} onLocate={moveToCenter} />
+          <MapActions {...actionProps} style={{ paddingVertical: 8, borderTopWidth: 1, borderColor: colors.border }} />
         </>
       )}
       {isSearchOpen && (
         <CourtSearchSheet
           title="Search courts"
+          onAddCourt={openAddCourt}
           onClose={() => setIsSearchOpen(false)}
           onSelect={(court) => {
             setIsSearchOpen(false);

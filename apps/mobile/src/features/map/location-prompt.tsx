@@ -22,6 +22,12 @@ export function LocationPrompt({ onSelectCourt }: { onSelectCourt: (court: Court
   const { openSystemSettings } = usePlatform();
   const { permission, requestPermission } = useLocation();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  function openAddCourt(): void {
+    setIsSearchOpen(false);
+    router.push('/courts/new');
+  }
+
   return (
     <Screen kind="tab" title="Find a run">
       <SelectButton
@@ -37,10 +43,15 @@ export function LocationPrompt({ onSelectCourt }: { onSelectCourt: (court: Court
         ) : (
           <Button label="Use my location" icon={NavigationArrowIcon} onPress={() => void requestPermission()} />
         )}
-        <Button label="Add court" variant="link" onPress={() => router.push('/courts/new')} />
+        <Button label="Add court" variant="link" onPress={openAddCourt} />
       </EmptyState>
       {isSearchOpen && (
-        <CourtSearchSheet title="Search courts" onClose={() => setIsSearchOpen(false)} onSelect={onSelectCourt} />
+        <CourtSearchSheet
+          title="Search courts"
+          onClose={() => setIsSearchOpen(false)}
+          onSelect={onSelectCourt}
+          onAddCourt={openAddCourt}
+        />
       )}
     </Screen>
   );

@@ -1,35 +1,36 @@
 import type { Coordinates } from '@streetball/core/rules/geography';
-import { router } from 'expo-router';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Button, IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { useLocation } from '../location/location-provider';
 
-/** The buttons that float over the map or the list. */
-export function MapActions({
-  bottom,
-  onLocate,
-}: {
-  bottom: number;
+interface MapActionsProps {
+  style: ViewStyle;
+  /** Null in an area without courts. */
+  onHostRun: (() => void) | null;
   onLocate: (position: Coordinates) => void;
-}): ReactNode {
+}
+
+/** The buttons that float over the map, or stand below the list. */
+export function MapActions({ style, onHostRun, onLocate }: MapActionsProps): ReactNode {
   const { requestPosition } = useLocation();
   return (
     <Row
-      justify="space-between"
+      justify={onHostRun ? 'space-between' : 'flex-end'}
       pointerEvents="box-none"
-      style={{ position: 'absolute', bottom, left: SCREEN_MARGIN, right: SCREEN_MARGIN }}
+      style={[{ paddingHorizontal: SCREEN_MARGIN }, style]}
     >
-      <Button label="Host a run" size="small" icon={PlusIcon} onPress={() => router.push('/runs/new')} />
+      {onHostRun && <Button label="Host a run" size="small" icon={PlusIcon} onPress={onHostRun} />}
       <IconButton
         label="Show my location"
         variant="floating"
         icon={NavigationArrowIcon}
         isFilled
-        onPress={() => void requestPosition('It centres the map on the courts around you.', onLocate)}
+        onPress={() => void requestPosition('Your location centres the map on the courts around you.', onLocate)}
       />
     </Row>
   );

@@ -26,7 +26,7 @@ export type NearbyItem =
   | { kind: 'court'; id: string; court: CourtSummary }
   | { kind: 'heading'; id: string; title: string };
 
-/** Courts with players now, then the next run, which is what most players came for, then the rest by time. */
+/** One court with players now and the next run fit in the resting sheet. Other such courts follow, then the rest by time. */
 export function buildActivityItems(area: MapArea): NearbyItem[] {
   const presenceItems = area.presences.flatMap((presence) => {
     const court = area.courts.find(({ id }) => id === presence.courtId);
@@ -38,8 +38,9 @@ export function buildActivityItems(area: MapArea): NearbyItem[] {
   );
   const nextRunItems = scheduledItems.filter((item) => item.kind === 'run').slice(0, 1);
   return [
-    ...presenceItems,
+    ...presenceItems.slice(0, 1),
     ...nextRunItems,
+    ...presenceItems.slice(1),
     ...scheduledItems.filter((item) => !nextRunItems.some(({ id }) => id === item.id)),
   ];
 }

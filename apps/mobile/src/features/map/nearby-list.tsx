@@ -22,7 +22,7 @@ export function NearbyList({ header, items, onRefresh }: NearbyListProps): React
       ListHeaderComponent={header}
       refreshControl={useRefreshControl(onRefresh)}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ padding: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 72 }}
+      contentContainerStyle={{ padding: SCREEN_MARGIN, paddingTop: 8 }}
     />
   );
 }

@@ -1,5 +1,4 @@
 import type { MapArea } from '@streetball/core/contract/court-activity';
-import { router } from 'expo-router';
 import { BasketballIcon } from 'phosphor-react-native/src/icons/Basketball';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
@@ -15,12 +14,21 @@ interface NearbyStatusProps {
   query: MapAreaQuery;
   area: MapArea | undefined;
   hasActivity: boolean;
-  isFiltered: boolean;
+  /** Null while every filter is on. */
+  onResetFilters: (() => void) | null;
   onAddCourt: () => void;
+  onHostRun: () => void;
 }
 
 /** What stands above the rows when the area is loading, has failed or has nothing to list. */
-export function NearbyStatus({ query, area, hasActivity, isFiltered, onAddCourt }: NearbyStatusProps): ReactNode {
+export function NearbyStatus({
+  query,
+  area,
+  hasActivity,
+  onResetFilters,
+  onAddCourt,
+  onHostRun,
+}: NearbyStatusProps): ReactNode {
   const isOnline = useIsOnline();
   if (!area) return <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />;
   if (query.isFallback && query.error && isOnline) {
@@ -37,22 +45,21 @@ export function NearbyStatus({ query, area, hasActivity, isFiltered, onAddCourt 
   if (hasActivity) return null;
   if (area.courts.length === 0) {
     return (
-      <Notice
-        icon={MapPinIcon}
-        title="No courts here yet"
-        message="Know one? Put it on the map and be the first to host."
-      >
+      <Notice icon={MapPinIcon} title="No courts here yet" message="Know one? Put it on the map.">
         <Button label="Add the first court" onPress={onAddCourt} />
       </Notice>
     );
   }
+  if (onResetFilters) {
+    return (
+      <Notice icon={BasketballIcon} title="Nothing matches your filters">
+        <Button label="Show everything" onPress={onResetFilters} />
+      </Notice>
+    );
+  }
   return (
-    <Notice
-      icon={BasketballIcon}
-      title={isFiltered ? 'Nothing matches your filters' : 'Nothing on yet'}
-      message="Post a run and players nearby will hear about it."
-    >
-      <Button label="Host the first run" onPress={() => router.push('/runs/new')} />
+    <Notice icon={BasketballIcon} title="Nothing on yet" message="Post a run and players nearby will hear about it.">
+      <Button label="Host the first run" onPress={onHostRun} />
     </Notice>
   );
 }

@@ -29,6 +29,7 @@ import { RunPlayersSection } from './run-players-section';
 import { useRouteRun } from './run-queries';
 import { RunSidesSection } from './run-sides-section';
 import { buildRunLink } from './run-text';
+import { advanceRun } from './run-timing';
 import { describeSkillRange } from './skill-range';
 
 const TITLE = 'Pickup run';
@@ -37,12 +38,11 @@ function RunStatusTag({ run, now }: { run: Run; now: Date }): ReactNode {
   const timeUntilStartMs = Date.parse(run.startsAt) - now.getTime();
   if (run.status === 'cancelled') return <Tag tone="danger" label="Cancelled" />;
   if (run.status === 'done') return <Tag label="Done" />;
-  if (run.isLive || timeUntilStartMs <= 0) return <Tag tone="success" label="Live now" />;
+  if (run.isLive) return <Tag tone="success" label="Live now" />;
   return <Tag tone="accent" label={`Starts in ${formatDuration(timeUntilStartMs)}`} />;
 }
 
-function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unknown> }): ReactNode {
-  const now = useNow();
+function RunDetail({ run, now, onRefresh }: { run: Run; now: Date; onRefresh: () => Promise<unknown> }): ReactNode {
   const { skillLevel } = useProfile();
   const [isInviting, setIsInviting] = useState(false);
   const openInvitations = (): void => setIsInviting(true);
@@ -69,12 +69,7 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
           {run.isJoined && isActive && <Tag tone="success" icon={CheckCircleIcon} label="You’re in" />}
           {run.isWeekly && <Tag icon={CalendarBlankIcon} label="Weekly" />}
         </Row>
-        <Text
-          variant="title"
-          size={42}
-          color={isActive ? 'text' : 'textMuted'}
-          style={run.status === 'cancelled' && { textDecorationLine: 'line-through' }}
-        >
+        <Text variant="title" size={42} color={isActive ? 'text' : 'textMuted'}>
           {startText}
         </Text>
         <RunNotices run={run} />
@@ -83,21 +78,23 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
           <ListRow
             icon={CellSignalHighIcon}
             title={formatSkillRange(run)}
-            subtitle={`${describeSkillRange(run)}. You’re a ${skillLevel}.`}
+            subtitle={`${describeSkillRange(run)}. You’re\u00a0a\u00a0${skillLevel}.`}
             trailing={
-              <Icon
-                icon={isSkillRefused ? XCircleIcon : CheckCircleIcon}
-                color={isSkillRefused ? 'danger' : 'success'}
-                size={22}
-                weight="fill"
-              />
+              isActive && (
+                <Icon
+                  icon={isSkillRefused ? XCircleIcon : CheckCircleIcon}
+                  color={isSkillRefused ? 'danger' : 'success'}
+                  size={22}
+                  weight="fill"
+                />
+              )
             }
           />
           {host && !run.players.some((player) => player.id === host.id) && (
             <ListRow
               icon={UserIcon}
               title={`Hosted by ${host.displayName}`}
-              subtitle="Organizing, not playing"
+              subtitle="Organising, not playing"
               onPress={() => router.push(`/players/${host.id}`)}
             />
           )}
@@ -118,9 +115,10 @@ function RunDetail({ run, onRefresh }: { run: Run; onRefresh: () => Promise<unkn
 
 export function RunDetailScreen(): ReactNode {
   const query = useRouteRun();
+  const now = useNow();
   return (
     <QueryScreen query={query} title={TITLE}>
-      {(run) => <RunDetail run={run} onRefresh={query.refetch} />}
+      {(run) => <RunDetail run={advanceRun(run, now)} now={now} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

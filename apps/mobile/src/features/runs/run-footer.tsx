@@ -26,7 +26,7 @@ function LeaveButton({ run }: { run: Run }): ReactNode {
     });
   return (
     <Button
-      label="Leave run"
+      label={run.isHost ? 'Sit out' : 'Leave run'}
       variant="secondary"
       flex={1}
       isLoading={leaveRun.isPending}

@@ -3,6 +3,7 @@ import { isRunActive } from '@streetball/core/rules/runs';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
+import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { Button } from '../../ui/button';
@@ -62,11 +63,19 @@ function Announcements({ run }: { run: Run }): ReactNode {
   );
 }
 
-/** What concerns this viewer personally: an invitation, a waitlist position and the host's announcements. */
+/** What the viewer must read first: a cancellation, an invitation, a waitlist position and the host's announcements. */
 export function RunNotices({ run }: { run: Run }): ReactNode {
   const isActive = isRunActive(run.status);
   return (
     <>
+      {run.status === 'cancelled' && (
+        <Notice
+          icon={XCircleIcon}
+          tone="danger"
+          title="This run is off"
+          message={run.nextRunId ? 'Only this week is cancelled.' : 'There may be another one at this court.'}
+        />
+      )}
       {isActive && run.isInvited && <InvitationNotice runId={run.id} />}
       {isActive && run.waitlistPosition !== null && (
         <Notice

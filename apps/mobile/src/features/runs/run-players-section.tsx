@@ -12,6 +12,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useJoinRun } from './run-queries';
 import { describeRemainingCapacity } from './run-text';
 import { useSelectRunPlayer } from './use-select-run-player';
 
@@ -47,28 +48,64 @@ function UnnamedPlayerCell(): ReactNode {
   );
 }
 
-function EmptyCell({ onInvite }: { onInvite: (() => void) | null }): ReactNode {
+function EmptyCell({ run, onInvite }: { run: Run; onInvite: () => void }): ReactNode {
+  const joinRun = useJoinRun();
   const avatar = <PlaceholderAvatar isOccupied={false} />;
-  if (!onInvite) return <View style={CELL_STYLE}>{avatar}</View>;
+  if (run.isHost || run.isJoined) {
+    return (
+      <Touchable aria-label="Open spot: invite a player" style={CELL_STYLE} onPress={onInvite}>
+        {avatar}
+      </Touchable>
+    );
+  }
+  if (run.joinRefusalReason !== null) return <View style={CELL_STYLE}>{avatar}</View>;
   return (
-    <Touchable aria-label="Open spot: invite a player" style={CELL_STYLE} onPress={onInvite}>
+    <Touchable
+      aria-label="Open spot: take it"
+      disabled={joinRun.isPending}
+      style={CELL_STYLE}
+      onPress={() => joinRun.mutate({ runId: run.id })}
+    >
       {avatar}
     </Touchable>
   );
 }
 
+function CapacityBar({ run }: { run: Run }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row aria-hidden gap={3}>
+      {Array.from({ length: run.playerCap }, (_, index) => (
+        <View
+          key={index}
+          style={{
+            flex: 1,
+            height: 6,
+            borderRadius: 3,
+            backgroundColor: index < run.playerCount ? colors.accent : colors.surfaceRaised,
+          }}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function describePlayerCount({ status, playerCount, playerCap }: Run): string {
+  if (status === 'done') return `${playerCount} played`;
+  return status === 'cancelled' ? `${playerCount} had joined` : `${playerCount} of ${playerCap} in`;
+}
+
 export function RunPlayersSection({ run, onInvite }: { run: Run; onInvite: () => void }): ReactNode {
   const selectPlayer = useSelectRunPlayer(run);
-  const { colors } = useTheme();
   const { players, playerCount, playerCap } = run;
   const isActive = isRunActive(run.status);
-  // Empty slots complete the last row only, so that a large cap does not push the note off the screen.
+  // Empty cells complete the last row only, so that a large cap does not push the note off the screen.
   const cellCount = isActive
     ? Math.min(playerCap, COLUMN_COUNT * Math.ceil((playerCount + 1) / COLUMN_COUNT))
     : playerCount;
   return (
     <Section
-      title={`${playerCount} of ${playerCap} in`}
+      title={describePlayerCount(run)}
       detail={
         isActive
           ? joinDetails(describeRemainingCapacity(run), run.waitlistLength > 0 && `${run.waitlistLength} waiting`)
@@ -76,19 +113,7 @@ export function RunPlayersSection({ run, onInvite }: { run: Run; onInvite: () =>
       }
       gap={12}
     >
-      <Row aria-hidden gap={3}>
-        {Array.from({ length: playerCap }, (_, index) => (
-          <View
-            key={index}
-            style={{
-              flex: 1,
-              height: 6,
-              borderRadius: 3,
-              backgroundColor: index < playerCount ? colors.accent : colors.surfaceRaised,
-            }}
-          />
-        ))}
-      </Row>
+      {isActive && <CapacityBar run={run} />}
       <Row wrap gap={0} align="flex-start" style={{ rowGap: 14, marginHorizontal: -4 }}>
         {players.map((player) => (
           <Touchable key={player.id} style={CELL_STYLE} onPress={() => selectPlayer(player)}>
@@ -109,7 +134,7 @@ export function RunPlayersSection({ run, onInvite }: { run: Run; onInvite: () =>
           <UnnamedPlayerCell key={index} />
         ))}
         {Array.from({ length: cellCount - playerCount }, (_, index) => (
-          <EmptyCell key={index} onInvite={run.isHost || run.isJoined ? onInvite : null} />
+          <EmptyCell key={index} run={run} onInvite={onInvite} />
         ))}
       </Row>
     </Section>

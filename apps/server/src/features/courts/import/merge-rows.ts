@@ -1,5 +1,5 @@
 import { MAX_HOOP_COUNT } from '@streetball/core/contract/courts';
-import { areCourtNamesSimilar, DUPLICATE_COURT_RADIUS_METERS } from '@streetball/core/rules/court-names';
+import { DUPLICATE_COURT_RADIUS_METERS, isGenericCourtName } from '@streetball/core/rules/court-names';
 import type { Coordinates } from '@streetball/core/rules/geography';
 import { createCourtIndex } from './court-index';
 import type { CourtRow, ImportedCourt, RowPartition, SkippedRow } from './import-result';
@@ -11,15 +11,14 @@ interface Listing extends Coordinates {
   mergedCourts: ImportedCourt[];
 }
 
-// Shares no word or trigram with a real name, so only a generic name is similar to it.
-const UNRELATED_NAME = 'ǂǂǂ';
-
 /** A generic or missing name matches every name. Those rows come last, so that they absorb no distinctive name. */
 function sortByNameQuality(rows: CourtRow[]): CourtRow[] {
-  const namedRows = rows.filter((row) => row.court.name !== null);
-  const genericRows = new Set(namedRows.filter((row) => areCourtNamesSimilar(row.court.name, UNRELATED_NAME)));
-  const distinctiveRows = namedRows.filter((row) => !genericRows.has(row));
-  return [...distinctiveRows, ...genericRows, ...rows.filter((row) => row.court.name === null)];
+  const getRank = ({ court: { name } }: CourtRow): number => {
+    if (name === null) return 2;
+    return isGenericCourtName(name) ? 1 : 0;
+  };
+  const rankedRows = rows.map((row) => ({ row, rank: getRank(row) }));
+  return rankedRows.sort((first, second) => first.rank - second.rank).map(({ row }) => row);
 }
 
 /** Unnamed rows at different positions are adjacent courts, so their hoops add up. Other rows describe one court. */
