@@ -40,15 +40,13 @@ export function useApiQuery<Name extends RouteName>(
   });
 }
 
-interface PagedQueryOptions<Name extends RouteName> extends Pick<ApiQueryOptions, 'topics' | 'isEnabled'> {
-  /** Returns the cursor entries of the next page's input, or null after the last page. */
-  getNextCursor: (lastPage: RouteOutput<Name>) => Partial<RouteInput<Name>> | null;
-}
+/** A route that returns a `nextCursor`, which its next request passes as `cursor`. */
+type PagedRouteName = { [Name in RouteName]: 'nextCursor' extends keyof RouteOutput<Name> ? Name : never }[RouteName];
 
-export function usePagedApiQuery<Name extends RouteName>(
+export function usePagedApiQuery<Name extends PagedRouteName>(
   name: Name,
   input: RouteInput<Name>,
-  { topics = [], isEnabled = true, getNextCursor }: PagedQueryOptions<Name>,
+  { topics = [], isEnabled = true }: Omit<ApiQueryOptions, 'keepsPreviousData'> = {},
 ): UseInfiniteQueryResult<InfiniteData<RouteOutput<Name>>> {
   const api = useApiClient();
   const waitForSubscription = useTopicSubscription(isEnabled ? topics : []);
@@ -56,7 +54,7 @@ export function usePagedApiQuery<Name extends RouteName>(
     queryKey: [name, input, 'pages'],
     queryFn: ({ pageParam }) => waitForSubscription().then(() => api.call(name, Object.assign({}, input, pageParam))),
     initialPageParam: {},
-    getNextPageParam: getNextCursor,
+    getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { cursor: nextCursor }),
     meta: { topics },
     enabled: isEnabled,
     subscribed: useIsFocused(),

@@ -10,11 +10,7 @@ import { MatchRow } from './match-row';
 
 export function MatchHistoryScreen(): ReactNode {
   const { kind, id } = useLocalSearchParams<Pick<Competitor, 'kind' | 'id'>>();
-  const query = usePagedApiQuery(
-    'listMatchHistory',
-    { kind, id },
-    { topics: [`${kind}:${id}`], getNextCursor: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null) },
-  );
+  const query = usePagedApiQuery('listMatchHistory', { kind, id }, { topics: [`${kind}:${id}`] });
   return (
     <Screen title="Match history" isScrollable={false}>
       <PagedList

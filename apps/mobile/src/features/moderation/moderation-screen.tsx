@@ -35,10 +35,6 @@ function openSearch(): void {
   router.push('/moderation/search');
 }
 
-function getNextCursor({ nextCursor }: { nextCursor: string | null }): { cursor: string } | null {
-  return nextCursor === null ? null : { cursor: nextCursor };
-}
-
 function EmptySegment({ segment }: { segment: Segment }): ReactNode {
   return (
     <EmptyState {...EMPTY_TEXTS[segment]}>
@@ -48,7 +44,7 @@ function EmptySegment({ segment }: { segment: Segment }): ReactNode {
 }
 
 function ReportList({ status }: { status: 'open' | 'resolved' }): ReactNode {
-  const query = usePagedApiQuery('listReports', { status }, { topics: ['account:moderation'], getNextCursor });
+  const query = usePagedApiQuery('listReports', { status }, { topics: ['account:moderation'] });
   return (
     <PagedList
       query={query}
@@ -61,7 +57,7 @@ function ReportList({ status }: { status: 'open' | 'resolved' }): ReactNode {
 }
 
 function AuditLog(): ReactNode {
-  const query = usePagedApiQuery('listAuditEntries', {}, { topics: ['account:moderation'], getNextCursor });
+  const query = usePagedApiQuery('listAuditEntries', {}, { topics: ['account:moderation'] });
   return (
     <PagedList
       query={query}

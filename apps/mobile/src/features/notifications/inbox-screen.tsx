@@ -13,14 +13,7 @@ import { useMarkInboxRead } from './use-mark-inbox-read';
 
 export function InboxScreen(): ReactNode {
   const now = useNow();
-  const query = usePagedApiQuery(
-    'listNotifications',
-    {},
-    {
-      topics: ['account:notifications'],
-      getNextCursor: ({ nextCursor }) => (nextCursor === null ? null : { cursor: nextCursor }),
-    },
-  );
+  const query = usePagedApiQuery('listNotifications', {}, { topics: ['account:notifications'] });
   const highlightedIds = useMarkInboxRead(query.data?.pages.flatMap((page) => page.notifications) ?? []);
 
   return (

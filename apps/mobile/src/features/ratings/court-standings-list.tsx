@@ -23,11 +23,7 @@ export function CourtStandingsList({ courtId = '', onChangeCourt }: CourtStandin
   const query = usePagedApiQuery(
     'getCourtLeaderboard',
     { courtId },
-    {
-      isEnabled: courtId !== '',
-      topics: [`court:${courtId}`],
-      getNextCursor: ({ nextCursor }) => (nextCursor === null ? null : { cursor: nextCursor }),
-    },
+    { isEnabled: courtId !== '', topics: [`court:${courtId}`] },
   );
   const firstPage = query.data?.pages[0];
   const crownHolder = firstPage?.crownHolder;

@@ -28,11 +28,7 @@ function EntryRow({ entry, isOwn }: { entry: LeaderboardEntry; isOwn: boolean })
 /** The global list of players or teams, with the viewer's best entry pinned. */
 export function RatingList({ format }: { format: Format }): ReactNode {
   const { isUnderSixteen } = useProfile();
-  const query = usePagedApiQuery(
-    'getLeaderboard',
-    { format },
-    { topics: ['account:ranked'], getNextCursor: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null) },
-  );
+  const query = usePagedApiQuery('getLeaderboard', { format }, { topics: ['account:ranked'] });
   const { entries = [], viewerEntries = [] } = query.data?.pages[0] ?? {};
   const podiumEntries = entries.length >= PODIUM_SIZE ? entries.slice(0, PODIUM_SIZE) : [];
   const [bestViewerEntry] = viewerEntries;
