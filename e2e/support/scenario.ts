@@ -15,8 +15,8 @@ export interface ScenarioContext {
 /** One state of one screen. Each file in `scenarios/` exports an array of them as `scenarios`. */
 export interface Scenario {
   name: string;
-  /** The route that the scenario shows, as its path in `src/app` without groups, such as `runs/[runId]`. */
-  route: string;
+  /** The path in `src/app` without groups, such as `runs/[runId]`. A web page of the server has none. */
+  route?: string;
   /** Resolves to a page that shows the state. It is captured once no skeleton remains, unless `isLoading` is set. */
   open: (context: ScenarioContext) => Promise<Page>;
   isLoading?: boolean;

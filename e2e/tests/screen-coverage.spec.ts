@@ -12,7 +12,7 @@ function listAppRoutes() {
 
 test('every route of the app has a screenshot scenario', async () => {
   const groups = await loadScenarioGroups();
-  const coveredRoutes = groups.flatMap(({ scenarios }) => scenarios.map((scenario) => scenario.route));
+  const coveredRoutes = groups.flatMap(({ scenarios }) => scenarios.flatMap((scenario) => scenario.route ?? []));
 
   expect([...new Set(coveredRoutes)].sort()).toEqual(listAppRoutes().sort());
 });

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { CountBadge } from './count-badge';
 import { Icon, type IconComponent } from './icon';
+import { Row } from './layout';
 import { Text } from './text';
 import { FLOATING_SHADOW, RADII, TOUCH_TARGET_SIZE, useTheme, type ColorToken } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
@@ -28,6 +30,7 @@ interface BaseButtonProps {
 interface ButtonProps extends BaseButtonProps {
   icon?: IconComponent;
   size?: 'large' | 'small';
+  /** The share of a ButtonRow's width. */
   flex?: number;
   /** For a label that is ambiguous out of context, such as "Join" in a list. */
   accessibilityLabel?: string;
@@ -39,6 +42,8 @@ export function Button({ label, icon, variant = 'primary', size = 'large', flex,
   const { background, foreground } = VARIANTS[isDisabled && variant !== 'link' ? 'disabled' : variant];
   const color = isDisabled ? 'textMuted' : foreground;
   const isSmall = size === 'small';
+  // Large text sizes a button by its label, so that a ButtonRow wraps before a label does.
+  const flexBasis = useIsLargeText() ? 'auto' : 0;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -46,8 +51,7 @@ export function Button({ label, icon, variant = 'primary', size = 'large', flex,
       disabled={isDisabled || isLoading}
       onPress={onPress}
       style={{
-        flex,
-        flexShrink: flex === undefined && isSmall ? 1 : undefined,
+        ...(flex === undefined ? { flexShrink: isSmall ? 1 : 0 } : { flexGrow: flex, flexShrink: 1, flexBasis }),
         minHeight: isSmall ? TOUCH_TARGET_SIZE : 52,
         paddingHorizontal: isSmall ? 14 : 16,
         paddingVertical: 8,
@@ -56,22 +60,23 @@ export function Button({ label, icon, variant = 'primary', size = 'large', flex,
         justifyContent: 'center',
       }}
     >
-      <View
-        style={{
-          flexDirection: 'row',
-          alignItems: 'center',
-          justifyContent: 'center',
-          gap: 6,
-          opacity: isLoading ? 0 : 1,
-        }}
-      >
+      <Row justify="center" gap={6} style={{ opacity: isLoading ? 0 : 1 }}>
         {icon && <Icon icon={icon} color={color} size={isSmall ? 16 : 19} />}
         <Text variant="bodyStrong" size={isSmall ? 14 : 16} color={color} align="center">
           {label}
         </Text>
-      </View>
+      </Row>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} style={{ position: 'absolute', inset: 0 }} />}
     </Touchable>
+  );
+}
+
+/** Buttons side by side, each with `flex`. With large text, a button that does not fit moves to the next line. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Row wrap={useIsLargeText()} align="stretch">
+      {children}
+    </Row>
   );
 }
 

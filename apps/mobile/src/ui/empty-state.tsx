@@ -22,7 +22,7 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps):
       style={{ flexGrow: 1, paddingVertical: 24, paddingHorizontal: 16 }}
     >
       {icon ? <IconTile icon={icon} /> : <CourtIllustration />}
-      <Column gap={4} style={{ maxWidth: 300 }}>
+      <Column gap={4} style={{ maxWidth: 330 }}>
         <Text variant="heading" size={icon ? 24 : 28} align="center">
           {title}
         </Text>

@@ -6,6 +6,7 @@ import { Column } from './layout';
 import { Text } from './text';
 import { RADII, useTheme, type ColorToken } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface FieldProps {
   label: string;
@@ -61,8 +62,8 @@ export function SelectButton({ label, value, placeholder = 'Choose', icon, onPre
         variant={value === null ? 'body' : 'bodyStrong'}
         size={16}
         color={value === null ? 'textMuted' : 'text'}
-        numberOfLines={1}
-        style={{ flex: 1 }}
+        numberOfLines={useIsLargeText() ? 3 : 1}
+        style={{ flex: 1, paddingVertical: 8 }}
       >
         {value ?? placeholder}
       </Text>

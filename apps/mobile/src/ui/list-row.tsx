@@ -6,6 +6,10 @@ import { Column, Divider, Row } from './layout';
 import { Text } from './text';
 import type { ColorToken } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
+
+// With large text, an action that leaves the content less than this moves to a line of its own.
+const LARGE_TEXT_CONTENT_WIDTH = 230;
 
 interface ListRowProps {
   title: string;
@@ -30,13 +34,14 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactNode {
   const { leading, trailing, action, onPress } = props;
+  const isLargeText = useIsLargeText();
   const hasChevron = onPress && trailing === undefined && !action;
   const content = (
     <Row gap={12} style={{ minHeight: 52, paddingVertical: 8 }}>
       {leading}
       {icon && <Icon icon={icon} color={iconColor} size={22} weight="fill" />}
       <Column flex={1}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
@@ -45,9 +50,11 @@ export function ListRow({
     </Row>
   );
   return (
-    <Row>
-      <Column flex={1}>{onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}</Column>
-      {action}
+    <Row wrap={isLargeText} justify="flex-end" style={{ rowGap: 0 }}>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? LARGE_TEXT_CONTENT_WIDTH : 0 }}>
+        {onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}
+      </Column>
+      {action ? <Row style={{ flexShrink: 1, paddingVertical: 4 }}>{action}</Row> : null}
     </Row>
   );
 }

@@ -13,6 +13,7 @@ interface PagedListProps<Page, Item> extends Omit<FlashListProps<Item>, 'data'> 
   query: UseInfiniteQueryResult<InfiniteData<Page>>;
   getItems: (page: Page) => Item[];
   emptyState: ReactElement;
+  skeleton?: ReactNode;
 }
 
 /** A virtualised list with every query state. Place it in a Screen with `isScrollable={false}`. */
@@ -20,6 +21,7 @@ export function PagedList<Page, Item>({
   query,
   getItems,
   emptyState,
+  skeleton,
   ...listProps
 }: PagedListProps<Page, Item>): ReactNode {
   const { colors } = useTheme();
@@ -37,7 +39,9 @@ export function PagedList<Page, Item>({
       onEndReached={() => query.hasNextPage && !query.isFetching && loadNextPage()}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={
-        <Column style={{ paddingTop: 12 }}>{pages ? emptyState : <QueryFallback query={query} />}</Column>
+        <Column style={{ paddingTop: 12 }}>
+          {pages ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+        </Column>
       }
       ListFooterComponent={
         <>

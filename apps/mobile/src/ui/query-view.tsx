@@ -8,7 +8,7 @@ import { getErrorText } from '../api/error-texts/error-texts';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { Screen, type ScreenProps } from './screen';
-import { DetailSkeleton, ListSkeleton } from './skeleton';
+import { DetailSkeleton, FormSkeleton, ListSkeleton } from './skeleton';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -74,9 +74,10 @@ export function QueryScreen<Data>({
 }: QueryViewProps<Data> & Pick<ScreenProps, 'title' | 'kind'>): ReactNode {
   const data = getUsableData(query);
   if (data !== undefined) return children(data);
+  const defaultSkeleton = screenProps.kind === 'form' ? <FormSkeleton /> : <DetailSkeleton />;
   return (
     <Screen {...screenProps}>
-      <QueryFallback query={query} skeleton={skeleton ?? <DetailSkeleton />} />
+      <QueryFallback query={query} skeleton={skeleton ?? defaultSkeleton} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -24,6 +24,7 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, kind = 'detail', titleContent, actions }: ScreenHeaderProps): ReactNode {
+  const [actionsWidth, setActionsWidth] = useState(0);
   const style = { minHeight: TOUCH_TARGET_SIZE + 16, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 };
   if (kind === 'tab') {
     return (
@@ -35,14 +36,11 @@ export function ScreenHeader({ title, kind = 'detail', titleContent, actions }: 
       </Row>
     );
   }
-  const sideStyle = {
-    flexGrow: titleContent ? 0 : 1,
-    flexBasis: titleContent ? 'auto' : 0,
-    minWidth: TOUCH_TARGET_SIZE,
-  } as const;
+  // Both sides grow equally, which centres the title for as long as the actions leave it room.
+  const sideStyle = titleContent ? undefined : { flexGrow: 1, flexBasis: 0 };
   return (
     <Row style={style} gap={10}>
-      <Row style={sideStyle}>
+      <Row style={[sideStyle, { minWidth: TOUCH_TARGET_SIZE }]}>
         <IconButton
           label={kind === 'form' ? 'Close' : 'Back'}
           icon={kind === 'form' ? XIcon : CaretLeftIcon}
@@ -56,8 +54,8 @@ export function ScreenHeader({ title, kind = 'detail', titleContent, actions }: 
           {title}
         </Text>
       )}
-      <Row justify="flex-end" style={sideStyle}>
-        {actions}
+      <Row justify="flex-end" style={[sideStyle, { minWidth: Math.max(TOUCH_TARGET_SIZE, actionsWidth) }]}>
+        <Row onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>{actions}</Row>
       </Row>
     </Row>
   );

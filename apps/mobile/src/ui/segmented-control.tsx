@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { Row } from './layout';
 import { Text } from './text';
-import { RADII, useTheme } from './theme';
+import { RADII, TOUCH_TARGET_SIZE, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
+
+// Segments cannot wrap, so their labels scale less than body text.
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
@@ -12,6 +16,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Row
       role="tablist"
@@ -28,8 +33,11 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={{
-              flex: 1,
-              minHeight: 44,
+              flexGrow: 1,
+              flexShrink: 1,
+              flexBasis: isLargeText ? 'auto' : 0,
+              minHeight: TOUCH_TARGET_SIZE,
+              paddingHorizontal: 2,
               justifyContent: 'center',
               borderRadius: RADII.control,
               borderWidth: 3,
@@ -42,6 +50,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
               size={14}
               color={isSelected ? 'text' : 'textMuted'}
               align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
               {option.label}
             </Text>

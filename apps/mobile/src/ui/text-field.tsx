@@ -4,7 +4,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Field, useFieldBoxStyle, type FieldProps } from './field';
 import { Icon, type IconComponent } from './icon';
-import { TEXT_STYLES, useTheme } from './theme';
+import { MAX_FONT_SCALE, TEXT_STYLES, useTheme } from './theme';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -16,7 +16,7 @@ export function Input({ style, ...props }: InputProps): ReactNode {
     <TextInput
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         {
           flex: 1,

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { TEXT_STYLES, useTheme, type ColorToken } from './theme';
+import { MAX_FONT_SCALE, TEXT_STYLES, useTheme, type ColorToken } from './theme';
 
 type TextVariant = keyof typeof TEXT_STYLES;
 
@@ -14,7 +14,9 @@ interface TextProps extends NativeTextProps {
 
 const MUTED_VARIANTS: TextVariant[] = ['caption', 'label'];
 const UPPER_CASE_VARIANTS: TextVariant[] = ['title', 'label'];
-const DISPLAY_VARIANTS: TextVariant[] = ['title', 'heading', 'number'];
+
+// Display type is already large, so it scales less than body text, as the system's own titles do.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, number: 1.3, heading: 1.5 };
 
 /** "1v1" and "3v3" keep their lower-case v. */
 function convertToUpperCase(child: ReactNode): ReactNode {
@@ -32,8 +34,7 @@ export function Text({ variant = 'body', color, size, align, style, children, ..
   return (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
-      // Display type is already large, so it scales less than body text.
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[variantStyle, { color: colors[colorToken], textAlign: align, flexShrink: 1 }, sizeStyle, style]}
       {...props}
     >

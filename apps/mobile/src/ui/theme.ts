@@ -75,6 +75,7 @@ export type Tone = keyof typeof TONES;
 
 export const SCREEN_MARGIN = 16;
 export const TOUCH_TARGET_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
 export const RADII = { card: 18, control: 14, tag: 8, pill: 999 };
 export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.22)';
 
