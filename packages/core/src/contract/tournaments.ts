@@ -29,6 +29,20 @@ export const tournamentSummarySchema = v.object({ ...commonEntries, isOrganiser:
 
 export type TournamentSummary = v.InferOutput<typeof tournamentSummarySchema>;
 
+/** A finished or cancelled tournament that the viewer organised or played in. */
+const pastTournamentSchema = v.object({
+  id: idSchema,
+  name: v.string(),
+  format: formatSchema,
+  court: courtSummarySchema,
+  startsAt: timestampSchema,
+  isCancelled: v.boolean(),
+  isOrganiser: v.boolean(),
+  isChampion: v.boolean(),
+});
+
+export type PastTournament = v.InferOutput<typeof pastTournamentSchema>;
+
 /** A tournament that a player or team won. `teamName` is null in 1v1. */
 export const tournamentTitleSchema = v.object({
   tournamentId: idSchema,
@@ -181,9 +195,9 @@ export const tournamentRoutes = {
   listMyTournaments: {
     method: 'GET',
     path: '/me/tournaments',
-    summary: 'List up to 100 live and upcoming tournaments that the player organises or plays in',
+    summary: 'List the tournaments that the player organises or plays in: up to 100 unfinished, and the latest 50 past',
     input: emptySchema,
-    output: v.object({ tournaments: v.array(tournamentSummarySchema) }),
+    output: v.object({ tournaments: v.array(tournamentSummarySchema), pastTournaments: v.array(pastTournamentSchema) }),
   },
 } as const satisfies RouteTable;
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildBracket, getChampionSlot, getReadyGames, getResultRefusalReason } from './bracket';
+import { buildBracket, countAdvancements, getChampionSlot, getReadyGames, getResultRefusalReason } from './bracket';
 
 const createEntrantIds = (count) => Array.from({ length: count }, (_, index) => `seed-${index + 1}`);
 const describeSlot = (slot) => slot.seed ?? slot.kind;
@@ -72,6 +72,18 @@ describe('buildBracket', () => {
 
   it('rejects a single entrant', () => {
     expect(() => buildBracket(['seed-1'], [])).toThrow('entrantIds must have at least 2 items, received 1');
+  });
+});
+
+describe('countAdvancements', () => {
+  it.each([
+    ['a bye', 'seed-1', 1],
+    ['a win in each round', 'seed-2', 2],
+    ['a loss in the first round', 'seed-3', 0],
+  ])('counts %s', (_name, entrantId, expectedCount) => {
+    const bracket = buildBracket(createEntrantIds(3), [createScore(0, 1, 21, 9), createScore(1, 0, 18, 21)]);
+
+    expect(countAdvancements(bracket, entrantId)).toBe(expectedCount);
   });
 });
 

@@ -92,6 +92,7 @@ export function isSamePosition(first: GamePosition, second: GamePosition): boole
 function buildRound(roundIndex: number, slots: BracketSlot[], results: RecordedResult[]): BracketGame[] {
   const games: BracketGame[] = [];
   for (let gameIndex = 0; gameIndex < slots.length / 2; gameIndex++) {
+    // The slot count is a power of two, so every game has both slots.
     const [slotA, slotB] = slots.slice(2 * gameIndex) as [BracketSlot, BracketSlot];
     const position = { roundIndex, gameIndex };
     const result = results.find((recorded) => isSamePosition(recorded, position))?.result;
@@ -131,6 +132,12 @@ export function getGameEntrantIds({ slotA, slotB }: BracketGame): string[] {
 /** Earliest round first. */
 export function getReadyGames(bracket: Bracket): BracketGame[] {
   return bracket.flat().filter((game) => game.status === 'ready');
+}
+
+/** The rounds through which the entrant has advanced, by a win or a walkover. */
+export function countAdvancements(bracket: Bracket, entrantId: string): number {
+  const advancingSlots = bracket.flat().map(getAdvancingSlot);
+  return advancingSlots.filter((slot) => slot.kind === 'entrant' && slot.entrantId === entrantId).length;
 }
 
 export function hasAnyResult(bracket: Bracket): boolean {

@@ -16,8 +16,11 @@ describe('GET /teams/:id', () => {
 
   it('names no member, of any age', async ({ server }) => {
     const adult = await createTestPlayer(server, { displayName: 'MikaB' });
-    const minor = await createTestPlayer(server, { displayName: 'Rook', birthDate: UNDER_SIXTEEN_BIRTH_DATE });
-    const { teamId } = await createTeamOf([minor, adult]);
+    const underSixteenPlayer = await createTestPlayer(server, {
+      displayName: 'Rook',
+      birthDate: UNDER_SIXTEEN_BIRTH_DATE,
+    });
+    const { teamId } = await createTeamOf([underSixteenPlayer, adult]);
 
     const page = await fetchPage(server, `/teams/${teamId}`);
 

@@ -14,6 +14,21 @@ describe('GET /tournaments/:id', () => {
     );
   });
 
+  it('describes a tournament without remaining capacity as full', async ({ server }) => {
+    const { tournamentId } = await createOpenTournament(server, 4, { size: 4 });
+
+    const page = await fetchPage(server, `/tournaments/${tournamentId}`);
+
+    expect(page.getMetaContent('og:description')).toMatch(/ · Full$/);
+  });
+
+  it('responds with 404 when its court is hidden', async ({ server }) => {
+    const { tournamentId } = await createOpenTournament(server);
+    await server.database.updateTable('courts').set({ hiddenAt: server.clock.getNow() }).execute();
+
+    expect((await fetchPage(server, `/tournaments/${tournamentId}`)).status).toBe(404);
+  });
+
   it('lists the entrants during registration', async ({ server }) => {
     const { tournamentId, players } = await createOpenTournament(server, 2);
 

@@ -3,6 +3,7 @@ import { formatCourtTime } from '@streetball/core/rules/court-time';
 import type { TournamentStatus } from '@streetball/core/rules/tournaments';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
+import { findCourt } from '../courts/court-queries';
 import { findPublicTournament } from '../tournaments/public-tournament';
 import { buildBracketView } from './bracket-view';
 import { listCourtFacts, type StatusTag } from './page-text';
@@ -14,6 +15,10 @@ const STATUS_TAGS: Record<TournamentStatus, StatusTag> = {
   finished: { label: 'Finished', tone: 'neutral' },
   cancelled: { label: 'Cancelled', tone: 'danger' },
 };
+
+function getStatusTag({ status, entrantCount, size }: PublicTournament): StatusTag {
+  return status === 'registering' && entrantCount === size ? { label: 'Full', tone: 'neutral' } : STATUS_TAGS[status];
+}
 
 /** In seed order. An entrant can be under 16 after a moderator corrects a birth date, and is then not named. */
 async function findPublicNames(
@@ -33,20 +38,21 @@ async function findPublicNames(
 
 export async function buildTournamentPage(context: QueryContext, tournamentId: string): Promise<Page | undefined> {
   const tournament = await findPublicTournament(context.database, tournamentId);
-  if (!tournament) return undefined;
+  if (!tournament || !(await findCourt(context.database, tournament.court.id))) return undefined;
   const { court, format, status, championId, entrantCount, size } = tournament;
   const namesById = await findPublicNames(context, tournament);
+  const tag = getStatusTag(tournament);
   const summary = `${format} tournament · ${formatCourtTime(new Date(tournament.startsAt), court.timeZone)}`;
   return {
     template: 'tournament',
     path: `/tournaments/${tournament.id}`,
     title: tournament.name,
-    description: `${summary} · ${court.name} · ${STATUS_TAGS[status].label}`,
+    description: `${summary} · ${court.name} · ${tag.label}`,
     opensApp: true,
     values: {
       summary,
       status,
-      tag: STATUS_TAGS[status],
+      tag,
       court,
       courtFacts: listCourtFacts(court),
       entrantCount,

@@ -3,9 +3,9 @@ import type { RouteOutput, RouteParsedInput } from '@streetball/core/contract/ro
 import type { ServerContext } from '../../infrastructure/context';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
+import { assertCaptain } from '../teams/captaincy';
 import { createInvitation } from '../teams/invitations';
 import { addActiveMember, assertRosterCapacity, findMemberStatus } from '../teams/memberships';
-import { assertCaptain } from '../teams/ranked-eligibility';
 import type { Roster } from '../teams/roster-queries';
 import { createTeamNotifications } from '../teams/team-events';
 import { changeTeam } from '../teams/team-lock';

@@ -132,32 +132,32 @@ describe('join requests', () => {
 });
 
 describe('a player under 16', () => {
-  const createMinor = (server) => createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
+  const createUnderSixteenPlayer = (server) => createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
 
   it('cannot be invited by an adult, who receives the refusal of a block', async ({ server }) => {
     const { captain, teamId } = await createTestTeam(server, 1);
-    const minor = await createMinor(server);
+    const underSixteenPlayer = await createUnderSixteenPlayer(server);
 
-    const result = captain.call('inviteTeamMember', { teamId, playerId: minor.id });
+    const result = captain.call('inviteTeamMember', { teamId, playerId: underSixteenPlayer.id });
 
     await expect(result).rejects.toMatchObject({ code: 'player_unavailable' });
   });
 
   it('can be invited by a captain who is 17', async ({ server }) => {
     const { captain, teamId } = await createTeamOf([await createTestPlayer(server, { birthDate: '2009-06-01' })]);
-    const minor = await createMinor(server);
+    const underSixteenPlayer = await createUnderSixteenPlayer(server);
 
-    await captain.call('inviteTeamMember', { teamId, playerId: minor.id });
+    await captain.call('inviteTeamMember', { teamId, playerId: underSixteenPlayer.id });
 
-    expect(await getViewerStatus(minor, teamId)).toBe('invited');
+    expect(await getViewerStatus(underSixteenPlayer, teamId)).toBe('invited');
   });
 
   it('joins by request a team that has no ranked activity', async ({ server }) => {
     const team = await createTestTeam(server);
 
-    const minor = await addUnderSixteenMember(server, team);
+    const underSixteenPlayer = await addUnderSixteenMember(server, team);
 
-    expect(await getViewerStatus(minor, team.teamId)).toBe('active');
+    expect(await getViewerStatus(underSixteenPlayer, team.teamId)).toBe('active');
   });
 
   it('cannot join a team with an open offer', async ({ server }) => {
@@ -194,13 +194,13 @@ describe('a player under 16', () => {
     const { captain, teamId, court } = team;
     const teammates = await createTestPlayers(server, 2);
     for (const teammate of teammates) await addTestMember(team, teammate);
-    const minor = await createMinor(server);
-    await minor.call('joinTeam', { teamId });
+    const underSixteenPlayer = await createUnderSixteenPlayer(server);
+    await underSixteenPlayer.call('joinTeam', { teamId });
     await createTestOffer(captain, court.id, {
       lineup: { teamId, playerIds: [captain, ...teammates].map(({ id }) => id) },
     });
 
-    const result = captain.call('inviteTeamMember', { teamId, playerId: minor.id });
+    const result = captain.call('inviteTeamMember', { teamId, playerId: underSixteenPlayer.id });
 
     await expect(result).rejects.toMatchObject({ code: 'player_unavailable' });
   });

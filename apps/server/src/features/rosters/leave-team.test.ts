@@ -50,14 +50,14 @@ describe('removeTeamMember', () => {
 describe('leaveTeam', () => {
   it('passes the captaincy to the longest-serving member', async ({ server }) => {
     const team = await createTestTeam(server, 1);
-    const veteran = await createTestPlayer(server, { displayName: 'Zee' });
-    await addTestMember(team, veteran);
+    const earlierMember = await createTestPlayer(server, { displayName: 'Zee' });
+    await addTestMember(team, earlierMember);
     server.clock.advanceTime(60_000);
     await addTestMember(team, await createTestPlayer(server, { displayName: 'Ace' }));
 
     await team.captain.call('leaveTeam', { teamId: team.teamId });
 
-    expect((await veteran.call('getTeamPage', { teamId: team.teamId })).isCaptain).toBe(true);
+    expect((await earlierMember.call('getTeamPage', { teamId: team.teamId })).isCaptain).toBe(true);
   });
 
   it('archives the team when its last member leaves', async ({ server }) => {

@@ -1,7 +1,12 @@
+import { ApiError } from '@streetball/core/contract/api-error';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { addSystemMessage } from '../chat/channels';
 import type { Roster } from './roster-queries';
 import { createTeamNotifications } from './team-events';
+
+export function assertCaptain(roster: Roster, userId: string): void {
+  if (roster.captainId !== userId) throw new ApiError('forbidden', `Only the captain may act for team ${roster.id}`);
+}
 
 /** The caller holds the team's row lock, and `captainId` is an active member. */
 export async function setCaptain(transaction: TransactionContext, roster: Roster, captainId: string): Promise<void> {

@@ -27,11 +27,14 @@ describe('createTeam', () => {
 
   it('refuses an invitee under 16 when the captain is an adult', async ({ server }) => {
     const captain = await createTestPlayer(server);
-    const minor = await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
+    const underSixteenPlayer = await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
 
-    const result = callCreateTeam(captain, { inviteeIds: [minor.id] });
+    const result = callCreateTeam(captain, { inviteeIds: [underSixteenPlayer.id] });
 
-    await expect(result).rejects.toMatchObject({ code: 'player_unavailable', details: { playerId: minor.id } });
+    await expect(result).rejects.toMatchObject({
+      code: 'player_unavailable',
+      details: { playerId: underSixteenPlayer.id },
+    });
   });
 
   it('creates one team and one chat for concurrent retries', async ({ server }) => {

@@ -1,12 +1,9 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import { getRosterRefusalReason, LINEUP_SIZE } from '@streetball/core/rules/teams';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
+import { assertCaptain } from './captaincy';
 import { isMember, type Roster } from './roster-queries';
 import { lockRoster } from './team-lock';
-
-export function assertCaptain(roster: Roster, userId: string): void {
-  if (roster.captainId !== userId) throw new ApiError('forbidden', `Only the captain may act for team ${roster.id}`);
-}
 
 function assertRankedRoster(roster: Roster): void {
   const reason = getRosterRefusalReason(roster.members);

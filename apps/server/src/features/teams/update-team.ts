@@ -1,7 +1,7 @@
 import type { RouteOutput, RouteParsedInput } from '@streetball/core/contract/routes';
 import type { ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
-import { assertCaptain } from './ranked-eligibility';
+import { assertCaptain } from './captaincy';
 import { getMemberIds } from './roster-queries';
 import { validateTeamDetails } from './team-details';
 import { changeTeam } from './team-lock';

@@ -13,7 +13,6 @@ export async function buildPublicTournament(database: Database, state: Tournamen
   };
 }
 
-/** The organiser and every entrant are 16 or over, so the result can be shown without a session. */
 export async function findPublicTournament(database: Database, id: string): Promise<PublicTournament | undefined> {
   const state = await findTournamentState(database, id);
   return state && buildPublicTournament(database, state);

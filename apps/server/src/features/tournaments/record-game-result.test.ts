@@ -8,6 +8,8 @@ import { findPlayerTitles } from './titles';
 
 const SIDE_B_WIN = { a: 15, b: 21 };
 
+const getLatestBody = async (player) => (await listTestNotifications(player))[0].body;
+
 async function expectRefusalWithoutChange(organiser, tournamentId, sendRequest, code) {
   const tournamentBefore = await organiser.call('getTournament', { tournamentId });
   await expect(sendRequest()).rejects.toMatchObject({ code });
@@ -78,6 +80,35 @@ describe('recordGameResult', () => {
       { body: 'Your game is ready: Final at Riverside Park.', target: { type: 'tournament' } },
       { body: expect.stringContaining('You have a bye') },
     ]);
+  });
+
+  it('tells the former winner of a correction', async ({ server }) => {
+    const { players, recordScore } = await createLiveTournament(server, 4);
+    await recordScore(0, 0);
+
+    await recordScore(0, 0, SIDE_B_WIN);
+
+    expect(await getLatestBody(players[0])).toBe('The organiser changed a result. Check where you stand.');
+  });
+
+  it('sends nothing for a correction that keeps the winner', async ({ server }) => {
+    const { players, recordScore } = await createLiveTournament(server, 4);
+    await recordScore(0, 0, { a: 21, b: 15 });
+
+    await recordScore(0, 0, { a: 21, b: 16 });
+
+    expect(await getLatestBody(players[0])).toBe('Your game is ready: Semi-final at Riverside Park.');
+  });
+
+  it.for([
+    ['the champion', 0, 'You won it all. The title is on your profile.'],
+    ['another entrant', 1, 'That’s a wrap. See how the bracket ended.'],
+  ] as const)('tells %s of the finish', async ([, playerIndex, expectedBody], { server }) => {
+    const { players, recordScore } = await createLiveTournament(server, 2);
+
+    await recordScore(0, 0);
+
+    expect(await getLatestBody(players[playerIndex])).toBe(expectedBody);
   });
 
   it('reaches a spectator on a second server instance', async ({ server, secondServer }) => {

@@ -13,8 +13,8 @@ import type { TransactionContext } from '../../infrastructure/database/transacti
 import type { Viewer } from '../../infrastructure/session';
 import { deleteResult, replaceResult } from './results';
 import { assertNotCancelled, changeOwnTournament } from './tournament-lock';
-import { getPlayerIds, notifyPlayers, notifyReadyGames } from './tournament-notifications';
-import { getTournamentState, type TournamentState } from './tournament-state';
+import { notifyResultChange } from './tournament-notifications';
+import { getEntrantPlayerIds, getTournamentState, type TournamentState } from './tournament-state';
 
 const REFUSAL_CAUSES: Record<ResultRefusalReason, string> = {
   not_found: 'is not in the bracket',
@@ -27,25 +27,24 @@ function createRefusal(reason: ResultRefusalReason, { roundIndex, gameIndex }: G
   return new ApiError(reason, `The game at roundIndex ${roundIndex}, gameIndex ${gameIndex} ${REFUSAL_CAUSES[reason]}`);
 }
 
+/** A title appears on the page of its entrant and of each of the entrant's players. */
+function publishTitleChange(transaction: TransactionContext, tournament: TournamentState, entrantId: string): void {
+  for (const playerId of getEntrantPlayerIds(tournament, [entrantId])) transaction.publishChange(`player:${playerId}`);
+  if (tournament.format === '3v3') transaction.publishChange(`team:${entrantId}`);
+}
+
 /** Derives the status and champion from the results. A correction can therefore reopen a finished tournament. */
 async function applyResultChange(transaction: TransactionContext, previous: TournamentState): Promise<void> {
   const { database } = transaction;
-  const tournament = await getTournamentState(database, previous.id);
-  const championSlot = getChampionSlot(tournament.bracket);
+  const { bracket } = await getTournamentState(database, previous.id);
+  const championSlot = getChampionSlot(bracket);
   const championId = championSlot.kind === 'entrant' ? championSlot.entrantId : null;
   const status = championSlot.kind === 'undecided' ? 'live' : 'finished';
-  await database.updateTable('tournaments').set({ status, championId }).where('id', '=', tournament.id).execute();
-  await notifyReadyGames(transaction, tournament, previous.bracket);
+  await database.updateTable('tournaments').set({ status, championId }).where('id', '=', previous.id).execute();
+  await notifyResultChange(transaction, { ...previous, bracket, status, championId }, previous);
   if (championId === previous.championId) return;
-
-  for (const entrantId of [previous.championId, championId].filter((id) => id !== null)) {
-    for (const playerId of getPlayerIds(tournament, [entrantId])) transaction.publishChange(`player:${playerId}`);
-    if (tournament.format === '3v3') transaction.publishChange(`team:${entrantId}`);
-  }
-  if (championId) {
-    const body = 'You won it all. The title is on your profile.';
-    await notifyPlayers(transaction, tournament, getPlayerIds(tournament, [championId]), body);
-  }
+  if (previous.championId) publishTitleChange(transaction, previous, previous.championId);
+  if (championId) publishTitleChange(transaction, previous, championId);
 }
 
 export function recordGameResult(

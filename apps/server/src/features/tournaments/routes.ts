@@ -5,6 +5,7 @@ import { EVERY_MINUTE } from '../../infrastructure/jobs/job';
 import { cancelTournament } from './cancel-tournament';
 import { createTournament } from './create-tournament';
 import { getTournament } from './get-tournament';
+import { findPastTournaments } from './past-tournaments';
 import { clearGameResult, recordGameResult } from './record-game-result';
 import { registerEntrant } from './register-entrant';
 import { removeEntrant } from './remove-entrant';
@@ -33,6 +34,7 @@ export const tournamentsFeature: Feature = {
     handleRoute('clearGameResult', ({ context, viewer, input }) => clearGameResult(context, viewer, input)),
     handleRoute('listMyTournaments', async ({ context, viewer }) => ({
       tournaments: await listMyTournaments(createQueryContext(context), viewer),
+      pastTournaments: await findPastTournaments(context.database, viewer.id),
     })),
   ],
   scheduledTasks: [{ name: 'startDueTournaments', schedule: EVERY_MINUTE, run: startDueTournaments }],

@@ -1,8 +1,14 @@
-import { getGameEntrantIds, getReadyGames, type Bracket, type BracketGame } from '@streetball/core/rules/bracket';
+import {
+  countAdvancements,
+  getGameEntrantIds,
+  getReadyGames,
+  type Bracket,
+  type BracketGame,
+} from '@streetball/core/rules/bracket';
 import { getGameName } from '@streetball/core/rules/bracket-labels';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { createNotifications } from '../notifications/create-notifications';
-import { findEntry, getEnteredPlayerIds, type TournamentState } from './tournament-state';
+import { getEnteredPlayerIds, getEntrantPlayerIds, type TournamentState } from './tournament-state';
 
 /** `body` must name no player, because no actor is recorded. */
 export async function notifyPlayers(
@@ -30,16 +36,12 @@ export function notifyEntrants(
   return notifyPlayers(transaction, tournament, recipientIds, body);
 }
 
-export function getPlayerIds(tournament: TournamentState, entrantIds: string[]): string[] {
-  return entrantIds.flatMap((entrantId) => findEntry(tournament, entrantId)?.playerIds ?? []);
-}
-
 function getPairingKey(game: BracketGame): string {
   return getGameEntrantIds(game).sort().join();
 }
 
 /** Notifies both sides of each ready game whose pairing is not in `previousBracket`. */
-export async function notifyReadyGames(
+async function notifyReadyGames(
   transaction: TransactionContext,
   tournament: TournamentState,
   previousBracket: Bracket,
@@ -49,7 +51,7 @@ export async function notifyReadyGames(
     if (previousKeys.includes(getPairingKey(game))) continue;
     const gameName = getGameName(game.roundIndex, tournament.bracket.length);
     const body = `Your game is ready: ${gameName} at ${tournament.court.name}.`;
-    await notifyPlayers(transaction, tournament, getPlayerIds(tournament, getGameEntrantIds(game)), body);
+    await notifyPlayers(transaction, tournament, getEntrantPlayerIds(tournament, getGameEntrantIds(game)), body);
   }
 }
 
@@ -69,4 +71,41 @@ export async function notifySeeding(
     waitingEntries.flatMap((entry) => entry.playerIds),
     body,
   );
+}
+
+/** Notifies each entrant who lost an advancement, or the title, because a result was corrected or cleared. */
+async function notifyRevokedAdvancements(
+  transaction: TransactionContext,
+  tournament: TournamentState,
+  previousBracket: Bracket,
+): Promise<void> {
+  const recipientIds = tournament.entries
+    .filter(
+      ({ entrantId }) =>
+        countAdvancements(tournament.bracket, entrantId) < countAdvancements(previousBracket, entrantId),
+    )
+    .flatMap((entry) => entry.playerIds)
+    .filter((playerId) => playerId !== tournament.organiser.id);
+  await notifyPlayers(transaction, tournament, recipientIds, 'The organiser changed a result. Check where you stand.');
+}
+
+/** Sends the notifications that follow from the difference between `previous` and `tournament`. */
+export async function notifyResultChange(
+  transaction: TransactionContext,
+  tournament: TournamentState,
+  previous: TournamentState,
+): Promise<void> {
+  await notifyRevokedAdvancements(transaction, tournament, previous.bracket);
+  await notifyReadyGames(transaction, tournament, previous.bracket);
+
+  const { championId, organiser } = tournament;
+  const championPlayerIds = championId ? getEntrantPlayerIds(tournament, [championId]) : [];
+  if (championId !== previous.championId) {
+    await notifyPlayers(transaction, tournament, championPlayerIds, 'You won it all. The title is on your profile.');
+  }
+  if (tournament.status === 'finished' && previous.status === 'live') {
+    const excludedIds = [organiser.id, ...championPlayerIds];
+    const recipientIds = getEnteredPlayerIds(tournament).filter((playerId) => !excludedIds.includes(playerId));
+    await notifyPlayers(transaction, tournament, recipientIds, 'That’s a wrap. See how the bracket ended.');
+  }
 }

@@ -102,3 +102,7 @@ export function findPlayerEntry(tournament: TournamentState, userId: string): En
 export function getEnteredPlayerIds(tournament: TournamentState): string[] {
   return tournament.entries.flatMap((entry) => entry.playerIds);
 }
+
+export function getEntrantPlayerIds(tournament: TournamentState, entrantIds: string[]): string[] {
+  return entrantIds.flatMap((entrantId) => findEntry(tournament, entrantId)?.playerIds ?? []);
+}
