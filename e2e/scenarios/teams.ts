@@ -1,19 +1,47 @@
-import { expect } from '@playwright/test';
-import { createTestPlayer } from '@streetball/server/test/factories/players';
-import { createTestTeam } from '@streetball/server/test/factories/teams';
+import { expect, type Page } from '@playwright/test';
+import { getPositionNorth } from '@streetball/server/test/factories/courts';
+import { createTestPlayer, createTestPlayers } from '@streetball/server/test/factories/players';
+import { addUnderSixteenMember, createRecruitingTeam, createTestTeam } from '@streetball/server/test/factories/teams';
 import type { Scenario, ScenarioContext } from '../support/scenario';
+import { pressButton } from '../support/score-entry';
+
+const ROUTE = 'teams/[teamId]';
 
 async function openTeam({ server, openApp, signInAs }: ScenarioContext, playerName, teamName, suffix = '') {
   const team = await server.database
     .selectFrom('teams')
     .select('id')
     .where('name', '=', teamName)
+    .orderBy('createdAt')
     .executeTakeFirstOrThrow();
   return openApp(await signInAs(playerName), { path: `/teams/${team.id}${suffix}` });
 }
 
 async function openPath({ openApp, signInAs }: ScenarioContext, playerName, path) {
   return openApp(await signInAs(playerName), { path });
+}
+
+async function openCaptainView(context: ScenarioContext, ...buttonNames: string[]) {
+  const page = await openTeam(context, 'JayRock', 'Riverside Kings');
+  for (const name of buttonNames) await pressButton(page, name);
+  return page;
+}
+
+async function searchPlayer(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Invite a player' }).click();
+  await page.getByLabel('Player name').fill(name);
+}
+
+/** A recruiting team whose invitations fill its roster, and a player who asked to join before that. */
+async function createFullTeam({ server, getCourtId }: ScenarioContext) {
+  const { captain, teamId } = await createTestTeam(server, 1, {
+    homeCourtId: await getCourtId('The Cage'),
+    isRecruiting: true,
+  });
+  const [requester, ...invitees] = await createTestPlayers(server, 8);
+  await requester.call('joinTeam', { teamId });
+  for (const { id: playerId } of invitees) await captain.call('inviteTeamMember', { teamId, playerId });
+  return { captain, teamId };
 }
 
 export const scenarios: Scenario[] = [
@@ -24,42 +52,124 @@ export const scenarios: Scenario[] = [
     route: 'teams/recruiting',
     open: (context) => openPath(context, 'Marisol', '/teams/recruiting'),
   },
+  {
+    name: 'recruiting-empty',
+    route: 'teams/recruiting',
+    async open({ server, openApp }) {
+      const { captain } = await createRecruitingTeam(server, getPositionNorth(100_000));
+      return openApp(captain, { path: '/teams/recruiting', device: { position: getPositionNorth(100_000) } });
+    },
+  },
+  {
+    name: 'recruiting-without-location',
+    route: 'teams/recruiting',
+    open: async ({ server, openApp }) =>
+      openApp(await createTestPlayer(server), { path: '/teams/recruiting', device: { locationPermission: 'denied' } }),
+  },
   { name: 'create', route: 'teams/new', open: (context) => openPath(context, 'JayRock', '/teams/new') },
-  { name: 'captain', route: 'teams/[teamId]', open: (context) => openTeam(context, 'JayRock', 'Riverside Kings') },
+  {
+    name: 'create-errors',
+    route: 'teams/new',
+    async open({ server, openApp }) {
+      const page = await openApp(await createTestPlayer(server), { path: '/teams/new' });
+      await page.getByRole('switch').click();
+      await pressButton(page, 'Create team');
+      await expect(page.getByText('Pick a home court')).toBeVisible();
+      return page;
+    },
+  },
+  {
+    name: 'create-refused-invitee',
+    route: 'teams/new',
+    async open(context) {
+      const page = await openPath(context, 'JayRock', '/teams/new');
+      await page.getByLabel('Team name').fill('Night Shift');
+      await searchPlayer(page, 'Lil Theo');
+      await page.getByRole('dialog').getByRole('button', { name: 'Lil Theo' }).click();
+      await pressButton(page, 'Create team');
+      await page.getByText('Lil Theo can’t be invited').scrollIntoViewIfNeeded();
+      return page;
+    },
+  },
+  { name: 'captain', route: ROUTE, open: (context) => openCaptainView(context) },
   {
     name: 'captain-end',
-    route: 'teams/[teamId]',
+    route: ROUTE,
     async open(context) {
-      const page = await openTeam(context, 'JayRock', 'Riverside Kings');
+      const page = await openCaptainView(context);
       await page.getByRole('button', { name: 'Leave team' }).scrollIntoViewIfNeeded();
       return page;
     },
   },
-  { name: 'visitor', route: 'teams/[teamId]', open: (context) => openTeam(context, 'JayRock', 'Glass Cleaners') },
-  { name: 'invited', route: 'teams/[teamId]', open: (context) => openTeam(context, 'JayRock', 'Sunday Legends') },
   {
-    name: 'short-roster',
-    route: 'teams/[teamId]',
-    open: (context) => openTeam(context, 'Coach Lou', 'Sunday Legends'),
+    name: 'invite',
+    route: ROUTE,
+    async open(context) {
+      const page = await openCaptainView(context);
+      await searchPlayer(page, 'Gl');
+      await expect(page.getByRole('dialog').getByText('Invited')).toBeVisible();
+      return page;
+    },
+  },
+  { name: 'member-menu', route: ROUTE, open: (context) => openCaptainView(context, 'Manage DreDay') },
+  {
+    name: 'transfer-captaincy',
+    route: ROUTE,
+    open: (context) => openCaptainView(context, 'Manage DreDay', 'Make captain'),
   },
   {
-    name: 'edit',
-    route: 'teams/[teamId]/edit',
-    open: (context) => openTeam(context, 'JayRock', 'Riverside Kings', '/edit'),
+    name: 'remove-member',
+    route: ROUTE,
+    open: (context) => openCaptainView(context, 'Manage DreDay', 'Remove from team'),
+  },
+  { name: 'visitor', route: ROUTE, open: (context) => openTeam(context, 'JayRock', 'Glass Cleaners') },
+  { name: 'invited', route: ROUTE, open: (context) => openTeam(context, 'JayRock', 'Sunday Legends') },
+  { name: 'requested', route: ROUTE, open: (context) => openTeam(context, 'Marisol', 'Riverside Kings') },
+  { name: 'short-roster', route: ROUTE, open: (context) => openTeam(context, 'Coach Lou', 'Sunday Legends') },
+  {
+    name: 'full-roster-captain',
+    route: ROUTE,
+    async open(context) {
+      const { captain, teamId } = await createFullTeam(context);
+      return context.openApp(captain, { path: `/teams/${teamId}` });
+    },
+  },
+  {
+    name: 'full-roster-visitor',
+    route: ROUTE,
+    async open(context) {
+      const { teamId } = await createFullTeam(context);
+      return openPath(context, 'Rook', `/teams/${teamId}`);
+    },
+  },
+  {
+    name: 'casual-only',
+    route: ROUTE,
+    async open({ server, openApp }) {
+      const team = await createTestTeam(server);
+      await addUnderSixteenMember(server, team);
+      return openApp(team.captain, { path: `/teams/${team.teamId}` });
+    },
+  },
+  { name: 'edit', route: `${ROUTE}/edit`, open: (context) => openTeam(context, 'JayRock', 'Riverside Kings', '/edit') },
+  {
+    name: 'edit-refused',
+    route: `${ROUTE}/edit`,
+    open: (context) => openTeam(context, 'DreDay', 'Riverside Kings', '/edit'),
   },
   {
     name: 'leave',
-    route: 'teams/[teamId]',
+    route: ROUTE,
     async open(context) {
       const page = await openTeam(context, 'Ace', 'No Fouls');
-      await page.getByRole('button', { name: 'Leave team' }).click();
+      await pressButton(page, 'Leave team');
       await expect(page.getByText('Leave No Fouls?')).toBeVisible();
       return page;
     },
   },
   {
     name: 'archived',
-    route: 'teams/[teamId]',
+    route: ROUTE,
     async open({ server, openApp }) {
       const { captain, teamId } = await createTestTeam(server, 1, { name: 'Northeast Philly Ballers' });
       await captain.call('leaveTeam', { teamId });

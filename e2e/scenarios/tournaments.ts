@@ -1,4 +1,6 @@
-import { createTestTournament } from '@streetball/server/test/factories/tournaments';
+import { expect } from '@playwright/test';
+import { createTeamOf } from '@streetball/server/test/factories/teams';
+import { createTestTournament, registerTestPlayer } from '@streetball/server/test/factories/tournaments';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 import { typeScore } from '../support/score-entry';
 
@@ -29,6 +31,16 @@ async function openNewTournament({ openApp, signInAs, getCourtId }: ScenarioCont
   return openApp(organiser, { path: `/tournaments/${tournamentId}` });
 }
 
+async function openOrganiserSheet(context: ScenarioContext, ...buttonNames: string[]) {
+  const page = await openTournament(context, 'Coach Lou', 'Lincoln Open');
+  for (const name of buttonNames) await pressButton(page, name);
+  return page;
+}
+
+async function openPath({ openApp, signInAs }: ScenarioContext, playerName, path) {
+  return openApp(await signInAs(playerName), { path });
+}
+
 const ELEVEN_PLAYER_NAMES = [
   'Old Man Winter',
   'JayRock',
@@ -44,6 +56,8 @@ const ELEVEN_PLAYER_NAMES = [
 ] as const;
 
 export const scenarios: Scenario[] = [
+  { name: 'list', route: 'tournaments', open: (context) => openPath(context, 'JayRock', '/tournaments') },
+  { name: 'list-empty', route: 'tournaments', open: (context) => openPath(context, 'Lil Theo', '/tournaments') },
   { name: 'live-organiser', route: ROUTE, open: (context) => openTournament(context, 'JayRock', 'Winter Classic') },
   { name: 'live-entrant', route: ROUTE, open: (context) => openTournament(context, 'Moe', 'Winter Classic') },
   {
@@ -51,10 +65,7 @@ export const scenarios: Scenario[] = [
     route: ROUTE,
     open: (context) =>
       openNewTournament(context, { name: 'North Philly Midwinter Invitational' }, async (organiser, tournamentId) => {
-        for (const name of ELEVEN_PLAYER_NAMES) {
-          const player = await context.signInAs(name);
-          await player.call('registerEntrant', { tournamentId, entrantId: player.id });
-        }
+        for (const name of ELEVEN_PLAYER_NAMES) await registerTestPlayer(await context.signInAs(name), tournamentId);
         await organiser.call('startTournament', { tournamentId });
         const result = { kind: 'forfeit', absentSide: 'b' };
         await organiser.call('recordGameResult', { tournamentId, roundIndex: 0, gameIndex: 1, result });
@@ -79,12 +90,57 @@ export const scenarios: Scenario[] = [
       return page;
     },
   },
+  {
+    name: 'correction',
+    route: ROUTE,
+    async open(context) {
+      const page = await openTournament(context, 'Big Sol', 'King of the Cage');
+      await page.getByRole('button', { name: /^Final: / }).click();
+      return page;
+    },
+  },
+  {
+    name: 'no-champion',
+    route: ROUTE,
+    open: (context) =>
+      openNewTournament(context, { name: 'Sunrise Shootout', size: 4 }, async (organiser, tournamentId) => {
+        for (const name of ['Ace', 'Zee'] as const)
+          await registerTestPlayer(await context.signInAs(name), tournamentId);
+        await organiser.call('startTournament', { tournamentId });
+        const result = { kind: 'forfeit', absentSide: 'both' };
+        await organiser.call('recordGameResult', { tournamentId, roundIndex: 0, gameIndex: 0, result });
+      }),
+  },
   { name: 'champion', route: ROUTE, open: (context) => openTournament(context, 'JayRock', 'King of the Cage') },
   { name: 'registration', route: ROUTE, open: (context) => openTournament(context, 'JayRock', 'Lincoln Open') },
   {
     name: 'registration-organiser',
     route: ROUTE,
     open: (context) => openTournament(context, 'Coach Lou', 'Lincoln Open'),
+  },
+  { name: 'organiser-menu', route: ROUTE, open: (context) => openOrganiserSheet(context, 'Manage') },
+  { name: 'start', route: ROUTE, open: (context) => openOrganiserSheet(context, 'Start now') },
+  { name: 'cancel', route: ROUTE, open: (context) => openOrganiserSheet(context, 'Manage', 'Cancel tournament') },
+  { name: 'remove-entrant', route: ROUTE, open: (context) => openOrganiserSheet(context, 'Remove Ace') },
+  {
+    name: 'withdraw',
+    route: ROUTE,
+    async open(context) {
+      const page = await openTournament(context, 'Ace', 'Lincoln Open');
+      await pressButton(page, 'Withdraw');
+      return page;
+    },
+  },
+  {
+    name: 'team-picker',
+    route: ROUTE,
+    async open(context) {
+      const page = await openNewTournament(context, { name: 'Cage Threes', format: '3v3' }, (organiser) =>
+        createTeamOf([organiser], { name: 'Night Shift' }),
+      );
+      await pressButton(page, 'Enter a team');
+      return page;
+    },
   },
   { name: 'age-refused', route: ROUTE, open: (context) => openTournament(context, 'Lil Theo', 'Lincoln Open') },
   {
@@ -100,10 +156,26 @@ export const scenarios: Scenario[] = [
         organiser.call('cancelTournament', { tournamentId }),
       ),
   },
+  { name: 'create', route: 'tournaments/new', open: (context) => openPath(context, 'JayRock', '/tournaments/new') },
   {
-    name: 'create',
+    name: 'create-errors',
     route: 'tournaments/new',
-    open: async ({ openApp, signInAs }) => openApp(await signInAs('JayRock'), { path: '/tournaments/new' }),
+    async open(context) {
+      const page = await openPath(context, 'JayRock', '/tournaments/new');
+      await pressButton(page, 'Open registration');
+      await expect(page.getByRole('alert').first()).toBeVisible();
+      return page;
+    },
+  },
+  {
+    name: 'create-age-refused',
+    route: 'tournaments/new',
+    open: (context) => openPath(context, 'Lil Theo', '/tournaments/new'),
+  },
+  {
+    name: 'edit-after-start',
+    route: `${ROUTE}/edit`,
+    open: (context) => openTournament(context, 'JayRock', 'Winter Classic', '/edit'),
   },
   {
     name: 'edit',

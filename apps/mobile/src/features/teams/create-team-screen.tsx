@@ -8,7 +8,6 @@ import { usePlatform } from '../../platform/platform';
 import { Avatar } from '../../ui/avatar';
 import { Button, IconButton } from '../../ui/button';
 import { Field } from '../../ui/field';
-import { formatCount } from '../../ui/format';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
@@ -56,10 +55,7 @@ function InviteesField({ invitees, error, onChange }: InviteesFieldProps): React
           />
         ))}
         {remainingCapacity > 0 && (
-          <InviteRow
-            subtitle={`${formatCount(remainingCapacity, 'spot')} left`}
-            onPress={() => setIsPickerOpen(true)}
-          />
+          <InviteRow remainingCapacity={remainingCapacity} onPress={() => setIsPickerOpen(true)} />
         )}
       </ListCard>
       {isPickerOpen && (

@@ -29,7 +29,7 @@ function EditTeamForm({ team }: { team: TeamPage }): ReactNode {
     <Screen
       {...SCREEN_PROPS}
       gap={20}
-      footer={<Button label="Save" isLoading={updateTeam.isPending} onPress={() => void submitForm()} />}
+      footer={<Button label="Save changes" isLoading={updateTeam.isPending} onPress={() => void submitForm()} />}
     >
       <TeamFields form={form} initialCourt={homeCourt} />
     </Screen>

@@ -1,5 +1,6 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
+import { formatCount } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -7,7 +8,13 @@ import { RADII, useTheme } from '../../ui/theme';
 
 export const ROSTER_AVATAR_SIZE = 40;
 
-export function InviteRow({ subtitle, onPress }: { subtitle: string; onPress: () => void }): ReactNode {
+export function InviteRow({
+  remainingCapacity,
+  onPress,
+}: {
+  remainingCapacity: number;
+  onPress: () => void;
+}): ReactNode {
   const emptyAvatarStyle = {
     width: ROSTER_AVATAR_SIZE,
     height: ROSTER_AVATAR_SIZE,
@@ -26,7 +33,7 @@ export function InviteRow({ subtitle, onPress }: { subtitle: string; onPress: ()
       leading={emptyAvatar}
       title="Invite a player"
       titleColor="accentText"
-      subtitle={subtitle}
+      subtitle={`${formatCount(remainingCapacity, 'spot')} left`}
       onPress={onPress}
     />
   );

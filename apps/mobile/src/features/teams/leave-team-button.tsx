@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { Button } from '../../ui/button';
 import { useSheets } from '../../ui/sheets-provider';
-import { describeShortRosterEffect } from './roster-rows';
+import { describeShortRosterEffect } from './roster-capacity';
 
 function describeDeparture(team: TeamPage): string {
   if (team.memberCount === 1) return 'You’re the last player, so the team closes for good. Its results stay.';

@@ -1,6 +1,5 @@
 import type { TeamPage, TeamPlayer } from '@streetball/core/contract/rosters';
 import { getSkillLabel } from '@streetball/core/rules/skill';
-import { LINEUP_SIZE } from '@streetball/core/rules/teams';
 import { router } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
@@ -17,17 +16,11 @@ import { ListRow } from '../../ui/list-row';
 import { useSheets } from '../../ui/sheets-provider';
 import { useProfile } from '../auth/account-provider';
 import { ROSTER_AVATAR_SIZE } from './invite-row';
+import { describeShortRosterEffect, getRemainingCapacity } from './roster-capacity';
 
 interface RosterRowProps {
   team: TeamPage;
   player: TeamPlayer;
-}
-
-/** The sentence to add to a confirmation when one departure would take the roster below three. */
-export function describeShortRosterEffect(team: TeamPage): string {
-  return team.memberCount === LINEUP_SIZE
-    ? ' That leaves two, so the team’s offers and upcoming matches are called off.'
-    : '';
 }
 
 function PlayerRow({ player, action }: { player: TeamPlayer; action: ReactNode }): ReactNode {
@@ -109,6 +102,7 @@ export function RequesterRow({ team, player }: RosterRowProps): ReactNode {
         label={`Accept ${player.displayName}`}
         icon={CheckIcon}
         variant="primary"
+        isDisabled={getRemainingCapacity(team) === 0}
         isLoading={acceptRequest.isPending}
         onPress={() => acceptRequest.mutate(input)}
       />

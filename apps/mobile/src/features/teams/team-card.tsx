@@ -27,11 +27,15 @@ export function TeamCard({ team, children }: PropsWithChildren<{ team: TeamListI
   return (
     <Card gap={12}>
       <Touchable style={{ gap: 10 }} onPress={() => router.push(`/teams/${team.id}`)}>
-        <CompetitorRow isLinked={false} competitor={team} subtitle={joinDetails(formatRecord(team), homeCourt?.name)} />
+        <CompetitorRow
+          isLinked={false}
+          competitor={team}
+          subtitle={joinDetails(formatRecord(team), formatCount(team.memberCount, 'player'))}
+        />
         <Row>
           <AvatarStack players={team.members} />
-          <Text variant="caption" style={{ flex: 1 }}>
-            {joinDetails(formatCount(team.memberCount, 'player'), homeCourt && formatDistance(homeCourt))}
+          <Text variant="caption" numberOfLines={1} style={{ flex: 1 }}>
+            {homeCourt && joinDetails(formatDistance(homeCourt), homeCourt.name)}
           </Text>
           <TeamStatusTag team={team} />
         </Row>

@@ -9,19 +9,29 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { InvitationButtons } from './invitation-buttons';
+import { getRemainingCapacity } from './roster-capacity';
 import { useJoinTeam } from './team-queries';
 
-function MemberFooter({ team }: { team: TeamPage }): ReactNode {
-  const canPostOffer = team.isCaptain && team.rosterRefusalReason === null;
+interface TeamFooterProps {
+  team: TeamPage;
+  onInvite: () => void;
+}
+
+/** A captain's main action is to complete the roster, and then to post an offer. */
+function MemberFooter({ team, onInvite }: TeamFooterProps): ReactNode {
+  const { isCaptain, rosterRefusalReason } = team;
+  const canPostOffer = isCaptain && rosterRefusalReason === null;
+  const needsInvitees = isCaptain && rosterRefusalReason === 'roster_too_small' && getRemainingCapacity(team) > 0;
   return (
     <Row>
       <Button
         label="Team chat"
         icon={ChatCircleIcon}
-        variant={canPostOffer ? 'secondary' : 'primary'}
+        variant={canPostOffer || needsInvitees ? 'secondary' : 'primary'}
         flex={1}
         onPress={() => router.push(`/chats/${team.channelId}`)}
       />
+      {needsInvitees && <Button label="Invite players" flex={1} onPress={onInvite} />}
       {canPostOffer && (
         <Button label="Post offer" flex={1} onPress={() => router.push(`/offers/new?format=3v3&teamId=${team.id}`)} />
       )}
@@ -77,8 +87,8 @@ export function hasTeamFooter(team: TeamPage): boolean {
   return team.viewerStatus !== null || team.isRecruiting || team.canChallenge;
 }
 
-export function TeamFooter({ team }: { team: TeamPage }): ReactNode {
-  if (team.viewerStatus === 'active') return <MemberFooter team={team} />;
+export function TeamFooter({ team, onInvite }: TeamFooterProps): ReactNode {
+  if (team.viewerStatus === 'active') return <MemberFooter team={team} onInvite={onInvite} />;
   const text = getFooterText(team);
   return (
     <>

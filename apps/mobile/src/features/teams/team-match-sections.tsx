@@ -27,17 +27,18 @@ function MatchSection({ title, teamId, matches, action }: MatchSectionProps): Re
   );
 }
 
-export function TeamMatchSections({ team: { id, openMatches, history } }: { team: TeamPage }): ReactNode {
+export function OpenMatchesSection({ team }: { team: TeamPage }): ReactNode {
+  return <MatchSection title="Upcoming" teamId={team.id} matches={team.openMatches} />;
+}
+
+export function ResultsSection({ team: { id, history } }: { team: TeamPage }): ReactNode {
   const openHistory = (): void => router.push(`/matches/history?kind=team&id=${id}`);
   return (
-    <>
-      <MatchSection title="Upcoming" teamId={id} matches={openMatches} />
-      <MatchSection
-        title="Results"
-        teamId={id}
-        matches={history.matches}
-        action={history.nextCursor && <Button label="See all" variant="link" size="small" onPress={openHistory} />}
-      />
-    </>
+    <MatchSection
+      title="Results"
+      teamId={id}
+      matches={history.matches}
+      action={history.nextCursor && <Button label="See all" variant="link" size="small" onPress={openHistory} />}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { LINEUP_SIZE } from '@streetball/core/rules/teams';
 import { router, useLocalSearchParams } from 'expo-router';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { Avatar } from '../../ui/avatar';
 import { CourtBackdrop } from '../../ui/court-art';
@@ -19,10 +19,12 @@ import { useTheme } from '../../ui/theme';
 import { RatingCard } from '../ratings/rating-card';
 import { formatRecord } from '../ratings/rating-texts';
 import { TitleList } from '../tournaments/title-list';
+import { InviteMembersSheet } from './invite-members-sheet';
 import { LeaveTeamButton } from './leave-team-button';
-import { RosterSections } from './roster-sections';
+import { JoinRequestsSection, RosterSections } from './roster-sections';
 import { hasTeamFooter, TeamFooter } from './team-footer';
-import { TeamMatchSections } from './team-match-sections';
+import { getTeamLink } from './team-link';
+import { OpenMatchesSection, ResultsSection } from './team-match-sections';
 import { TeamMenuButton } from './team-menu-button';
 import { useTeamPage } from './team-queries';
 
@@ -68,9 +70,11 @@ function TeamNotice({ team }: { team: TeamPage }): ReactNode {
 
 function TeamDetail({ team, onRefresh }: { team: TeamPage; onRefresh: () => Promise<unknown> }): ReactNode {
   const { colors } = useTheme();
+  const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
+  const openInviteSheet = (): void => setIsInviteSheetOpen(true);
   const actions = (
     <>
-      <ShareButton path={`/teams/${team.id}`} message={`${team.name} on Streetball`} />
+      {!team.isArchived && <ShareButton {...getTeamLink(team)} />}
       <TeamMenuButton team={team} />
     </>
   );
@@ -80,18 +84,21 @@ function TeamDetail({ team, onRefresh }: { team: TeamPage; onRefresh: () => Prom
       gap={20}
       backdrop={<CourtBackdrop color={colors.textMuted} opacity={0.14} size={240} />}
       actions={actions}
-      footer={hasTeamFooter(team) && <TeamFooter team={team} />}
+      footer={hasTeamFooter(team) && <TeamFooter team={team} onInvite={openInviteSheet} />}
       onRefresh={onRefresh}
     >
       <TeamHeading team={team} />
+      <JoinRequestsSection team={team} />
       <Column gap={10}>
         <TeamNotice team={team} />
         <RatingCard overview={{ ...team, isProvisional: team.isProvisional && !team.isArchived }} />
       </Column>
-      {!team.isArchived && <RosterSections team={team} />}
+      <OpenMatchesSection team={team} />
+      {!team.isArchived && <RosterSections team={team} onInvite={openInviteSheet} />}
       <TitleList titles={team.titles} />
-      <TeamMatchSections team={team} />
+      <ResultsSection team={team} />
       {team.viewerStatus === 'active' && <LeaveTeamButton team={team} />}
+      {isInviteSheetOpen && <InviteMembersSheet team={team} onClose={() => setIsInviteSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildPlayer } from '../../../test/fixtures';
 import { renderApp } from '../../../test/render-app';
 import { buildTeamPage } from '../../../test/team-fixtures';
 
@@ -62,6 +63,35 @@ describe('TeamScreen', () => {
     await renderTeam(buildTeamPage({ isRecruiting: true, joinRefusalReason: 'roster_full' }));
 
     expect(await screen.findByText('The roster is full: 8 players, invites included')).toBeOnTheScreen();
+  });
+
+  it('lets a captain with too few members invite from the footer', async () => {
+    const team = buildTeamPage({ ...captainView, rosterRefusalReason: 'roster_too_small', memberCount: 2 });
+    const player = { ...buildPlayer('Marisol'), skillLevel: 3, homeCourt: null };
+    const { api } = await renderTeam(team, {
+      searchPlayers: () => ({ players: [player] }),
+      inviteTeamMember: () => ({}),
+    });
+    fireEvent.press(await screen.findByRole('button', { name: 'Invite players' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Invite Marisol' }));
+
+    await waitFor(() => expect(api.getInputs('inviteTeamMember')).toEqual([{ teamId: team.id, playerId: player.id }]));
+  });
+
+  it('disables the acceptance of a join request while the roster is full', async () => {
+    const requesters = [{ ...buildPlayer('Marisol'), skillLevel: 3, isCaptain: false }];
+
+    await renderTeam(buildTeamPage({ ...captainView, memberCount: 8, requesters }));
+
+    expect(await screen.findByRole('button', { name: 'Accept Marisol' })).toBeDisabled();
+  });
+
+  it('has no share button for an archived team, which has no public page', async () => {
+    await renderTeam(buildTeamPage({ isArchived: true }));
+
+    await screen.findByText('This team has disbanded');
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
   });
 
   it('passes the captaincy after a confirmation', async () => {

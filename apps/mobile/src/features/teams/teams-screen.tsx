@@ -1,7 +1,7 @@
 import type { TeamListItem } from '@streetball/core/contract/rosters';
 import { router } from 'expo-router';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -17,8 +17,8 @@ import { useMyTeams } from './team-queries';
 const RECRUITING_LABEL = 'Find a team that’s recruiting';
 
 const SECTIONS = [
-  { status: 'active', title: 'My teams' },
   { status: 'invited', title: 'Invites' },
+  { status: 'active', title: 'My teams' },
   { status: 'requested', title: 'Waiting on the captain' },
 ] as const;
 
@@ -51,7 +51,7 @@ function TeamSections({ teams }: { teams: TeamListItem[] }): ReactNode {
       })}
       <ListCard>
         <ListRow
-          icon={MagnifyingGlassIcon}
+          icon={UserPlusIcon}
           title={RECRUITING_LABEL}
           subtitle="You can be on more than one"
           onPress={openRecruitingTeams}

@@ -3,10 +3,6 @@ import { getSlot, type BracketGame } from '@streetball/core/rules/bracket';
 import { getGameName } from '@streetball/core/rules/bracket-labels';
 import { formatScore, getOppositeSide, SIDES, type Side } from '@streetball/core/rules/score';
 
-export function getEntrantKind({ format }: Tournament): 'player' | 'team' {
-  return format === '1v1' ? 'player' : 'team';
-}
-
 /** The entrant's name, "Bye", or the earlier game that decides the slot. */
 export function getSlotName(tournament: Tournament, game: BracketGame, side: Side): string {
   const slot = getSlot(game, side);
@@ -25,7 +21,7 @@ export function describePairing(tournament: Tournament, game: BracketGame): stri
 export function describeWin(tournament: Tournament, game: BracketGame): string | null {
   const { winnerSide, result } = game;
   if (!winnerSide) return null;
-  if (!result) return 'Advanced on a bye';
+  if (!result) return game.roundIndex === 0 ? 'Advanced on a bye' : 'Won by walkover';
   const loserName = getSlotName(tournament, game, getOppositeSide(winnerSide));
   return `Beat ${loserName} ${result.kind === 'score' ? formatScore(result.score, winnerSide) : 'by forfeit'}`;
 }
@@ -37,19 +33,4 @@ export function describeGame(tournament: Tournament, game: BracketGame): string 
   if (game.winnerSide)
     return `${heading}. ${getSlotName(tournament, game, game.winnerSide)}: ${describeWin(tournament, game)}`;
   return game.result ? `${heading}. Neither showed` : heading;
-}
-
-export function findOwnSide({ ownEntrantId }: Tournament, game: BracketGame): Side | undefined {
-  return SIDES.find((side) => {
-    const slot = getSlot(game, side);
-    return slot.kind === 'entrant' && slot.entrantId === ownEntrantId;
-  });
-}
-
-/** The furthest game that the viewer has reached. */
-export function findOwnGame(tournament: Tournament): BracketGame | undefined {
-  return tournament.bracket
-    .flat()
-    .reverse()
-    .find((game) => findOwnSide(tournament, game));
 }

@@ -7,11 +7,11 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Chip, ScrollRow } from '../../ui/chip';
 import { Column, Row } from '../../ui/layout';
 import { CONNECTOR_WIDTH, ElbowConnector, StraightConnector } from './bracket-connectors';
-import { findOwnGame, findOwnSide } from './bracket-text';
 import { GameCard } from './game-card';
+import { findOwnGame, findOwnSide } from './own-game';
 
-/** Above this text size, two rounds side by side would leave no room for names. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+/** At a font scale of 1. In a narrower window, two rounds side by side would truncate most names. */
+const MIN_TWO_COLUMN_WIDTH = 300;
 const MAX_FULL_NAME_TAB_COUNT = 3;
 
 interface BracketViewProps {
@@ -30,17 +30,18 @@ function findNextGame(tournament: Tournament): BracketGame | undefined {
 /** Shows the selected round beside the next one. Until a round is selected, it follows the next game. */
 export function BracketView({ tournament, onPressGame }: BracketViewProps): ReactNode {
   const { bracket } = tournament;
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [selectedRoundIndex, setSelectedRoundIndex] = useState<number | null>(null);
   const nextGame = findNextGame(tournament);
   const finalIndex = bracket.length - 1;
   // Reseeding can remove a round.
   const roundIndex = Math.min(selectedRoundIndex ?? nextGame?.roundIndex ?? Math.max(0, finalIndex - 1), finalIndex);
   const games = bracket[roundIndex] ?? [];
-  const followingGames = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? undefined : bracket[roundIndex + 1];
+  const followingGames = width >= MIN_TWO_COLUMN_WIDTH * fontScale ? bracket[roundIndex + 1] : undefined;
 
   const getTabLabel = bracket.length > MAX_FULL_NAME_TAB_COUNT ? getShortRoundName : getRoundName;
-  const isOwnWin = (game: BracketGame): boolean => game.winnerSide === findOwnSide(tournament, game);
+  const isOwnWin = (game: BracketGame): boolean =>
+    game.winnerSide !== null && game.winnerSide === findOwnSide(tournament, game);
 
   function renderGame(game: BracketGame): ReactNode {
     const hasTwoEntrants = game.status === 'ready' || game.status === 'completed';

@@ -12,7 +12,8 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { RADII, useTheme } from '../../ui/theme';
-import { describeWin, getEntrantKind } from './bracket-text';
+import { describeWin } from './bracket-text';
+import { getEntrantKind } from './tournament-text';
 
 /** `ref` is the view that is shared as an image, so it names the tournament again. */
 export function ChampionCard({ tournament, ref }: { tournament: Tournament; ref: Ref<View> }): ReactNode {

@@ -17,9 +17,9 @@ import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useProfile } from '../auth/account-provider';
 import { CourtField } from '../courts/court-field';
 import { InitialCourt } from '../courts/initial-court';
-import { AGE_REFUSAL_TEXT } from './registration-controls';
 import { createFieldRefusalHandlers, NAME_FIELD_PROPS, SizeField, StartField } from './tournament-fields';
 import { useCacheTournament } from './tournament-queries';
+import { AGE_REFUSAL_TEXT } from './tournament-text';
 
 const TITLE = 'New tournament';
 const FORMAT_OPTIONS: { value: Format; label: string }[] = [

@@ -16,9 +16,8 @@ import { Section } from '../../ui/section';
 import { useShareLink } from '../../ui/share-button';
 import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
-import { getEntrantKind } from './bracket-text';
-import { getTournamentLink } from './tournament-link';
 import { useCacheTournament } from './tournament-queries';
+import { getEntrantKind, getTournamentLink } from './tournament-text';
 
 export function canReseed({ status, entrantCount, bracket }: Tournament): boolean {
   return status === 'live' && entrantCount > MIN_ENTRANT_COUNT && !hasAnyResult(bracket);
@@ -46,18 +45,16 @@ function RemoveEntrantButton({ tournament, entrant }: { tournament: Tournament; 
   );
 }
 
-function EntrantRow({
-  tournament,
-  entrant,
-  seed,
-}: {
+interface EntrantRowProps {
   tournament: Tournament;
   entrant: Entrant;
   seed: number;
-}): ReactNode {
+}
+
+function EntrantRow({ tournament, entrant, seed }: EntrantRowProps): ReactNode {
   const kind = getEntrantKind(tournament);
   const isOwn = entrant.id === tournament.ownEntrantId;
-  // An organiser who wants out during registration withdraws instead, which lets them enter again.
+  // During registration an organiser withdraws their own entry instead, because a removal prevents re-entry.
   const isRemovable = tournament.status === 'registering' ? !(isOwn && tournament.canWithdraw) : canReseed(tournament);
   return (
     <ListRow

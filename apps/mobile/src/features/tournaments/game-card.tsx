@@ -7,7 +7,8 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADII, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { describeGame, findOwnSide, getSlotName } from './bracket-text';
+import { describeGame, getSlotName } from './bracket-text';
+import { findOwnSide } from './own-game';
 
 function SlotRow({ tournament, game, side }: { tournament: Tournament; game: BracketGame; side: Side }): ReactNode {
   const { colors } = useTheme();
@@ -18,14 +19,14 @@ function SlotRow({ tournament, game, side }: { tournament: Tournament; game: Bra
   const isProminent = slot.kind === 'entrant' && !isEliminated;
   const backgroundColor = findOwnSide(tournament, game) === side ? colors.accentSurface : undefined;
   return (
-    <Row gap={6} style={{ minHeight: 36, paddingHorizontal: 8, backgroundColor }}>
+    <Row gap={6} style={{ minHeight: 36, paddingHorizontal: 8, paddingVertical: 2, backgroundColor }}>
       <Text variant="caption" size={12} style={{ minWidth: 15, flexShrink: 0 }}>
         {slot.kind === 'entrant' ? slot.seed : ''}
       </Text>
       <Text
         variant={isProminent ? 'captionStrong' : 'caption'}
         color={isProminent ? 'text' : 'textMuted'}
-        numberOfLines={1}
+        numberOfLines={2}
         style={{ flex: 1 }}
       >
         {getSlotName(tournament, game, side)}

@@ -10,9 +10,8 @@ import { Button, IconButton } from '../../ui/button';
 import { useShareLink } from '../../ui/share-button';
 import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
-import { getEntrantKind } from './bracket-text';
-import { getTournamentLink } from './tournament-link';
 import { useCacheTournament } from './tournament-queries';
+import { getEntrantKind, getTournamentLink } from './tournament-text';
 
 /** The organiser's main action during registration: invite until there are enough entrants, then start. */
 export function StartControls({ tournament }: { tournament: Tournament }): ReactNode {

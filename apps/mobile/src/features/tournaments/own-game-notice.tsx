@@ -7,7 +7,8 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
 import { joinDetails } from '../../ui/format';
 import { Notice } from '../../ui/notice';
-import { findOwnGame, findOwnSide, getSlotName } from './bracket-text';
+import { getSlotName } from './bracket-text';
+import { findOwnGame, findOwnSide } from './own-game';
 
 /** Tells an entrant of a live tournament where they stand. */
 export function OwnGameNotice({ tournament }: { tournament: Tournament }): ReactNode {
@@ -37,5 +38,5 @@ export function OwnGameNotice({ tournament }: { tournament: Tournament }): React
     );
   }
   const cause = game.result?.kind === 'score' ? `Lost to ${opponentName}` : 'Forfeit';
-  return <Notice icon={InfoIcon} title="Your run is over" message={joinDetails(gameName, cause)} />;
+  return <Notice icon={InfoIcon} title="You’re out" message={joinDetails(gameName, cause)} />;
 }

@@ -13,8 +13,7 @@ import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
 import { usePushPrompt } from '../notifications/use-push-prompt';
 import { useCacheTournament } from './tournament-queries';
-
-export const AGE_REFUSAL_TEXT = 'Tournaments are 16+';
+import { AGE_REFUSAL_TEXT } from './tournament-text';
 
 function getRefusalText(reason: RegistrationRefusalReason): string {
   return reason === 'ranked_age_required' ? AGE_REFUSAL_TEXT : ERROR_TEXTS[reason];

@@ -6,8 +6,7 @@ import { joinDetails } from '../../ui/format';
 import { List, ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { IconTile } from '../../ui/tile';
-import { formatCalendarDate } from '../../ui/time';
-import { getWallClock } from '../../ui/wall-clock';
+import { formatStartDate } from './tournament-text';
 
 /** The tournament wins on a player's or team's page. Renders nothing without one. */
 export function TitleList({ titles }: { titles: TournamentTitle[] }): ReactNode {
@@ -20,11 +19,7 @@ export function TitleList({ titles }: { titles: TournamentTitle[] }): ReactNode 
             key={tournamentId}
             leading={<IconTile icon={TrophyIcon} tone="gold" />}
             title={name}
-            subtitle={joinDetails(
-              teamName ?? format,
-              court.name,
-              formatCalendarDate(getWallClock(startsAt, court.timeZone).date, 'MMM d, yyyy'),
-            )}
+            subtitle={joinDetails(teamName ?? format, court.name, formatStartDate({ startsAt, court }))}
             onPress={() => router.push(`/tournaments/${tournamentId}`)}
           />
         ))}

@@ -11,6 +11,7 @@ import { Row } from '../../ui/layout';
 import { OptionTile } from '../../ui/option-tile';
 import { formatCalendarDate } from '../../ui/time';
 import { getWallClock } from '../../ui/wall-clock';
+import { getEntrantKind } from './tournament-text';
 
 export const NAME_FIELD_PROPS = {
   name: 'name',
@@ -60,7 +61,7 @@ interface SizeFieldProps {
 }
 
 export function SizeField({ value, format, error, onChange }: SizeFieldProps): ReactNode {
-  const unit = format === '1v1' ? 'players' : 'teams';
+  const unit = `${getEntrantKind({ format })}s`;
   return (
     <Field
       label="Size"

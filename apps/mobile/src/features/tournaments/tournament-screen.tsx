@@ -23,9 +23,10 @@ import { GameResultSheet } from './game-result-sheet';
 import { ManageButton, StartControls } from './organiser-controls';
 import { OwnGameNotice } from './own-game-notice';
 import { RegistrationControls } from './registration-controls';
-import { TournamentDetails, TournamentHeading } from './tournament-details';
-import { getTournamentLink } from './tournament-link';
+import { TournamentDetails } from './tournament-details';
+import { TournamentHeading } from './tournament-heading';
 import { useRouteTournament } from './tournament-queries';
+import { getTournamentLink } from './tournament-text';
 
 const TITLE = 'Tournament';
 
@@ -49,13 +50,12 @@ function renderFooter(tournament: Tournament, { openGame, shareChampionCard }: F
   return <Button label="See what’s on at this court" onPress={() => router.navigate(`/courts/${court.id}`)} />;
 }
 
-function TournamentPage({
-  tournament,
-  onRefresh,
-}: {
+interface TournamentPageProps {
   tournament: Tournament;
   onRefresh: () => Promise<unknown>;
-}): ReactNode {
+}
+
+function TournamentPage({ tournament, onRefresh }: TournamentPageProps): ReactNode {
   const { sharing } = usePlatform();
   const championCardRef = useRef<View>(null);
   const [openPosition, setOpenPosition] = useState<GamePosition | null>(null);

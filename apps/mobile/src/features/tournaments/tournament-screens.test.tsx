@@ -120,6 +120,40 @@ describe('TournamentScreen', () => {
 
     expect(await screen.findByText('Beat Ava 21–18')).toBeOnTheScreen();
   });
+
+  it('calls a title without a final a walkover', async () => {
+    const doubleForfeit = { ...SEMI_FINAL_RESULT, result: { kind: 'forfeit', absentSide: 'both' } } as const;
+
+    await renderTournament({
+      ...FINISHED,
+      bracket: buildBracket(ENTRANT_IDS, [doubleForfeit]),
+      championId: ENTRANT_IDS[0],
+    });
+
+    expect(await screen.findByText('Won by walkover')).toBeOnTheScreen();
+  });
+});
+
+describe('MyTournamentsScreen', () => {
+  it('shows the empty state without a tournament', async () => {
+    await renderApp('/tournaments', {
+      routes: { listMyTournaments: () => ({ tournaments: [], pastTournaments: [] }) },
+    });
+
+    expect(await screen.findByText('No brackets yet')).toBeOnTheScreen();
+  });
+
+  it('opens a finished tournament', async () => {
+    const tournament = buildTournament({ ...FINISHED, isOrganiser: true });
+    const pastTournaments = [{ ...tournament, isCancelled: false, isChampion: false }];
+    await renderApp('/tournaments', {
+      routes: { listMyTournaments: () => ({ tournaments: [], pastTournaments }), getTournament: () => tournament },
+    });
+
+    await pressButtons(/Winter Classic/);
+
+    expect(await screen.findByRole('button', { name: 'Share the result' })).toBeOnTheScreen();
+  });
 });
 
 describe('CreateTournamentScreen', () => {

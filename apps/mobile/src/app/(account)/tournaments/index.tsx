@@ -1,0 +1,1 @@
+export { MyTournamentsScreen as default } from '../../../features/tournaments/my-tournaments-screen';
