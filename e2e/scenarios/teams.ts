@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { getPositionNorth } from '@streetball/server/test/factories/courts';
 import { createTestPlayer, createTestPlayers } from '@streetball/server/test/factories/players';
 import { addUnderSixteenMember, createRecruitingTeam, createTestTeam } from '@streetball/server/test/factories/teams';
+import { pressButton, pressButtons } from '../support/buttons';
 import type { Scenario, ScenarioContext } from '../support/scenario';
-import { pressButton } from '../support/score-entry';
 
 const ROUTE = 'teams/[teamId]';
 
@@ -22,9 +22,7 @@ async function openPath({ openApp, signInAs }: ScenarioContext, playerName, path
 }
 
 async function openCaptainView(context: ScenarioContext, ...buttonNames: string[]) {
-  const page = await openTeam(context, 'JayRock', 'Riverside Kings');
-  for (const name of buttonNames) await pressButton(page, name);
-  return page;
+  return pressButtons(await openTeam(context, 'JayRock', 'Riverside Kings'), ...buttonNames);
 }
 
 async function searchPlayer(page: Page, name: string) {
@@ -72,6 +70,7 @@ export const scenarios: Scenario[] = [
     route: 'teams/new',
     async open({ server, openApp }) {
       const page = await openApp(await createTestPlayer(server), { path: '/teams/new' });
+      await page.getByLabel('Team name').fill('Night Shift');
       await page.getByRole('switch').click();
       await pressButton(page, 'Create team');
       await expect(page.getByText('Pick a home court')).toBeVisible();

@@ -1,17 +1,15 @@
 import { expect } from '@playwright/test';
 import { createTeamOf } from '@streetball/server/test/factories/teams';
 import { createTestTournament, registerTestPlayer } from '@streetball/server/test/factories/tournaments';
+import { pressButton, pressButtons } from '../support/buttons';
+import { findRowId } from '../support/demo-city';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 import { typeScore } from '../support/score-entry';
 
 const ROUTE = 'tournaments/[tournamentId]';
 
 async function openTournament({ server, openApp, signInAs }: ScenarioContext, playerName, name, pathSuffix = '') {
-  const { id } = await server.database
-    .selectFrom('tournaments')
-    .select('id')
-    .where('name', '=', name)
-    .executeTakeFirstOrThrow();
+  const id = await findRowId(server, 'tournaments', 'name', name);
   return openApp(await signInAs(playerName), { path: `/tournaments/${id}${pathSuffix}` });
 }
 
@@ -32,9 +30,7 @@ async function openNewTournament({ openApp, signInAs, getCourtId }: ScenarioCont
 }
 
 async function openOrganiserSheet(context: ScenarioContext, ...buttonNames: string[]) {
-  const page = await openTournament(context, 'Coach Lou', 'Lincoln Open');
-  for (const name of buttonNames) await pressButton(page, name);
-  return page;
+  return pressButtons(await openTournament(context, 'Coach Lou', 'Lincoln Open'), ...buttonNames);
 }
 
 async function openPath({ openApp, signInAs }: ScenarioContext, playerName, path) {

@@ -30,6 +30,7 @@ export const DATA_ROUTE_GROUPS: Record<string, DataRoute[]> = {
     { route: 'teams/recruiting' },
     { route: 'teams/[teamId]' },
     { route: 'teams/[teamId]/edit' },
+    { route: 'tournaments' },
     { route: 'tournaments/[tournamentId]' },
     { route: 'tournaments/[tournamentId]/edit', playerName: 'Coach Lou' },
     { route: 'tournaments/new', query: '?courtId=[courtId]' },

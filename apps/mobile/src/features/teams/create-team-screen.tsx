@@ -3,19 +3,20 @@ import { LINEUP_SIZE, MAX_ROSTER_SIZE } from '@streetball/core/rules/teams';
 import { router } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { FormProvider } from 'react-hook-form';
+import { useFormSubmission } from '../../api/use-form-submission';
+import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Avatar } from '../../ui/avatar';
 import { Button, IconButton } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useProfile } from '../auth/account-provider';
 import { usePushPrompt } from '../notifications/use-push-prompt';
 import { PlayerPickerSheet } from '../players/player-picker-sheet';
 import { InviteRow, ROSTER_AVATAR_SIZE } from './invite-row';
-import { TeamFields, useTeamForm } from './team-form';
+import { TEAM_FIELDS_BY_ERROR_CODE, TeamFields } from './team-fields';
 
 interface InviteesFieldProps {
   invitees: PlayerSummary[];
@@ -74,24 +75,34 @@ export function CreateTeamScreen(): ReactNode {
   const { createId, haptics } = usePlatform();
   const { homeCourt } = useProfile();
   const promptForPush = usePushPrompt();
-  const [id] = useState(createId);
   const [invitees, setInvitees] = useState<PlayerSummary[]>([]);
   const [refusedPlayerId, setRefusedPlayerId] = useState<unknown>(null);
-  const { form, onRefusal } = useTeamForm({ name: '', homeCourtId: homeCourt?.id ?? null, isRecruiting: false });
-  const markSaved = useDiscardGuard(form.formState.isDirty || invitees.length > 0);
-
-  const createTeam = useApiMutation('createTeam', {
+  const form = useRouteForm('createTeam', {
+    id: createId(),
+    name: '',
+    homeCourtId: homeCourt?.id ?? null,
+    isRecruiting: false,
+    inviteeIds: [],
+  });
+  const { submitForm, isSubmitting } = useFormSubmission('createTeam', form, {
     onSuccess(team) {
-      markSaved();
       haptics.playFeedback('success');
       router.replace(`/teams/${team.id}`);
       promptForPush();
     },
-    onRefusal: { ...onRefusal, player_unavailable: (error) => setRefusedPlayerId(error.details?.playerId) },
+    fieldsByErrorCode: TEAM_FIELDS_BY_ERROR_CODE,
+    onRefusal: { player_unavailable: (error) => setRefusedPlayerId(error.details?.playerId) },
   });
-  const submitForm = form.handleSubmit((details) =>
-    createTeam.mutate({ id, ...details, inviteeIds: invitees.map((invitee) => invitee.id) }),
-  );
+
+  function changeInvitees(players: PlayerSummary[]): void {
+    setInvitees(players);
+    form.setValue(
+      'inviteeIds',
+      players.map(({ id }) => id),
+      CHANGE_OPTIONS,
+    );
+  }
+
   const refusedInvitee = invitees.find((invitee) => invitee.id === refusedPlayerId);
 
   return (
@@ -99,13 +110,15 @@ export function CreateTeamScreen(): ReactNode {
       kind="form"
       title="New team"
       gap={20}
-      footer={<Button label="Create team" isLoading={createTeam.isPending} onPress={() => void submitForm()} />}
+      footer={<Button label="Create team" isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <TeamFields form={form} initialCourt={homeCourt} />
+      <FormProvider {...form}>
+        <TeamFields initialCourt={homeCourt} />
+      </FormProvider>
       <InviteesField
         invitees={invitees}
         error={refusedInvitee && `${refusedInvitee.displayName} can’t be invited. Remove them to continue.`}
-        onChange={setInvitees}
+        onChange={changeInvitees}
       />
     </Screen>
   );

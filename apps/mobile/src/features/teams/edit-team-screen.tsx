@@ -1,37 +1,35 @@
 import type { TeamPage } from '@streetball/core/contract/rosters';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
+import { useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
 import { QueryScreen, UnavailableState } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
-import { TeamFields, useTeamForm } from './team-form';
+import { TEAM_FIELDS_BY_ERROR_CODE, TeamFields } from './team-fields';
 import { useTeamPage } from './team-queries';
 
 const SCREEN_PROPS = { kind: 'form', title: 'Edit team' } as const;
 
 function EditTeamForm({ team }: { team: TeamPage }): ReactNode {
   const { name, homeCourt, isRecruiting } = team;
-  const { form, onRefusal } = useTeamForm({ name, isRecruiting, homeCourtId: homeCourt?.id ?? null });
-  const markSaved = useDiscardGuard(form.formState.isDirty);
-  const updateTeam = useApiMutation('updateTeam', {
-    onSuccess() {
-      markSaved();
-      navigateBack();
-    },
-    onRefusal,
+  const form = useRouteForm('updateTeam', { teamId: team.id, name, isRecruiting, homeCourtId: homeCourt?.id ?? null });
+  const { submitForm, isSubmitting } = useFormSubmission('updateTeam', form, {
+    onSuccess: navigateBack,
+    fieldsByErrorCode: TEAM_FIELDS_BY_ERROR_CODE,
   });
-  const submitForm = form.handleSubmit((details) => updateTeam.mutate({ teamId: team.id, ...details }));
   return (
     <Screen
       {...SCREEN_PROPS}
       gap={20}
-      footer={<Button label="Save changes" isLoading={updateTeam.isPending} onPress={() => void submitForm()} />}
+      footer={<Button label="Save changes" isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <TeamFields form={form} initialCourt={homeCourt} />
+      <FormProvider {...form}>
+        <TeamFields initialCourt={homeCourt} />
+      </FormProvider>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { PlayerSummary } from '@streetball/core/contract/users';
 import { LINEUP_SIZE } from '@streetball/core/rules/teams';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import type { ReactNode } from 'react';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
@@ -18,6 +19,7 @@ export function LineupPicker({ roster, playerIds, onChange }: LineupPickerProps)
     else onChange([...playerIds.slice(0, LINEUP_SIZE - 1), playerId]);
   }
 
+  // Every chip has an icon, so that a toggle does not change its width and move the others.
   return (
     <Row wrap style={{ rowGap: 0 }}>
       {roster.map(({ id, displayName }) => (
@@ -25,7 +27,7 @@ export function LineupPicker({ roster, playerIds, onChange }: LineupPickerProps)
           key={id}
           role="checkbox"
           label={displayName}
-          icon={playerIds.includes(id) ? CheckCircleIcon : undefined}
+          icon={playerIds.includes(id) ? CheckCircleIcon : PlusCircleIcon}
           isSelected={playerIds.includes(id)}
           onPress={() => togglePlayer(id)}
         />

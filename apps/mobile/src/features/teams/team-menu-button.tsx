@@ -2,13 +2,14 @@ import type { TeamPage } from '@streetball/core/contract/rosters';
 import { router } from 'expo-router';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
-import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
+import { GavelIcon } from 'phosphor-react-native/src/icons/Gavel';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/button';
 import { useSheets } from '../../ui/sheets-provider';
 import { useProfile } from '../auth/account-provider';
 import { openCase } from '../moderation/open-case';
+import { openReportForm } from '../reports/open-report-form';
 
 export function TeamMenuButton({ team }: { team: TeamPage }): ReactNode {
   const { showActions } = useSheets();
@@ -20,11 +21,11 @@ export function TeamMenuButton({ team }: { team: TeamPage }): ReactNode {
   }
   const showMenu = (): void =>
     showActions(team.name, [
-      isModerator && { label: 'Moderate', icon: GearIcon, onPress: () => openCase('team', team.id) },
+      isModerator && { label: 'Moderate', icon: GavelIcon, onPress: () => openCase('team', team.id) },
       {
         label: 'Report team',
         icon: FlagIcon,
-        onPress: () => router.push(`/report?targetType=team&targetId=${team.id}`),
+        onPress: () => openReportForm('team', team.id),
       },
     ]);
   return <IconButton label="More" icon={DotsThreeIcon} onPress={showMenu} />;

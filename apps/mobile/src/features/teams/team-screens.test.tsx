@@ -46,6 +46,20 @@ describe('CreateTeamScreen', () => {
 
     expect(await screen.findByText('Pick a different name')).toBeOnTheScreen();
   });
+
+  it('clears the missing-court error when recruiting is switched off', async () => {
+    await renderApp('/teams/new', {
+      routes: { createTeam: () => Promise.reject(new ApiError('team_court_required', 'refused')) },
+    });
+    fireEvent.changeText(await screen.findByLabelText('Team name'), 'Night Shift');
+    fireEvent.press(screen.getByRole('switch'));
+    fireEvent.press(screen.getByRole('button', { name: 'Create team' }));
+    await screen.findByText(/^Pick a home court/);
+
+    fireEvent.press(screen.getByRole('switch'));
+
+    await waitFor(() => expect(screen.queryByText(/^Pick a home court/)).toBeNull());
+  });
 });
 
 describe('EditTeamScreen', () => {

@@ -34,10 +34,14 @@ export function BracketView({ tournament, onPressGame }: BracketViewProps): Reac
   const [selectedRoundIndex, setSelectedRoundIndex] = useState<number | null>(null);
   const nextGame = findNextGame(tournament);
   const finalIndex = bracket.length - 1;
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH * fontScale;
+  // With two columns the final appears beside the semi-finals, whose scores then stay in view.
+  const maxDefaultIndex = hasTwoColumns ? Math.max(0, finalIndex - 1) : finalIndex;
+  const defaultIndex = Math.min(nextGame?.roundIndex ?? finalIndex, maxDefaultIndex);
   // Reseeding can remove a round.
-  const roundIndex = Math.min(selectedRoundIndex ?? nextGame?.roundIndex ?? Math.max(0, finalIndex - 1), finalIndex);
+  const roundIndex = Math.min(selectedRoundIndex ?? defaultIndex, finalIndex);
   const games = bracket[roundIndex] ?? [];
-  const followingGames = width >= MIN_TWO_COLUMN_WIDTH * fontScale ? bracket[roundIndex + 1] : undefined;
+  const followingGames = hasTwoColumns ? bracket[roundIndex + 1] : undefined;
 
   const getTabLabel = bracket.length > MAX_FULL_NAME_TAB_COUNT ? getShortRoundName : getRoundName;
   const isOwnWin = (game: BracketGame): boolean =>

@@ -4,7 +4,7 @@ import type { Format } from '@streetball/core/rules/rating';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
@@ -13,11 +13,10 @@ import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { FormTextField } from '../../ui/text-field';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useProfile } from '../auth/account-provider';
 import { CourtField } from '../courts/court-field';
 import { InitialCourt } from '../courts/initial-court';
-import { createFieldRefusalHandlers, NAME_FIELD_PROPS, SizeField, StartField } from './tournament-fields';
+import { NAME_FIELD_PROPS, SizeField, StartField, TOURNAMENT_FIELDS_BY_ERROR_CODE } from './tournament-fields';
 import { useCacheTournament } from './tournament-queries';
 import { AGE_REFUSAL_TEXT } from './tournament-text';
 
@@ -40,27 +39,22 @@ function CreateTournamentForm({ initialCourt }: { initialCourt: CourtSummary | n
     startsAt: roundToNearestMinutes(platform.getNow().getTime() + DAY_MS, { nearestTo: 30 }).toISOString(),
   });
   const { format, size, startsAt } = form.watch();
-  const { errors, isDirty } = form.formState;
-  const markSaved = useDiscardGuard(isDirty);
-  const createTournament = useApiMutation('createTournament', {
+  const { errors } = form.formState;
+  const { submitForm, isSubmitting } = useFormSubmission('createTournament', form, {
     onSuccess(tournament) {
       cacheTournament(tournament);
-      markSaved();
       platform.haptics.playFeedback('success');
       router.replace(`/tournaments/${tournament.id}`);
     },
-    onRefusal: createFieldRefusalHandlers(form.setError),
+    fieldsByErrorCode: TOURNAMENT_FIELDS_BY_ERROR_CODE,
   });
-  const submitForm = form.handleSubmit((input) => createTournament.mutate(input));
 
   return (
     <Screen
       kind="form"
       title={TITLE}
       gap={20}
-      footer={
-        <Button label="Open registration" isLoading={createTournament.isPending} onPress={() => void submitForm()} />
-      }
+      footer={<Button label="Open registration" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <FormTextField control={form.control} {...NAME_FIELD_PROPS} />
       <CourtField

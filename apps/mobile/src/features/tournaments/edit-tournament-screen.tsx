@@ -1,15 +1,14 @@
 import type { Tournament } from '@streetball/core/contract/tournaments';
 import type { ReactNode } from 'react';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
 import { QueryScreen, UnavailableState } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { FormTextField } from '../../ui/text-field';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
-import { createFieldRefusalHandlers, NAME_FIELD_PROPS, SizeField, StartField } from './tournament-fields';
+import { NAME_FIELD_PROPS, SizeField, StartField, TOURNAMENT_FIELDS_BY_ERROR_CODE } from './tournament-fields';
 import { useCacheTournament, useRouteTournament } from './tournament-queries';
 
 const TITLE = 'Edit tournament';
@@ -19,24 +18,21 @@ function EditTournamentForm({ tournament }: { tournament: Tournament }): ReactNo
   const { id: tournamentId, name, size, startsAt } = tournament;
   const form = useRouteForm('updateTournament', { tournamentId, name, size, startsAt });
   const values = form.watch();
-  const { errors, isDirty } = form.formState;
-  const markSaved = useDiscardGuard(isDirty);
-  const updateTournament = useApiMutation('updateTournament', {
+  const { errors } = form.formState;
+  const { submitForm, isSubmitting } = useFormSubmission('updateTournament', form, {
     onSuccess(updatedTournament) {
       cacheTournament(updatedTournament);
-      markSaved();
       navigateBack();
     },
-    onRefusal: createFieldRefusalHandlers(form.setError),
+    fieldsByErrorCode: TOURNAMENT_FIELDS_BY_ERROR_CODE,
   });
-  const submitForm = form.handleSubmit((input) => updateTournament.mutate(input));
 
   return (
     <Screen
       kind="form"
       title={TITLE}
       gap={20}
-      footer={<Button label="Save changes" isLoading={updateTournament.isPending} onPress={() => void submitForm()} />}
+      footer={<Button label="Save changes" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <FormTextField control={form.control} {...NAME_FIELD_PROPS} />
       <StartField

@@ -1,5 +1,6 @@
 import type { Tournament } from '@streetball/core/contract/tournaments';
 import { MIN_ENTRANT_COUNT } from '@streetball/core/rules/bracket';
+import { HOUR_MS } from '@streetball/core/rules/durations';
 import { router } from 'expo-router';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
@@ -7,34 +8,65 @@ import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { Button, IconButton } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { useShareLink } from '../../ui/share-button';
 import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
+import { formatDuration } from '../../ui/time';
+import { useNow } from '../../ui/use-now';
 import { useCacheTournament } from './tournament-queries';
 import { getEntrantKind, getTournamentLink } from './tournament-text';
 
-/** The organiser's main action during registration: invite until there are enough entrants, then start. */
+/** With more time than this until the start, an immediate start would surprise the entrants. */
+const EARLY_START_THRESHOLD_MS = HOUR_MS;
+
+/** The organiser's actions during registration. Inviting is the main one until the start is near. */
 export function StartControls({ tournament }: { tournament: Tournament }): ReactNode {
   const shareLink = useShareLink();
   const { showConfirmation } = useSheets();
   const startTournament = useApiMutation('startTournament', { onSuccess: useCacheTournament() });
-  const { id: tournamentId, entrantCount } = tournament;
-  const confirmStart = (): void =>
+  const { id: tournamentId, entrantCount, size } = tournament;
+  const entrantNoun = `${getEntrantKind(tournament)}s`;
+  const timeUntilStartMs = Date.parse(tournament.startsAt) - useNow().getTime();
+  const isEarly = timeUntilStartMs > EARLY_START_THRESHOLD_MS;
+  const canStart = entrantCount >= MIN_ENTRANT_COUNT;
+
+  function confirmStart(): void {
+    const warning = isEarly ? `That’s ${formatDuration(timeUntilStartMs)} early. ` : '';
     showConfirmation({
-      title: `Start with ${entrantCount} ${getEntrantKind(tournament)}s?`,
-      message: 'Registration closes, the bracket is seeded by rating, and every entrant is told.',
+      title: `Start with ${entrantCount} ${entrantNoun}?`,
+      message: `${warning}Registration closes, the bracket is seeded by rating, and every entrant is told.`,
       confirmLabel: 'Draw the bracket',
       onConfirm: () => startTournament.mutate({ tournamentId }),
     });
-  if (entrantCount >= MIN_ENTRANT_COUNT) {
-    return <Button label="Start now" isLoading={startTournament.isPending} onPress={confirmStart} />;
   }
+
   return (
     <>
       <Text variant="caption" align="center">
-        It needs {MIN_ENTRANT_COUNT} entrants by the start, or it’s cancelled.
+        {canStart
+          ? 'It starts by itself at the start time.'
+          : `It needs ${MIN_ENTRANT_COUNT} ${entrantNoun} by the start, or it’s cancelled.`}
       </Text>
-      <Button label="Invite players" onPress={() => shareLink(getTournamentLink(tournament))} />
+      <Row>
+        {canStart && (
+          <Button
+            label="Start now"
+            variant={isEarly ? 'secondary' : 'primary'}
+            flex={1}
+            isLoading={startTournament.isPending}
+            onPress={confirmStart}
+          />
+        )}
+        {entrantCount < size && (
+          <Button
+            label={`Invite ${entrantNoun}`}
+            variant={isEarly || !canStart ? 'primary' : 'secondary'}
+            flex={1}
+            onPress={() => shareLink(getTournamentLink(tournament))}
+          />
+        )}
+      </Row>
     </>
   );
 }

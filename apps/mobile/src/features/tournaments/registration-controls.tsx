@@ -92,7 +92,7 @@ export function RegistrationControls({ tournament }: { tournament: Tournament })
     return (
       <>
         <FooterCaption text="Teams are entered by their captain." />
-        <Button label="Go to Teams" variant={variant} onPress={() => router.navigate('/teams')} />
+        <Button label="Go to Teams" onPress={() => router.navigate('/teams')} />
       </>
     );
   }

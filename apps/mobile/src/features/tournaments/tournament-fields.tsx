@@ -1,10 +1,7 @@
-import type { ApiError } from '@streetball/core/contract/api-error';
-import type { ErrorCode } from '@streetball/core/contract/error-codes';
 import { DAY_MS } from '@streetball/core/rules/durations';
 import type { Format } from '@streetball/core/rules/rating';
 import { MAX_TOURNAMENT_LEAD_TIME_MS, TOURNAMENT_SIZES, type TournamentSize } from '@streetball/core/rules/tournaments';
 import type { ReactNode } from 'react';
-import { getErrorText } from '../../api/error-texts/error-texts';
 import { DayPicker, TimeButton } from '../../ui/date-time-fields';
 import { Field } from '../../ui/field';
 import { Row } from '../../ui/layout';
@@ -21,19 +18,12 @@ export const NAME_FIELD_PROPS = {
   returnKeyType: 'done',
 } as const;
 
-/** Shows each refusal of a field's value beside that field. */
-export function createFieldRefusalHandlers(
-  setError: (name: 'name' | 'startsAt' | 'size', error: { message: string }) => void,
-): Partial<Record<ErrorCode, (error: ApiError) => void>> {
-  const createHandler = (name: Parameters<typeof setError>[0]) => (error: ApiError) =>
-    setError(name, { message: getErrorText(error) });
-  return {
-    name_not_allowed: createHandler('name'),
-    tournament_start_too_soon: createHandler('startsAt'),
-    tournament_start_too_late: createHandler('startsAt'),
-    size_below_entrant_count: createHandler('size'),
-  };
-}
+export const TOURNAMENT_FIELDS_BY_ERROR_CODE = {
+  name_not_allowed: 'name',
+  tournament_start_too_soon: 'startsAt',
+  tournament_start_too_late: 'startsAt',
+  size_below_entrant_count: 'size',
+} as const;
 
 interface StartFieldProps {
   value: string;

@@ -62,6 +62,7 @@ function TournamentPage({ tournament, onRefresh }: TournamentPageProps): ReactNo
   const { status, isOrganiser, bracket } = tournament;
   const editedGame = openPosition && bracket[openPosition.roundIndex]?.[openPosition.gameIndex];
   const canRecordResults = isOrganiser && status !== 'cancelled';
+  const canPlay = tournament.ownEntrantId !== null || tournament.registrationOptions.length > 0;
 
   function openGame(game: BracketGame): void {
     if (isResultLocked(bracket, game)) showToast(ERROR_TEXTS.result_locked, InfoIcon);
@@ -101,7 +102,7 @@ function TournamentPage({ tournament, onRefresh }: TournamentPageProps): ReactNo
         </Text>
       )}
       <TournamentDetails tournament={tournament} />
-      {status === 'registering' && isOrganiser && (
+      {status === 'registering' && isOrganiser && canPlay && (
         <Column gap={8}>
           <RegistrationControls tournament={tournament} />
         </Column>

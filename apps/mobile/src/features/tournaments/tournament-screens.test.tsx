@@ -82,11 +82,28 @@ describe('TournamentScreen', () => {
     );
   });
 
+  it.each([
+    ['2027-01-15T20:00:00.000Z', /^That’s 5 days early\. Registration closes/],
+    ['2027-01-10T18:30:00.000Z', /^Registration closes/],
+  ])('confirms an immediate start of a tournament at %s with %s', async (startsAt, expectedMessage) => {
+    await renderTournament({ isOrganiser: true, startsAt });
+
+    await pressButtons('Start now');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it('gives a spectator the games and no score entry', async () => {
     await renderTournament(LIVE);
 
     expect(await screen.findByLabelText('Semi-final: Ben vs Cam. Ready to play')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Ben vs Cam/ })).toBeNull();
+  });
+
+  it('keeps the semi-finals in view when the final is next', async () => {
+    await renderTournament({ ...LIVE, bracket: buildBracket(ENTRANT_IDS, [SEMI_FINAL_RESULT]) });
+
+    expect(await screen.findByLabelText('Semi-final: Ben vs Cam. Ben: Beat Cam 21–9')).toBeOnTheScreen();
   });
 
   it('sends the score of the next game', async () => {
