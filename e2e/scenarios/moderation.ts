@@ -1,5 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { performTestAction } from '@streetball/server/test/factories/moderation';
+import { pressButtons } from '../support/buttons';
+import { findRowId } from '../support/demo-city';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
 const REPORT_ROUTE = 'moderation/reports/[reportId]';
@@ -7,11 +9,6 @@ const COURT_FORM_ROUTE = 'moderation/courts/[courtId]/edit';
 
 async function openAsModerator({ openApp, signInAs }: ScenarioContext, path: string) {
   return openApp(await signInAs('Ref Rae'), { path });
-}
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name }).click();
-  return page;
 }
 
 async function openSegment(context: ScenarioContext, name: string) {
@@ -49,22 +46,24 @@ export const scenarios: Scenario[] = [
   {
     name: 'suspend',
     route: REPORT_ROUTE,
-    open: async (context) => pressButton(await openReport(context, 'message'), 'Suspend player'),
+    open: async (context) => pressButtons(await openReport(context, 'message'), 'Suspend player'),
   },
   {
     name: 'birth-date',
     route: REPORT_ROUTE,
-    open: async (context) => pressButton(await openReport(context, 'user'), 'Correct date of birth'),
+    open: async (context) => pressButtons(await openReport(context, 'user'), 'Correct date of birth'),
   },
   {
     name: 'birth-date-under-13',
     route: REPORT_ROUTE,
     async open(context) {
-      const page = await pressButton(await openReport(context, 'user'), 'Correct date of birth');
-      await pressButton(page, 'Date of birth: Pick a date');
+      const page = await pressButtons(
+        await openReport(context, 'user'),
+        'Correct date of birth',
+        'Date of birth: Pick a date',
+      );
       await page.getByLabel('Picked date').fill('2016-05-01');
-      await pressButton(page, 'Done');
-      await pressButton(page, 'Save date of birth');
+      await pressButtons(page, 'Done', 'Save date of birth');
       await expect(page.getByRole('button', { name: 'Delete the account' })).toBeVisible();
       return page;
     },
@@ -93,7 +92,7 @@ export const scenarios: Scenario[] = [
     name: 'merge',
     route: 'moderation/case',
     open: async (context) =>
-      pressButton(
+      pressButtons(
         await openCase(context, 'court', await context.getCourtId('Riverside Park')),
         'Merge into another court',
       ),
@@ -102,9 +101,8 @@ export const scenarios: Scenario[] = [
     name: 'dispute',
     route: 'moderation/case',
     async open(context) {
-      const matches = context.server.database.selectFrom('matches').select('id');
-      const { id } = await matches.where('status', '=', 'disputed').executeTakeFirstOrThrow();
-      return pressButton(await openCase(context, 'match', id), 'Decide dispute');
+      const id = await findRowId(context.server, 'matches', 'status', 'disputed');
+      return pressButtons(await openCase(context, 'match', id), 'Decide dispute');
     },
   },
   { name: 'edit-court', route: COURT_FORM_ROUTE, open: openCourtForm },
@@ -121,9 +119,8 @@ export const scenarios: Scenario[] = [
     name: 'rename-team',
     route: 'moderation/case',
     async open(context) {
-      const teams = context.server.database.selectFrom('teams').select('id');
-      const { id } = await teams.where('name', '=', 'No Fouls').executeTakeFirstOrThrow();
-      const page = await pressButton(await openCase(context, 'team', id), 'Rename team');
+      const id = await findRowId(context.server, 'teams', 'name', 'No Fouls');
+      const page = await pressButtons(await openCase(context, 'team', id), 'Rename team');
       await page.getByLabel('New name').fill('X');
       return page;
     },

@@ -6,11 +6,8 @@ import {
   createTestReport,
 } from '@streetball/server/test/factories/moderation';
 import { createTestPlayer } from '@streetball/server/test/factories/players';
+import { pressButtons } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-
-async function pressButtons(page, ...names: string[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
 
 function getCasePath(targetType: string, targetId: string) {
   return `/moderation/case?targetType=${targetType}&targetId=${targetId}`;

@@ -2,8 +2,8 @@ import type { ModeratedCourt } from '@streetball/core/contract/moderation-views'
 import type { Coordinates } from '@streetball/core/rules/geography';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useApiMutation } from '../../api/use-api-mutation';
 import { useApiQuery } from '../../api/use-api-query';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
@@ -14,17 +14,17 @@ import { navigateBack } from '../../ui/screen-header';
 import { SwitchRow } from '../../ui/switch-row';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { LightsField, SurfaceField } from '../courts/court-amenity-fields';
 import { HoopCountField, IndoorField } from '../courts/court-detail-fields';
 import { PinDropField } from '../courts/pin-drop-field';
 import { NOTE_FIELD_PROPS } from './action-sheet';
 
 const TITLE = 'Edit court';
+/** Fails validation, so that a pin without a precise position is reported on submit. */
+const MISSING_POSITION = { lat: NaN, lng: NaN };
 
 function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportId?: string }): ReactNode {
   const [isPinShown, setIsPinShown] = useState(false);
-  const [isPinMissing, setIsPinMissing] = useState(false);
   const form = useRouteForm('editCourt', {
     id: usePlatform().createId(),
     courtId: court.id,
@@ -40,27 +40,20 @@ function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportI
     },
   });
   const { details } = form.watch();
-  const markSaved = useDiscardGuard(form.formState.isDirty);
-  const editCourt = useApiMutation('editCourt', {
+  const { submitForm, isSubmitting } = useFormSubmission('editCourt', form, {
     onSuccess() {
-      markSaved();
       showToast('Court updated');
       navigateBack();
     },
   });
-  const submitForm = form.handleSubmit((input) => {
-    if (isPinShown && input.position === undefined) setIsPinMissing(true);
-    else editCourt.mutate(input);
-  });
 
-  function changePosition(position: Coordinates | null): void {
-    setIsPinMissing(false);
-    form.setValue('position', position ?? undefined, CHANGE_OPTIONS);
+  function setPosition(position: Coordinates | undefined): void {
+    form.setValue('position', position, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   }
 
   function togglePin(isShown: boolean): void {
     setIsPinShown(isShown);
-    changePosition(null);
+    setPosition(isShown ? MISSING_POSITION : undefined);
   }
 
   return (
@@ -68,7 +61,7 @@ function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportI
       kind="form"
       title={TITLE}
       gap={20}
-      footer={<Button label="Save changes" isLoading={editCourt.isPending} onPress={() => void submitForm()} />}
+      footer={<Button label="Save changes" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <FormTextField control={form.control} name="details.name" label="Name" autoCapitalize="words" />
       <ListCard>
@@ -77,8 +70,8 @@ function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportI
       {isPinShown && (
         <PinDropField
           initialCenter={{ lat: court.lat, lng: court.lng }}
-          error={isPinMissing ? 'Zoom in and move the pin onto the court' : undefined}
-          onChange={changePosition}
+          error={form.formState.errors.position && 'Zoom in and move the pin onto the court'}
+          onChange={(position) => setPosition(position ?? MISSING_POSITION)}
         />
       )}
       <HoopCountField

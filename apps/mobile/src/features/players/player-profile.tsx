@@ -33,7 +33,12 @@ function PlayerHeader({ player }: { player: ActivePlayerPage }): ReactNode {
     <Row gap={16}>
       <Avatar id={id} name={displayName} size={AVATAR_SIZE} />
       <Column flex={1}>
-        <Text variant="heading" size={displayName.length > MAX_LARGE_NAME_LENGTH ? 26 : 36}>
+        <Text
+          variant="heading"
+          size={displayName.length > MAX_LARGE_NAME_LENGTH ? 26 : 36}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {displayName}
         </Text>
         <Text variant="caption">{joinDetails(getSkillLabel(skillLevel), homeCourt && `Home: ${homeCourt.name}`)}</Text>

@@ -1,10 +1,8 @@
-import type { ApiError } from '@streetball/core/contract/api-error';
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import { useState, type ReactNode } from 'react';
-import { getErrorText } from '../../api/error-texts/error-texts';
-import { useApiMutation } from '../../api/use-api-mutation';
 import { useSetApiQueryData } from '../../api/use-api-query';
-import { useRouteForm } from '../../api/use-route-form';
+import { useFormSubmission } from '../../api/use-form-submission';
+import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { ListCard, ListRow } from '../../ui/list-row';
@@ -12,7 +10,6 @@ import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { formatCalendarDate } from '../../ui/time';
 import { showToast } from '../../ui/toast';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useProfile } from '../auth/account-provider';
 import { CourtField } from '../courts/court-field';
 import { DisplayNameField, SkillLevelField } from './profile-fields';
@@ -23,23 +20,18 @@ export function EditProfileScreen(): ReactNode {
   const [homeCourt, setHomeCourt] = useState(profile.homeCourt);
   const { displayName, skillLevel } = profile;
   const form = useRouteForm('updateProfile', { displayName, skillLevel, homeCourtId: profile.homeCourt?.id ?? null });
-  const markSaved = useDiscardGuard(form.formState.isDirty);
-
-  const showNameError = (error: ApiError): void => form.setError('displayName', { message: getErrorText(error) });
-  const updateProfile = useApiMutation('updateProfile', {
+  const { submitForm, isSubmitting } = useFormSubmission('updateProfile', form, {
     onSuccess(savedProfile) {
       setQueryData('getProfile', {}, savedProfile);
-      markSaved();
       showToast('Profile saved');
       navigateBack();
     },
-    onRefusal: { display_name_taken: showNameError, name_not_allowed: showNameError },
+    fieldsByErrorCode: { display_name_taken: 'displayName', name_not_allowed: 'displayName' },
   });
-  const submitForm = form.handleSubmit((input) => updateProfile.mutate(input));
 
   function changeHomeCourt(court: CourtSummary | null): void {
     setHomeCourt(court);
-    form.setValue('homeCourtId', court?.id ?? null, { shouldDirty: true });
+    form.setValue('homeCourtId', court?.id ?? null, CHANGE_OPTIONS);
   }
 
   return (
@@ -47,12 +39,12 @@ export function EditProfileScreen(): ReactNode {
       kind="form"
       title="Edit profile"
       gap={20}
-      footer={<Button label="Save" isLoading={updateProfile.isPending} onPress={() => void submitForm()} />}
+      footer={<Button label="Save" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <DisplayNameField control={form.control} name="displayName" />
       <SkillLevelField
         value={form.watch('skillLevel') ?? skillLevel}
-        onChange={(value) => form.setValue('skillLevel', value, { shouldDirty: true })}
+        onChange={(value) => form.setValue('skillLevel', value, CHANGE_OPTIONS)}
       />
       <CourtField
         label="Home court"

@@ -6,7 +6,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
@@ -18,7 +18,6 @@ import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { useBlockPlayer } from '../blocks/use-block-player';
 import { usePlayerPage } from '../players/use-player-page';
 import { REASON_TEXTS } from './report-texts';
@@ -75,14 +74,13 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
   const form = useRouteForm('createReport', { id: createId(), ...target, details: '' });
   // The type of the route's input requires a reason, which the form lacks until one is picked.
   const { reason, details }: Partial<RouteInput<'createReport'>> = form.watch();
-  useDiscardGuard(!isSent && Boolean(details));
-  const createReport = useApiMutation('createReport', {
+  const { submitForm, isSubmitting } = useFormSubmission('createReport', form, {
+    hasUnsavedInput: Boolean(details),
     onSuccess() {
       haptics.playFeedback('success');
       setIsSent(true);
     },
   });
-  const submitForm = form.handleSubmit((input) => createReport.mutate(input));
 
   if (isSent) return <ReportSent target={target} title={title} />;
   return (
@@ -93,8 +91,8 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
         <Button
           label={reason ? 'Send report' : 'Pick a reason first'}
           isDisabled={!reason}
-          isLoading={createReport.isPending}
-          onPress={() => void submitForm()}
+          isLoading={isSubmitting}
+          onPress={submitForm}
         />
       }
     >

@@ -65,7 +65,8 @@ export function correctBirthDate(
     }
 
     const { isUnderSixteen } = await setBirthDate(transaction, user, birthDate);
-    await (isUnderSixteen ? withdrawFromRankedPlay : relistEligiblePlayer)(transaction, user.id);
+    if (isUnderSixteen) await withdrawFromRankedPlay(transaction, user.id);
+    else await relistEligiblePlayer(transaction, user.id);
     await notifyAccount(transaction, user.id, {
       title: 'Your date of birth was corrected',
       body: isUnderSixteen

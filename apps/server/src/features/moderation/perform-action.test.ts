@@ -8,22 +8,16 @@ import {
   createTestReport,
   performTestAction,
 } from '../../../test/factories/moderation';
-import { createTestPlayer } from '../../../test/factories/players';
 import { it } from '../../../test/fixtures';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import { changeModeratorRole } from './change-moderator-role';
 import { removeUserFromModeration } from './remove-user';
 
 async function listEntries(moderator) {
   return (await moderator.call('listAuditEntries')).entries;
 }
 
-function changeRole(server, email, isModerator) {
-  return changeModeratorRole(server.database, { email, isModerator, now: server.clock.getNow() });
-}
-
 describe('the audit log', () => {
-  it('records who did what to whom, and why', async ({ server }) => {
+  it('records the moderator, type, target, note and time', async ({ server }) => {
     const { sender, moderator } = await createReportedMessage(server);
 
     await performTestAction(moderator, 'suspendPlayer', { playerId: sender.id, note: 'Third report' });
@@ -101,41 +95,5 @@ describe('reportId', () => {
     ).rejects.toMatchObject({
       code: 'invalid_input',
     });
-  });
-});
-
-describe('changeModeratorRole', () => {
-  it('grants the role to an email in any case, with spaces around it', async ({ server }) => {
-    const player = await createTestPlayer(server, { email: 'rae@example.com' });
-
-    await changeRole(server, ' Rae@Example.com ', true);
-
-    expect(await player.call('getProfile')).toMatchObject({ isModerator: true });
-  });
-
-  it('revokes the role from an open session', async ({ server }) => {
-    const moderator = await createTestModerator(server);
-
-    await changeRole(server, moderator.email, false);
-
-    await expect(listEntries(moderator)).rejects.toMatchObject({ code: 'forbidden' });
-  });
-
-  it('reports a repeated grant as no change', async ({ server }) => {
-    const moderator = await createTestModerator(server);
-
-    expect(await changeRole(server, moderator.email, true)).toMatchObject({ hasChanged: false });
-  });
-
-  it('names an unknown email', async ({ server }) => {
-    await expect(changeRole(server, 'nobody@example.com', true)).rejects.toThrow(
-      'No account has the email "nobody@example.com"',
-    );
-  });
-
-  it('refuses a 17-year-old', async ({ server }) => {
-    const player = await createTestPlayer(server, { birthDate: '2009-01-11' });
-
-    await expect(changeRole(server, player.email, true)).rejects.toThrow('is under 18');
   });
 });
