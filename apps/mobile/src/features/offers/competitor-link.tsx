@@ -1,10 +1,10 @@
 import type { Competitor, HeadToHead } from '@streetball/core/contract/ratings';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { joinDetails } from '../../ui/format';
 import { Touchable } from '../../ui/touchable';
 import { CompetitorRow } from '../ratings/competitor-row';
 import { formatRecord } from '../ratings/rating-texts';
+import { openCompetitorPage } from '../ratings/standing-row';
 
 /** Describes the viewer's record from the other side's point of view, like the record beside it. */
 function describeHeadToHead({ winCount, lossCount }: HeadToHead): string {
@@ -19,11 +19,9 @@ export function CompetitorLink({
   competitor: Competitor;
   headToHead?: HeadToHead;
 }): ReactNode {
-  const { id, kind } = competitor;
   return (
-    <Touchable onPress={() => router.push(kind === 'team' ? `/teams/${id}` : `/players/${id}`)}>
+    <Touchable onPress={() => openCompetitorPage(competitor.kind, competitor.id)}>
       <CompetitorRow
-        isLinked={false}
         competitor={competitor}
         subtitle={joinDetails(formatRecord(competitor), headToHead && describeHeadToHead(headToHead))}
       />

@@ -15,9 +15,9 @@ import { Card } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { CourtField } from '../courts/court-field';
+import { FormatField } from '../matches/format-field';
 import { usePushPrompt } from '../notifications/use-push-prompt';
 import { CompetitorRow } from '../ratings/competitor-row';
 import { formatRecord } from '../ratings/rating-texts';
@@ -26,11 +26,6 @@ import { SlotsField } from './slots-field';
 import { SubmitFooter } from './submit-footer';
 import { TeamLineupFields } from './team-lineup-fields';
 import { useSideSelection } from './use-side-selection';
-
-const FORMAT_OPTIONS: { value: Format; label: string }[] = [
-  { value: '1v1', label: '1v1 solo' },
-  { value: '3v3', label: '3v3 team' },
-];
 
 interface CreateOfferFormProps {
   title: string;
@@ -85,17 +80,11 @@ export function CreateOfferForm({ title, options, initialFormat, initialTeamId }
       {opponent ? (
         <Field label={`${format} against`} hint="Only they see it. They accept by picking a time.">
           <Card>
-            <CompetitorRow isLinked={false} competitor={opponent} subtitle={formatRecord(opponent)} />
+            <CompetitorRow competitor={opponent} subtitle={formatRecord(opponent)} />
           </Card>
         </Field>
       ) : (
-        <Field label="Format">
-          <SegmentedControl
-            options={FORMAT_OPTIONS}
-            value={format}
-            onChange={(value) => form.setValue('format', value)}
-          />
-        </Field>
+        <FormatField value={format} onChange={(value) => form.setValue('format', value)} />
       )}
       {isTeamMissing && (
         <Notice

@@ -36,7 +36,7 @@ export const OfferCard = memo(function OfferCard({
   const details = isCourtShown ? joinDetails(offer.format, court.name) : `${offer.format} offer`;
   return (
     <Card gap={10} onPress={() => router.push(`/offers/${offer.id}`)}>
-      <CompetitorRow isLinked={false} competitor={competitor} subtitle={details} />
+      <CompetitorRow competitor={competitor} subtitle={details} />
       <Row justify="space-between">
         <SlotTags offer={offer} maxCount={MAX_SLOT_TAG_COUNT} />
         <Text

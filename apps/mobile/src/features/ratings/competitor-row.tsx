@@ -1,23 +1,15 @@
 import type { Competitor } from '@streetball/core/contract/ratings';
 import type { ReactNode } from 'react';
-import { Avatar, AvatarLink } from '../../ui/avatar';
+import { Avatar } from '../../ui/avatar';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RecentForm } from './recent-form';
 
-interface CompetitorRowProps {
-  competitor: Competitor;
-  subtitle: string;
-  /** Turn it off inside a pressable card. */
-  isLinked?: boolean;
-}
-
-export function CompetitorRow({ competitor, subtitle, isLinked = true }: CompetitorRowProps): ReactNode {
+export function CompetitorRow({ competitor, subtitle }: { competitor: Competitor; subtitle: string }): ReactNode {
   const { id, kind, name, rating, isProvisional, recentForm } = competitor;
-  const CompetitorAvatar = isLinked ? AvatarLink : Avatar;
   return (
     <Row gap={12}>
-      <CompetitorAvatar id={id} name={name} kind={kind} />
+      <Avatar id={id} name={name} kind={kind} />
       <Column flex={1}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}
