@@ -2,7 +2,9 @@ import { DAY_MS, MINUTE_MS } from '@streetball/core/rules/durations';
 import { subMilliseconds } from 'date-fns';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../infrastructure/context';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { handlePushFailures, type FailedDelivery } from './push-failures';
+import { requeueDeliveries } from './queue-pushes';
 
 // Expo advises fetching a receipt 15 minutes after the send, and discards it after 24 hours.
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
@@ -34,16 +36,23 @@ function findSentDeliveries(
 
 async function applyReceipts(context: ServerContext, deliveries: SentDelivery[]): Promise<void> {
   const receipts = await context.pushSender.fetchReceipts(deliveries.map(({ ticketId }) => ticketId));
-  const failures = deliveries.flatMap(({ pushTokenId, ticketId }): FailedDelivery[] => {
+  const failures = deliveries.flatMap(({ id, pushTokenId, ticketId }): FailedDelivery[] => {
     const receipt = receipts.get(ticketId);
-    return receipt && receipt.status !== 'delivered' ? [{ pushTokenId, ...receipt }] : [];
+    return receipt && receipt.status !== 'delivered' ? [{ id, pushTokenId, ...receipt }] : [];
   });
   await handlePushFailures(context, failures);
 
+  const retryableIds = failures.filter(({ status }) => status === 'retryable').map(({ id }) => id);
   const completedIds = deliveries.filter(({ ticketId }) => receipts.has(ticketId)).map(({ id }) => id);
-  if (completedIds.length > 0) {
-    await context.database.deleteFrom('pushDeliveries').where('id', 'in', completedIds).execute();
-  }
+  if (completedIds.length === 0) return;
+  await runTransaction(context, async (transaction) => {
+    await requeueDeliveries(transaction, retryableIds);
+    await transaction.database
+      .deleteFrom('pushDeliveries')
+      .where('id', 'in', completedIds)
+      .where('sentAt', 'is not', null)
+      .execute();
+  });
 }
 
 /** A delivery whose receipt is not ready is kept for the next run. */

@@ -180,6 +180,23 @@ describe('a receipt from Expo', () => {
     },
   );
 
+  it.for([
+    { elapsedMs: 4 * HOUR_MS - 1, expectedSendCount: 2 },
+    { elapsedMs: 4 * HOUR_MS, expectedSendCount: 1 },
+  ])(
+    'with MessageRateExceeded after $elapsedMs ms results in $expectedSendCount sends',
+    async ({ elapsedMs, expectedSendCount }, { server }) => {
+      const { players, pushTokens } = await createDevices(server, 1);
+      expo.receiptErrors.set(pushTokens[0], 'MessageRateExceeded');
+      await notifyPlayers(server, players);
+
+      await checkReceiptsAfter(server, elapsedMs);
+      await server.runJobs();
+
+      expect(expo.acceptedMessages).toHaveLength(expectedSendCount);
+    },
+  );
+
   it('that was not ready is fetched again', async ({ server }) => {
     const { players, pushTokens } = await createDevices(server, 1);
     expo.receiptErrors.set(pushTokens[0], 'DeviceNotRegistered');

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../infrastructure/context';
 import type { PushFailure } from '../../infrastructure/push/push-sender';
 
 export interface FailedDelivery extends PushFailure {
+  id: string;
   pushTokenId: string;
 }
 

@@ -1,4 +1,5 @@
 import { idSchema } from '@streetball/core/contract/fields';
+import { HOUR_MS } from '@streetball/core/rules/durations';
 import { isBroadcastCategory, type NotificationCategory } from '@streetball/core/rules/notifications';
 import { SESSION_IDLE_TIMEOUT_MS } from '@streetball/core/rules/sign-in';
 import { subMilliseconds } from 'date-fns';
@@ -10,6 +11,7 @@ import { buildCategoryEnabledSql } from './preferences';
 
 // The size of one request to the push service.
 const DELIVERIES_PER_JOB = 100;
+const MAX_RESEND_AGE_MS = 4 * HOUR_MS;
 
 export const sendPushesJob: JobDefinition<{ deliveryIds: string[] }> = {
   name: 'sendPushes',
@@ -20,6 +22,17 @@ export const sendPushesJob: JobDefinition<{ deliveryIds: string[] }> = {
 
 // A broadcast can fill hundreds of jobs, so every other job runs first.
 const sendBroadcastPushesJob = { ...sendPushesJob, priority: 1 };
+
+async function enqueueDeliveries(
+  transaction: TransactionContext,
+  job: typeof sendPushesJob,
+  deliveries: { id: string }[],
+): Promise<void> {
+  for (let index = 0; index < deliveries.length; index += DELIVERIES_PER_JOB) {
+    const deliveryIds = deliveries.slice(index, index + DELIVERIES_PER_JOB).map(({ id }) => id);
+    await enqueueJob(transaction, job, { deliveryIds });
+  }
+}
 
 /** Creates a delivery for each signed-in device of each recipient who has `category` turned on. */
 export async function queuePushes(
@@ -43,8 +56,20 @@ export async function queuePushes(
   `.execute(transaction.database);
 
   const job = isBroadcastCategory(category) ? sendBroadcastPushesJob : sendPushesJob;
-  for (let index = 0; index < rows.length; index += DELIVERIES_PER_JOB) {
-    const deliveryIds = rows.slice(index, index + DELIVERIES_PER_JOB).map(({ id }) => id);
-    await enqueueJob(transaction, job, { deliveryIds });
-  }
+  await enqueueDeliveries(transaction, job, rows);
+}
+
+/** Marks sent deliveries as unsent and queues them again, unless their notification is 4 hours old. */
+export async function requeueDeliveries(transaction: TransactionContext, deliveryIds: string[]): Promise<void> {
+  if (deliveryIds.length === 0) return;
+  const deliveries = await transaction.database
+    .updateTable('pushDeliveries')
+    .set({ ticketId: null, sentAt: null })
+    .from('notifications')
+    .whereRef('notifications.id', '=', 'pushDeliveries.notificationId')
+    .where('notifications.createdAt', '>', subMilliseconds(transaction.now, MAX_RESEND_AGE_MS))
+    .where('pushDeliveries.id', 'in', deliveryIds)
+    .returning('pushDeliveries.id')
+    .execute();
+  await enqueueDeliveries(transaction, sendPushesJob, deliveries);
 }

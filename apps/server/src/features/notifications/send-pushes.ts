@@ -66,7 +66,7 @@ export async function sendPushes(context: ServerContext, { deliveryIds }: { deli
   const tickets = await context.pushSender.sendMessages(deliveries.map(({ message }) => message));
 
   const acceptedDeliveries: { id: string; ticketId: string }[] = [];
-  const failures: (FailedDelivery & { id: string })[] = [];
+  const failures: FailedDelivery[] = [];
   for (const [index, { id, pushTokenId }] of deliveries.entries()) {
     const ticket = tickets[index];
     if (!ticket) throw new Error(`pushSender returned ${tickets.length} tickets for ${deliveries.length} messages`);

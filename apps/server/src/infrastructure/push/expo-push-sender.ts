@@ -9,14 +9,14 @@ const MAX_MESSAGES_PER_SECOND = 600;
 // With undici's default of 300 s, a stalled push service would occupy every job worker.
 const REQUEST_TIMEOUT_MS = 10_000;
 
-/** The fields that the SDK adds to an error. A network error has none of them. */
+/** The fields that the SDK adds to an HTTP error. A network error, a timeout and a wrong ticket count have neither. */
 interface ExpoRequestError {
   statusCode?: number;
   code?: string;
 }
 
 function mapRequestError({ statusCode, code }: ExpoRequestError): PushFailure {
-  if (statusCode === undefined) return { status: 'retryable', errorCode: 'NETWORK_ERROR' };
+  if (statusCode === undefined) return { status: 'retryable', errorCode: 'NO_VALID_RESPONSE' };
   const isRejected = statusCode >= 400 && statusCode < 500 && statusCode !== 429;
   return { status: isRejected ? 'rejected' : 'retryable', errorCode: code ?? `HTTP_${statusCode}` };
 }
