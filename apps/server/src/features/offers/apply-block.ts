@@ -1,7 +1,8 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { closeOffer, setRequestStatus } from './close-offer';
 import { publishOfferChange } from './offer-events';
-import { findPendingRequests, lockOpenOffers } from './offer-records';
+import { lockOpenOffers } from './offer-lock';
+import { findPendingRequests } from './offer-records';
 
 /** Declines the challenges and requests between two players or the teams that they captain. Nobody is notified. */
 export async function applyBlockToOffers(
@@ -9,22 +10,11 @@ export async function applyBlockToOffers(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  const { database } = transaction;
   const userIds = [blockerId, blockedId];
-  const postedOffers = await database
-    .selectFrom('offers')
-    .select('id')
-    .where('posterUserId', 'in', userIds)
-    .where('status', '=', 'open')
-    .execute();
-
-  for (const offer of await lockOpenOffers(
-    transaction,
-    postedOffers.map(({ id }) => id),
-  )) {
+  for (const offer of await lockOpenOffers(transaction, 'posterUserId', userIds)) {
     if (offer.opponentUserId && userIds.includes(offer.opponentUserId))
       await closeOffer(transaction, offer, 'declined');
-    for (const request of await findPendingRequests(database, offer.id)) {
+    for (const request of await findPendingRequests(transaction.database, offer.id)) {
       if (!userIds.includes(request.requesterUserId)) continue;
       await setRequestStatus(transaction, request, 'declined');
       await publishOfferChange(transaction, offer);

@@ -1,37 +1,24 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { closeOfferAsWithdrawn } from './close-offer';
 import { publishOfferChange } from './offer-events';
-import { lockOpenOffers, type OfferRecord } from './offer-records';
-
-async function lockOpenOffersAtCourt(transaction: TransactionContext, courtId: string): Promise<OfferRecord[]> {
-  const offers = await transaction.database
-    .selectFrom('offers')
-    .select('id')
-    .where('courtId', '=', courtId)
-    .where('status', '=', 'open')
-    .execute();
-  return lockOpenOffers(
-    transaction,
-    offers.map((offer) => offer.id),
-  );
-}
+import { lockOpenOffers } from './offer-lock';
 
 export async function moveOffersToCourt(
   transaction: TransactionContext,
-  fromCourtId: string,
-  toCourtId: string,
+  sourceCourtId: string,
+  targetCourtId: string,
 ): Promise<void> {
-  const openOffers = await lockOpenOffersAtCourt(transaction, fromCourtId);
+  const openOffers = await lockOpenOffers(transaction, 'courtId', [sourceCourtId]);
   await transaction.database
     .updateTable('offers')
-    .set({ courtId: toCourtId })
-    .where('courtId', '=', fromCourtId)
+    .set({ courtId: targetCourtId })
+    .where('courtId', '=', sourceCourtId)
     .execute();
-  for (const offer of openOffers) await publishOfferChange(transaction, { ...offer, courtId: toCourtId });
+  for (const offer of openOffers) await publishOfferChange(transaction, { ...offer, courtId: targetCourtId });
 }
 
 export async function withdrawOffersAtCourt(transaction: TransactionContext, courtId: string): Promise<void> {
-  for (const offer of await lockOpenOffersAtCourt(transaction, courtId)) {
+  for (const offer of await lockOpenOffers(transaction, 'courtId', [courtId])) {
     await closeOfferAsWithdrawn(transaction, offer, 'A moderator took the court off the map.');
   }
 }

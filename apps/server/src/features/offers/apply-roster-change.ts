@@ -5,7 +5,8 @@ import { findRosters, isMember, type Roster } from '../teams/roster-queries';
 import { closeChallengeAsDeclined, closeOfferAsWithdrawn, withdrawRequest } from './close-offer';
 import { createOfferNotifications, publishOfferChange } from './offer-events';
 import { hasReachedOfferLimit, lockOfferCount } from './offer-limit';
-import { findPendingRequests, lockOpenOffers, type OfferRecord, type RequestRecord } from './offer-records';
+import { lockOpenOffers } from './offer-lock';
+import { findPendingRequests, type OfferRecord, type RequestRecord } from './offer-records';
 import { findOpenOfferIds } from './open-offer-ids';
 
 const INELIGIBLE_ROSTER_CAUSE = 'The team no longer has three eligible players.';
@@ -115,7 +116,7 @@ export async function applyRosterChangeToOffers(transaction: TransactionContext,
   const [roster] = await findRosters(transaction, [teamId]);
   if (roster) await lockOfferCount(transaction, roster.captainId);
 
-  for (const offer of await lockOpenOffers(transaction, offerIds)) {
+  for (const offer of await lockOpenOffers(transaction, 'id', offerIds)) {
     if (roster && !getRosterRefusalReason(roster.members)) await updateTeamSide(transaction, offer, roster);
     else await withdrawTeamSide(transaction, offer, teamId);
     await publishOfferChange(transaction, offer);

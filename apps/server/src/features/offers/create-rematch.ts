@@ -3,6 +3,7 @@ import type { Offer } from '@streetball/core/contract/offer-schemas';
 import type { TeamLineup } from '@streetball/core/contract/offers';
 import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import { getRematchSlots } from '@streetball/core/rules/offers';
+import { getOppositeSide } from '@streetball/core/rules/score';
 import { LINEUP_SIZE } from '@streetball/core/rules/teams';
 import type { QueryContext, ServerContext } from '../../infrastructure/context';
 import { runTransaction } from '../../infrastructure/database/transaction';
@@ -29,10 +30,13 @@ export function createRematch(
   return runTransaction(context, async (transaction) => {
     const { format, court, scheduledAt, sides, viewerSide, canRematch } = await getMatch(transaction, viewer, matchId);
     if (!canRematch || !viewerSide) {
-      throw new ApiError('forbidden', `Only a side's player or captain may rematch ${matchId}, once it is over`);
+      throw new ApiError(
+        'forbidden',
+        `Only a side's player or captain may rematch ${matchId}, once it is confirmed or void`,
+      );
     }
     const ownSide = sides[viewerSide];
-    const opponentId = sides[viewerSide === 'a' ? 'b' : 'a'].competitor.id;
+    const opponentId = sides[getOppositeSide(viewerSide)].competitor.id;
     const previousIds = ownSide.players.map((player) => player.id);
     const lineup = format === '3v3' ? await buildRematchLineup(transaction, ownSide.competitor.id, previousIds) : null;
 

@@ -4,13 +4,14 @@ import { runTransaction, type TransactionContext } from '../../infrastructure/da
 import { processRows } from '../../infrastructure/jobs/process-rows';
 import { closeOffer, setRequestStatus } from './close-offer';
 import { createOfferNotifications, publishOfferChange } from './offer-events';
-import { findPendingRequests, lockOpenOffers, type OfferRecord } from './offer-records';
+import { lockOpenOffers } from './offer-lock';
+import { findPendingRequests, type OfferRecord } from './offer-records';
 import { getPosterSide, getRequesterSide, getSideUserIds } from './offer-sides';
 
 /** Per run of the scheduled task. The remainder already reads as expired, and the next run stores it. */
 const MAX_BATCH_SIZE = 2000;
 
-/** Frees each requester to propose another time. The caller holds the offer's row lock. */
+/** Each of their requesters can then send another request. The caller holds the offer's row lock. */
 export async function expirePassedRequests(transaction: TransactionContext, offer: OfferRecord): Promise<void> {
   for (const request of await findPendingRequests(transaction.database, offer.id)) {
     if (getRequestStatus(request, transaction.now) !== 'expired') continue;
@@ -24,7 +25,7 @@ export async function expirePassedRequests(transaction: TransactionContext, offe
 }
 
 async function applyDeadlines(transaction: TransactionContext, offerId: string): Promise<void> {
-  const [offer] = await lockOpenOffers(transaction, [offerId]);
+  const [offer] = await lockOpenOffers(transaction, 'id', [offerId]);
   if (!offer) return;
   if (getOfferStatus(offer, transaction.now) === 'open') {
     await expirePassedRequests(transaction, offer);

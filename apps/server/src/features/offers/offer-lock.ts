@@ -7,13 +7,7 @@ import type { Viewer } from '../../infrastructure/session';
 import { lockTeams } from '../teams/team-lock';
 import { getOffer } from './get-offer';
 import { publishOfferChange } from './offer-events';
-import {
-  getOfferRecord,
-  getRequestRecord,
-  lockOpenOffers,
-  type OfferRecord,
-  type RequestRecord,
-} from './offer-records';
+import { getOfferRecord, getRequestRecord, type OfferRecord, type RequestRecord } from './offer-records';
 import { assertOfferVisible } from './offer-visibility';
 
 interface OfferChange {
@@ -22,6 +16,26 @@ interface OfferChange {
   requestId?: string;
   /** The team with which the viewer responds. */
   teamId?: string;
+}
+
+/**
+ * Locks and returns the offers that are stored as open and have one of `ids` in `column`. An offer's row lock also
+ * guards its requests. To prevent deadlocks, a transaction locks its teams first and then all of its offers in one call.
+ */
+export async function lockOpenOffers(
+  { database }: TransactionContext,
+  column: 'id' | 'courtId' | 'posterUserId',
+  ids: string[],
+): Promise<OfferRecord[]> {
+  if (ids.length === 0) return [];
+  return database
+    .selectFrom('offers')
+    .selectAll()
+    .where(column, 'in', ids)
+    .where('status', '=', 'open')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }
 
 /** Runs `operation` with the offer and every team involved locked, and returns the offer as the viewer then sees it. */
@@ -38,7 +52,7 @@ export function changeOffer(
     const request = requestId ? await getRequestRecord(database, offerId, requestId) : null;
     const teamIds = [posterTeamId, opponentTeamId, request?.requesterTeamId, teamId].flatMap((id) => id ?? []);
     await lockTeams(transaction, teamIds);
-    await lockOpenOffers(transaction, [offerId]);
+    await lockOpenOffers(transaction, 'id', [offerId]);
 
     const offer = await getOfferRecord(database, offerId);
     await assertOfferVisible(database, viewer.id, offer);
@@ -49,8 +63,7 @@ export function changeOffer(
 }
 
 export function assertPoster(offer: OfferRecord, viewer: Viewer): void {
-  if (offer.posterUserId !== viewer.id)
-    throw new ApiError('forbidden', `Only the poster may do this to offer ${offer.id}`);
+  if (offer.posterUserId !== viewer.id) throw new ApiError('forbidden', `Only the poster may change offer ${offer.id}`);
 }
 
 export function assertOfferOpen(offer: OfferRecord, now: Date): void {

@@ -2,7 +2,6 @@ import { ApiError } from '@streetball/core/contract/api-error';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { OfferRequests, Offers } from '../../infrastructure/database/schema';
-import type { TransactionContext } from '../../infrastructure/database/transaction';
 
 export type OfferRecord = Selectable<Offers>;
 export type RequestRecord = Selectable<OfferRequests>;
@@ -33,21 +32,5 @@ export function findPendingRequests(database: Database, offerId: string): Promis
     .where('status', '=', 'pending')
     .orderBy('createdAt')
     .orderBy('id')
-    .execute();
-}
-
-/**
- * An offer's row lock also guards its requests. To prevent deadlocks, a transaction locks its teams first and then all
- * of its offers in one call. Returns the offers that are stored as open.
- */
-export async function lockOpenOffers({ database }: TransactionContext, offerIds: string[]): Promise<OfferRecord[]> {
-  if (offerIds.length === 0) return [];
-  return database
-    .selectFrom('offers')
-    .selectAll()
-    .where('id', 'in', offerIds)
-    .where('status', '=', 'open')
-    .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
 }

@@ -1,13 +1,15 @@
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { closeChallengeAsDeclined, closeOfferAsWithdrawn, withdrawRequest } from './close-offer';
+import { lockOpenOffers } from './offer-lock';
 import { findOpenOfferIds } from './open-offer-ids';
 import { publishOfferChange } from './offer-events';
-import { findPendingRequests, lockOpenOffers } from './offer-records';
+import { findPendingRequests } from './offer-records';
 
 /** Closes the offers, challenges and requests that the player has posted or received, alone or as a captain. */
 export async function withdrawUserFromOffers(transaction: TransactionContext, userId: string): Promise<void> {
   const { database } = transaction;
-  for (const offer of await lockOpenOffers(transaction, await findOpenOfferIds(database, 'user', [userId]))) {
+  const offerIds = await findOpenOfferIds(database, 'user', [userId]);
+  for (const offer of await lockOpenOffers(transaction, 'id', offerIds)) {
     if (offer.posterUserId === userId) await closeOfferAsWithdrawn(transaction, offer);
     else if (offer.opponentUserId === userId) await closeChallengeAsDeclined(transaction, offer);
     for (const request of await findPendingRequests(database, offer.id)) {

@@ -7,7 +7,7 @@ import { assertLineup, lockRankedRoster } from '../teams/ranked-eligibility';
 import { assertRankedAge } from '../users/viewer';
 import { createSide, type OfferSide } from './offer-sides';
 
-/** Returns the side that the viewer fields, after checking age, captaincy, roster and lineup. */
+/** Returns the side for which the viewer acts, after checking age, captaincy, roster and lineup. */
 export async function validateViewerSide(
   transaction: TransactionContext,
   viewer: Viewer,

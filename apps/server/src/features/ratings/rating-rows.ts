@@ -25,14 +25,14 @@ async function updateRatingCounts(
   previousRows: RatingRow[],
   currentRows: RatingRow[],
 ): Promise<void> {
-  const countAt = (rows: RatingRow[], rating: number): number =>
+  const countListedRows = (rows: RatingRow[], rating: number): number =>
     rows.filter((row) => row.isListed && row.rating === rating).length;
   const differences = [...new Set([...previousRows, ...currentRows].map((row) => row.rating))]
     .sort((left, right) => left - right)
     .map((rating) => ({
       format,
       rating,
-      competitorCount: countAt(currentRows, rating) - countAt(previousRows, rating),
+      competitorCount: countListedRows(currentRows, rating) - countListedRows(previousRows, rating),
     }))
     .filter((difference) => difference.competitorCount !== 0);
   if (differences.length === 0) return;
@@ -48,7 +48,7 @@ async function updateRatingCounts(
     .execute();
 }
 
-/** The only way to write `ratings`: runs `operation` under the row locks, then brings `rating_counts` in line. */
+/** The only way to write `ratings`: runs `operation` under the row locks, then updates `rating_counts` to match. */
 export async function changeRatings<Result>(
   transaction: TransactionContext,
   format: Format,
