@@ -2,6 +2,7 @@ import type { Match } from '@streetball/core/contract/matches';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../ui/query-view';
+import { useMarkTargetRead } from '../notifications/use-mark-target-read';
 import { MATCH_TITLE } from './match-layout';
 import { useMatch } from './match-queries';
 import { MatchResult } from './match-result';
@@ -11,6 +12,7 @@ import { VoidMatch } from './void-match';
 export function MatchScreen(): ReactNode {
   const { matchId } = useLocalSearchParams<{ matchId: string }>();
   const query = useMatch(matchId);
+  useMarkTargetRead({ type: 'match', id: matchId });
 
   function renderMatch(match: Match): ReactNode {
     const props = { match, onRefresh: query.refetch };

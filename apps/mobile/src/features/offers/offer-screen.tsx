@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/use-api-query';
 import { QueryScreen } from '../../ui/query-view';
+import { useMarkTargetRead } from '../notifications/use-mark-target-read';
 import type { OfferViewProps } from './offer-layout';
 import { OfferResponseView } from './offer-response-view';
 import { isPosterSide } from './offer-roles';
@@ -23,6 +24,7 @@ function OfferView(props: OfferViewProps): ReactNode {
 export function OfferScreen(): ReactNode {
   const { offerId } = useLocalSearchParams<{ offerId: string }>();
   const query = useApiQuery('getOffer', { offerId }, { topics: [`offer:${offerId}`, 'account:teams'] });
+  useMarkTargetRead({ type: 'offer', id: offerId });
   return (
     <QueryScreen query={query} title="Offer">
       {(offer) => <OfferView offer={offer} onRefresh={query.refetch} />}

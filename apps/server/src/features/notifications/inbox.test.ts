@@ -77,6 +77,15 @@ describe('markTargetRead', () => {
 
     expect(await listTestNotifications(player)).toMatchObject([{ isRead: false }, { isRead: true }]);
   });
+
+  it("marks the notifications about an offer's requests with the offer", async ({ server }) => {
+    const player = await createTestPlayer(server);
+    await createTestNotification(server, [player], { target: { type: 'offer_request', id: TEST_TARGET.id } });
+
+    await player.call('markTargetRead', { type: 'offer', id: TEST_TARGET.id });
+
+    expect(await listTestNotifications(player)).toMatchObject([{ isRead: true }]);
+  });
 });
 
 describe('removeOldNotifications', () => {

@@ -4,6 +4,8 @@ import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
 
+const OFFER_TARGET_TYPES: NotificationTarget['type'][] = ['offer', 'offer_request'];
+
 export async function markUnreadNotifications(
   transaction: TransactionContext,
   userId: string,
@@ -26,12 +28,14 @@ export function markInboxRead(context: ServerContext, viewer: Viewer, throughSeq
   );
 }
 
+/** The types `offer` and `offer_request` both carry the id of an offer, so either one selects both. */
 export function markTargetRead(context: ServerContext, viewer: Viewer, target: NotificationTarget): Promise<void> {
+  const types = OFFER_TARGET_TYPES.includes(target.type) ? OFFER_TARGET_TYPES : [target.type];
   return runTransaction(context, (transaction) =>
     markUnreadNotifications(
       transaction,
       viewer.id,
-      sql`target_type = ${target.type} and target_id is not distinct from ${target.id}`,
+      sql`target_type in (${sql.join(types)}) and target_id is not distinct from ${target.id}`,
     ),
   );
 }
