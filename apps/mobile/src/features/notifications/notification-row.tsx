@@ -49,8 +49,10 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
     <Row gap={12}>
       <Column flex={1} gap={2}>
         <Text variant="bodyStrong">{title}</Text>
-        <Text color={isNew ? 'text' : 'textMuted'}>{body}</Text>
-        <Text variant="caption">
+        <Text size={14} color={isNew ? 'text' : 'textMuted'}>
+          {body}
+        </Text>
+        <Text variant="caption" size={12}>
           {joinDetails(formatDayAndTime(createdAt, timeZone, now), eventCount > 1 && `${eventCount} updates`)}
         </Text>
       </Column>

@@ -1,4 +1,5 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
+import type { CourtLeaderboard, CourtStanding } from '@streetball/core/contract/ratings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { usePagedApiQuery } from '../../api/use-api-query';
@@ -10,12 +11,18 @@ import { SCREEN_MARGIN } from '../../ui/theme';
 import { CourtField } from '../courts/court-field';
 import { CrownGapText, omitCrownHolder } from './court-leaderboard';
 import { CrownCard } from './crown-card';
-import { PinnedRow } from './pinned-row';
+import { ALWAYS_VISIBLE_ROW_COUNT, PinnedRow } from './pinned-row';
 import { CourtStandingRow } from './standing-row';
 
 interface CourtStandingsListProps {
   courtId: string | undefined;
   onChangeCourt: (court: CourtSummary) => void;
+}
+
+function findPinnedStanding(leaderboard: CourtLeaderboard): CourtStanding | null {
+  const { viewerStanding } = leaderboard;
+  const visibleStandings = omitCrownHolder(leaderboard).slice(0, ALWAYS_VISIBLE_ROW_COUNT);
+  return visibleStandings.some(({ rank }) => rank === viewerStanding?.rank) ? null : viewerStanding;
 }
 
 /** The court selector and the selected court's full standings. */
@@ -27,6 +34,7 @@ export function CourtStandingsList({ courtId = '', onChangeCourt }: CourtStandin
   );
   const firstPage = query.data?.pages[0];
   const crownHolder = firstPage?.crownHolder;
+  const pinnedStanding = firstPage && findPinnedStanding(firstPage);
 
   return (
     <>
@@ -60,7 +68,7 @@ export function CourtStandingsList({ courtId = '', onChangeCourt }: CourtStandin
       )}
       {firstPage && firstPage.standings.length > 0 && (
         <PinnedRow>
-          {firstPage.viewerStanding && <CourtStandingRow standing={firstPage.viewerStanding} />}
+          {pinnedStanding && <CourtStandingRow standing={pinnedStanding} />}
           <CrownGapText crownGap={firstPage.crownGap} />
         </PinnedRow>
       )}

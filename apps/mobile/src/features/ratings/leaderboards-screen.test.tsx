@@ -19,6 +19,15 @@ describe('LeaderboardsScreen', () => {
     expect(await screen.findByRole('button', { name: 'Rank 480, JayRock · you, 1184, 6–3' })).toBeOnTheScreen();
   });
 
+  it("does not pin the viewer's row when it is the first of the list", async () => {
+    const entries = [buildEntry(viewer, 1, 1184)];
+    const getLeaderboard = () => ({ entries, viewerEntries: entries, nextCursor: null });
+
+    await renderApp('/leaderboards', { routes: { getLeaderboard }, profile: buildProfile(viewer) });
+
+    expect(await screen.findAllByRole('button', { name: /^Rank 1, JayRock/ })).toHaveLength(1);
+  });
+
   it('loads the next page at the end of the list', async () => {
     const getLeaderboard = ({ cursor }) => ({
       entries: [cursor ? buildEntry(buildPlayer('Lefty'), 2, 1310) : buildEntry(buildPlayer('MikaB'), 1, 1532)],

@@ -3,7 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../ui/layout';
 import { SCREEN_MARGIN, useTheme } from '../../ui/theme';
 
-/** Keeps the viewer's own standing in sight below a leaderboard. */
+/** The first rows of a list are visible without scrolling, so pinning one of them would show it twice. */
+export const ALWAYS_VISIBLE_ROW_COUNT = 2;
+
+/** Keeps the viewer's own standing visible below a leaderboard. */
 export function PinnedRow({ children }: PropsWithChildren): ReactNode {
   return (
     <Column

@@ -2,6 +2,7 @@ import type { LeaderboardEntry } from '@streetball/core/contract/ratings';
 import type { Format } from '@streetball/core/rules/rating';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { usePagedApiQuery } from '../../api/use-api-query';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -9,7 +10,7 @@ import { joinDetails } from '../../ui/format';
 import { PagedList } from '../../ui/paged-list';
 import { Text } from '../../ui/text';
 import { useProfile } from '../auth/account-provider';
-import { PinnedRow } from './pinned-row';
+import { ALWAYS_VISIBLE_ROW_COUNT, PinnedRow } from './pinned-row';
 import { Podium, PODIUM_SIZE } from './podium';
 import { formatRecord } from './rating-texts';
 import { StandingRow } from './standing-row';
@@ -32,6 +33,9 @@ export function RatingList({ format }: { format: Format }): ReactNode {
   const { entries = [], viewerEntries = [] } = query.data?.pages[0] ?? {};
   const podiumEntries = entries.length >= PODIUM_SIZE ? entries.slice(0, PODIUM_SIZE) : [];
   const [bestViewerEntry] = viewerEntries;
+  const isViewerRowVisible = entries
+    .slice(podiumEntries.length, podiumEntries.length + ALWAYS_VISIBLE_ROW_COUNT)
+    .some(({ id }) => id === bestViewerEntry?.id);
 
   return (
     <>
@@ -52,13 +56,13 @@ export function RatingList({ format }: { format: Format }): ReactNode {
           )
         }
       />
-      {entries.length > 0 && (
+      {entries.length > 0 && !isViewerRowVisible && (
         <PinnedRow>
           {bestViewerEntry ? (
             <EntryRow entry={bestViewerEntry} isOwn />
           ) : (
             <Text variant="caption" align="center">
-              {isUnderSixteen ? 'Ranked is 16+' : UNLISTED_TEXTS[format]}
+              {isUnderSixteen ? ERROR_TEXTS.ranked_age_required : UNLISTED_TEXTS[format]}
             </Text>
           )}
         </PinnedRow>
