@@ -14,6 +14,8 @@ import { getOppositeSide, type Score, type Side } from './score';
 export const NO_SUBMISSION_TIMEOUT_MS = 72 * HOUR_MS;
 export const SINGLE_SUBMISSION_TIMEOUT_MS = 48 * HOUR_MS;
 export const DISPUTE_TIMEOUT_MS = 7 * DAY_MS;
+/** A dispute that is still open after this long is reported to the moderators. */
+export const DISPUTE_REPORT_DELAY_MS = 48 * HOUR_MS;
 const CORRECTION_WINDOW_MS = 10 * MINUTE_MS;
 
 /** What one side says happened. */

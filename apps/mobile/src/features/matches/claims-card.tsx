@@ -33,7 +33,7 @@ export function ClaimsCard({ match }: { match: Match }): ReactNode {
               key={id}
               leading={<Avatar id={id} name={name} kind={kind} size={36} />}
               title={id === own.competitor.id ? ownTitle : `${name} said`}
-              subtitle={describeEffect(match, claim)}
+              subtitle={match.status === 'void' ? undefined : describeEffect(match, claim)}
               trailing={
                 <Text variant="number" size={claim === 'not_played' ? 20 : 30}>
                   {claim === 'not_played' ? 'Didn’t play' : formatScore(claim, side)}

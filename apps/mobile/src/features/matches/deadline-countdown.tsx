@@ -1,6 +1,7 @@
 import type { Match } from '@streetball/core/contract/matches';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@streetball/core/rules/durations';
 import {
+  DISPUTE_REPORT_DELAY_MS,
   DISPUTE_TIMEOUT_MS,
   NO_SUBMISSION_TIMEOUT_MS,
   SINGLE_SUBMISSION_TIMEOUT_MS,
@@ -25,10 +26,18 @@ function formatClock(durationMs: number): string {
   return parts.map((part) => String(Math.floor(part)).padStart(2, '0')).join(':');
 }
 
-function describeDeadline({ status, sides }: Match): { title: string; message: string; timeoutMs: number } {
+function describeDispute(remainingMs: number): string {
+  const isReported = DISPUTE_TIMEOUT_MS - remainingMs >= DISPUTE_REPORT_DELAY_MS;
+  const nextStep = isReported ? 'We’ve asked a moderator to look.' : 'After 48 hours, we ask a moderator to look.';
+  return `Ratings don’t move until you agree. ${nextStep} A void dispute shows on both profiles.`;
+}
+
+function describeDeadline(
+  { status, sides }: Match,
+  remainingMs: number,
+): { title: string; message: string; timeoutMs: number } {
   if (status === 'disputed') {
-    const message = 'Ratings don’t move until you agree. After 48 hours, a moderator is asked to look.';
-    return { title: 'Void in', message, timeoutMs: DISPUTE_TIMEOUT_MS };
+    return { title: 'Void in', message: describeDispute(remainingMs), timeoutMs: DISPUTE_TIMEOUT_MS };
   }
   if (status === 'scheduled') {
     return {
@@ -48,8 +57,9 @@ export function DeadlineCountdown({ match }: { match: Match }): ReactNode {
   const now = useNow(SECOND_MS);
   if (!match.deadlineAt) return null;
 
-  const { title, message, timeoutMs } = describeDeadline(match);
-  const remainingMs = Math.min(Math.max(Date.parse(match.deadlineAt) - now.getTime(), 0), timeoutMs);
+  const timeUntilDeadlineMs = Date.parse(match.deadlineAt) - now.getTime();
+  const { title, message, timeoutMs } = describeDeadline(match, timeUntilDeadlineMs);
+  const remainingMs = Math.min(Math.max(timeUntilDeadlineMs, 0), timeoutMs);
   const barStyle = { height: 6, borderRadius: RADII.pill };
   return (
     <Card tone="accent">

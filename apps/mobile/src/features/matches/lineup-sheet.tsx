@@ -1,35 +1,33 @@
-import type { Match } from '@streetball/core/contract/matches';
+import type { PlayerSummary } from '@streetball/core/contract/users';
 import { LINEUP_SIZE } from '@streetball/core/rules/teams';
 import { useState, type ReactNode } from 'react';
-import { useApiMutation } from '../../api/use-api-mutation';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { LineupPicker } from '../teams/lineup-picker';
-import { getPerspective } from './match-perspective';
-import { useCacheMatch } from './match-queries';
 
-export function LineupSheet({ match, onClose }: { match: Match; onClose: () => void }): ReactNode {
-  const [playerIds, setPlayerIds] = useState(getPerspective(match).own.players.map((player) => player.id));
-  const cacheMatch = useCacheMatch();
-  const setLineup = useApiMutation('setMatchLineup', {
-    onSuccess(changedMatch) {
-      cacheMatch(changedMatch);
-      onClose();
-    },
-  });
+interface LineupSheetProps {
+  roster: PlayerSummary[];
+  initialPlayers: PlayerSummary[];
+  isSaving: boolean;
+  onSave: (playerIds: string[]) => void;
+  onClose: () => void;
+}
 
+/** Edits the lineup of an offer, a request or a match. */
+export function LineupSheet({ roster, initialPlayers, isSaving, onSave, onClose }: LineupSheetProps): ReactNode {
+  const [playerIds, setPlayerIds] = useState(initialPlayers.map((player) => player.id));
   return (
-    <Sheet title="Your lineup" onClose={onClose}>
-      <LineupPicker roster={match.lineupCandidates} playerIds={playerIds} onChange={setPlayerIds} />
+    <Sheet title="Pick your three" onClose={onClose}>
+      <LineupPicker roster={roster} playerIds={playerIds} onChange={setPlayerIds} />
       <Text variant="caption" align="center">
         Pick {LINEUP_SIZE}. Only they earn court points.
       </Text>
       <Button
         label="Save lineup"
         isDisabled={playerIds.length !== LINEUP_SIZE}
-        isLoading={setLineup.isPending}
-        onPress={() => setLineup.mutate({ matchId: match.id, playerIds })}
+        isLoading={isSaving}
+        onPress={() => onSave(playerIds)}
       />
     </Sheet>
   );

@@ -22,7 +22,7 @@ function describeAction(match: MatchSummary, action: MatchAction, now: Date): { 
     case 'enter_score':
       return { title: `Enter your score vs ${name}`, message: `Void in ${remainingTime} without one` };
     case 'resolve_dispute':
-      return { title: `Scores don’t match vs ${name}`, message: `Agree within ${remainingTime}, or it’s void` };
+      return { title: `Settle your dispute with ${name}`, message: `Agree within ${remainingTime}, or it’s void` };
     case 'confirm_score':
       return opponent.claim === null || opponent.claim === 'not_played'
         ? { title: `${name} says you didn’t play`, message: `Void in ${remainingTime} unless you answer` }

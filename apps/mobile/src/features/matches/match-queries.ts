@@ -1,10 +1,7 @@
 import type { Match } from '@streetball/core/contract/matches';
-import type { Claim } from '@streetball/core/rules/score-confirmation';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useApiMutation } from '../../api/use-api-mutation';
 import { useApiQuery, useSetApiQueryData } from '../../api/use-api-query';
-import { usePlatform } from '../../platform/platform';
 import { useNow } from '../../ui/use-now';
 
 const START_CHECK_INTERVAL_MS = 10_000;
@@ -24,26 +21,4 @@ export function useMatch(matchId: string): UseQueryResult<Match> {
 export function useCacheMatch(): (match: Match) => void {
   const setQueryData = useSetApiQueryData();
   return (match) => setQueryData('getMatch', { matchId: match.id }, match);
-}
-
-interface ClaimSubmission {
-  submitClaim: (claim: Claim) => void;
-  isPending: boolean;
-}
-
-export function useSubmitClaim(matchId: string, onSubmitted?: () => void): ClaimSubmission {
-  const { haptics } = usePlatform();
-  const cacheMatch = useCacheMatch();
-  function onSuccess(match: Match): void {
-    haptics.playFeedback('success');
-    onSubmitted?.();
-    cacheMatch(match);
-  }
-  const confirmScore = useApiMutation('confirmScore', { onSuccess });
-  const declareNotPlayed = useApiMutation('declareMatchNotPlayed', { onSuccess });
-  return {
-    submitClaim: (claim) =>
-      claim === 'not_played' ? declareNotPlayed.mutate({ matchId }) : confirmScore.mutate({ matchId, score: claim }),
-    isPending: confirmScore.isPending || declareNotPlayed.isPending,
-  };
 }

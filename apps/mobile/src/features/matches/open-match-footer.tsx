@@ -9,9 +9,9 @@ import { formatDuration } from '../../ui/time';
 import { useNow } from '../../ui/use-now';
 import { openMatchChat } from './match-layout';
 import { getPerspective } from './match-perspective';
-import { useSubmitClaim } from './match-queries';
 import { ProposalButtons } from './proposal-notice';
 import type { MatchSheet } from './use-schedule-actions';
+import { useSubmitClaim } from './use-submit-claim';
 
 interface FooterProps {
   match: Match;
@@ -19,7 +19,7 @@ interface FooterProps {
 }
 
 function AnswerButtons({ match, claim, onOpenSheet }: FooterProps & { claim: Claim }): ReactNode {
-  const { submitClaim, isPending } = useSubmitClaim(match.id);
+  const { submitClaim, isPending } = useSubmitClaim(match);
   const isNotPlayed = claim === 'not_played';
   const verb = match.status === 'disputed' ? 'Accept' : 'Confirm';
   const alternativeLabel = match.status === 'disputed' ? 'Resubmit' : 'Not right';
@@ -86,7 +86,10 @@ export function OpenMatchFooter({ match, onOpenSheet }: FooterProps): ReactNode 
     <WaitingFooter
       match={match}
       caption={`You can correct it for ${formatDuration(correctionTimeMs)}`}
-      secondaryAction={{ label: 'Correct score', onPress: () => onOpenSheet('score') }}
+      secondaryAction={{
+        label: own.claim === 'not_played' ? 'Enter score' : 'Correct score',
+        onPress: () => onOpenSheet('score'),
+      }}
     />
   );
 }

@@ -1,10 +1,13 @@
+import type { Match } from '@streetball/core/contract/matches';
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { useState, type ReactNode } from 'react';
+import { Notice } from '../../ui/notice';
 import { formatDayAndTime } from '../../ui/time';
 import { useNow } from '../../ui/use-now';
 import { ClaimsCard } from './claims-card';
 import { DeadlineCountdown } from './deadline-countdown';
-import { LineupSheet } from './lineup-sheet';
-import { MatchLayout, type MatchViewProps } from './match-layout';
+import { MatchLayout, openMatchChat, type MatchViewProps } from './match-layout';
+import { MatchLineupSheet } from './match-lineup-sheet';
 import { getClaimedScore, getPerspective } from './match-perspective';
 import { OpenMatchFooter } from './open-match-footer';
 import { ProposalNotice } from './proposal-notice';
@@ -13,12 +16,26 @@ import { ScoreSheet } from './score-sheet';
 import { StakesCard } from './stakes-card';
 import { useScheduleActions, type MatchSheet } from './use-schedule-actions';
 
-function getHeadline({ match }: MatchViewProps, now: Date): string {
+function getHeadline(match: Match, now: Date): string {
   if (match.status === 'scheduled') return formatDayAndTime(match.scheduledAt, match.court.timeZone, now);
   if (!match.viewerSide) return 'Result pending';
-  if (match.status === 'disputed') return 'Scores don’t match';
-  if (getPerspective(match).own.claim) return 'Over to them';
-  return match.isRepresentative ? 'Is this right?' : 'Over to your captain';
+  const { own, opponent } = getPerspective(match);
+  const hasNotPlayedClaim = own.claim === 'not_played' || opponent.claim === 'not_played';
+  if (match.status === 'disputed') return hasNotPlayedClaim ? 'Played or not?' : 'Scores don’t match';
+  if (own.claim) return 'Over to them';
+  if (!match.isRepresentative) return 'Over to your captain';
+  return hasNotPlayedClaim ? 'Did you play?' : 'Is this right?';
+}
+
+function DisputeChatNotice({ match }: { match: Match }): ReactNode {
+  return (
+    <Notice
+      icon={ChatCircleIcon}
+      title="Talk it over"
+      message={`Message ${getPerspective(match).opponent.competitor.name} in the match chat.`}
+      onPress={() => openMatchChat(match)}
+    />
+  );
 }
 
 /** A match that is scheduled, awaiting confirmation or disputed. */
@@ -31,7 +48,7 @@ export function OpenMatch(props: MatchViewProps): ReactNode {
   return (
     <MatchLayout
       {...props}
-      headline={getHeadline(props, useNow())}
+      headline={getHeadline(match, useNow())}
       score={match.status === 'awaiting_confirm' ? getClaimedScore(own.claim ?? opponent.claim) : null}
       menuActions={useScheduleActions(match, setSheet)}
       footer={match.viewerSide && <OpenMatchFooter match={match} onOpenSheet={setSheet} />}
@@ -39,10 +56,11 @@ export function OpenMatch(props: MatchViewProps): ReactNode {
       <ProposalNotice match={match} />
       {match.viewerSide && match.status !== 'scheduled' && <ClaimsCard match={match} />}
       {!match.isUnstarted && match.viewerSide && <DeadlineCountdown match={match} />}
+      {match.status === 'disputed' && match.viewerSide && <DisputeChatNotice match={match} />}
       {(match.status === 'scheduled' || !match.viewerSide) && <StakesCard match={match} />}
       {sheet === 'score' && <ScoreSheet match={match} onClose={closeSheet} />}
       {sheet === 'proposal' && <ProposalSheet match={match} onClose={closeSheet} />}
-      {sheet === 'lineup' && <LineupSheet match={match} onClose={closeSheet} />}
+      {sheet === 'lineup' && <MatchLineupSheet match={match} onClose={closeSheet} />}
     </MatchLayout>
   );
 }

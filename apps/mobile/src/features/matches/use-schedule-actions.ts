@@ -27,14 +27,14 @@ export function useScheduleActions(match: Match, openSheet: (sheet: MatchSheet) 
       onPress: () => openSheet('lineup'),
     },
     match.canWithdraw && {
-      label: 'Leave the lineup',
+      label: 'Drop out of the lineup',
       icon: SignOutIcon,
       isDestructive: true,
       onPress: () =>
         showConfirmation({
-          title: 'Leave the lineup?',
+          title: 'Drop out of the lineup?',
           message: 'The match goes ahead without you, and you won’t earn court points from it.',
-          confirmLabel: 'Leave the lineup',
+          confirmLabel: 'Drop out',
           isDestructive: true,
           onConfirm: () => withdraw.mutate(input),
         }),

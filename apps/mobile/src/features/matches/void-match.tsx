@@ -4,6 +4,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { ClaimsCard } from './claims-card';
 import { MatchLayout, type MatchViewProps } from './match-layout';
 import { RematchButton } from './rematch-button';
 
@@ -26,6 +27,7 @@ export function VoidMatch({ reason, ...props }: MatchViewProps & { reason: VoidR
         title={VOID_REASON_TEXTS[reason]}
         message="It doesn’t count for ratings or court points."
       />
+      {reason === 'unresolved_dispute' && match.viewerSide && <ClaimsCard match={match} />}
     </MatchLayout>
   );
 }

@@ -6,12 +6,10 @@ import { useApiMutation } from '../../api/use-api-mutation';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
 import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
-import { LineupPicker } from '../teams/lineup-picker';
+import { LineupSheet } from '../matches/lineup-sheet';
 import { LineupRow } from './lineup-row';
-import { SubmitFooter } from './submit-footer';
 
 interface OwnLineupProps {
   lineup: LineupState;
@@ -19,25 +17,11 @@ interface OwnLineupProps {
   target: { offerId: string; requestId?: string };
 }
 
-function EditLineupSheet({ lineup, target, onClose }: OwnLineupProps & { onClose: () => void }): ReactNode {
-  const [playerIds, setPlayerIds] = useState(lineup.players.map((player) => player.id));
-  const setLineup = useApiMutation('setOfferLineup', { onSuccess: onClose });
-  return (
-    <Sheet title="Pick your three" onClose={onClose}>
-      <LineupPicker roster={lineup.roster} playerIds={playerIds} onChange={setPlayerIds} />
-      <SubmitFooter
-        label="Save lineup"
-        refusalText={playerIds.length === LINEUP_SIZE ? null : `Pick ${LINEUP_SIZE} players`}
-        isLoading={setLineup.isPending}
-        onPress={() => setLineup.mutate({ ...target, playerIds })}
-      />
-    </Sheet>
-  );
-}
-
 export function OwnLineupSection({ lineup, target }: OwnLineupProps): ReactNode {
   const { showConfirmation } = useSheets();
   const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = (): void => setIsEditing(false);
+  const setLineup = useApiMutation('setOfferLineup', { onSuccess: closeSheet });
   const leaveLineup = useApiMutation('withdrawFromOfferLineup');
   const isIncomplete = lineup.players.length < LINEUP_SIZE;
   const confirmWithdrawal = (): void =>
@@ -76,7 +60,15 @@ export function OwnLineupSection({ lineup, target }: OwnLineupProps): ReactNode 
           />
         )}
       </Card>
-      {isEditing && <EditLineupSheet lineup={lineup} target={target} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <LineupSheet
+          roster={lineup.roster}
+          initialPlayers={lineup.players}
+          isSaving={setLineup.isPending}
+          onSave={(playerIds) => setLineup.mutate({ ...target, playerIds })}
+          onClose={closeSheet}
+        />
+      )}
     </Section>
   );
 }

@@ -49,7 +49,7 @@ export async function removeFromLineup(
   const remainingIds = getLineupIds(match, side).filter((id) => !removedIds.includes(id));
   await replaceLineup(transaction, match, side, remainingIds);
   await notifyRepresentative(transaction, match, side, {
-    title: 'Your lineup is short',
+    title: 'Your lineup is a player short',
     body: `A player dropped out of the match vs ${getOpponentName(match, side)}. Name a replacement before the start.`,
   });
 }

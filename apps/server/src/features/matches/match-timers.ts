@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@streetball/core/rules/durations';
 import { MATCH_LIVE_DURATION_MS } from '@streetball/core/rules/matches';
 import {
+  DISPUTE_REPORT_DELAY_MS,
   DISPUTE_TIMEOUT_MS,
   NO_SUBMISSION_TIMEOUT_MS,
   SINGLE_SUBMISSION_TIMEOUT_MS,
@@ -11,7 +12,6 @@ import type { Matches } from '../../infrastructure/database/schema';
 
 const START_REMINDER_LEAD_TIME_MS = HOUR_MS;
 const CONFIRMATION_REMINDER_LEAD_TIME_MS = 12 * HOUR_MS;
-const DISPUTE_REPORT_DELAY_MS = 48 * HOUR_MS;
 
 export const NO_PROPOSAL = { proposedStartAt: null, proposingSide: null };
 

@@ -52,7 +52,7 @@ describe('a single submission', () => {
     await expect(playerB.call('declareMatchNotPlayed', { matchId })).rejects.toMatchObject({ code: 'match_closed' });
   });
 
-  it('reminds the silent side once, 12 h before it counts', async ({ server }) => {
+  it('reminds the side without a submission once, 12 h before it counts', async ({ server }) => {
     const { playerA, playerB, matchId } = await createOpponentsWithMatch(server);
     await playerA.call('confirmScore', { matchId, score });
 
@@ -76,7 +76,15 @@ describe('a match without a submission', () => {
     expect(await playerA.call('getMatch', { matchId })).toMatchObject(expected);
   });
 
-  it('sends a reminder an hour before the start and a prompt two hours after it', async ({ server }) => {
+  it('sends a reminder an hour before the start', async ({ server }) => {
+    const { playerA } = await createOpponentsWithMatch(server, TEST_MATCH_START);
+
+    await runTimersAfter(server, HOUR_MS);
+
+    expect(await listTitles(playerA)).toEqual(['Match vs Ben coming up']);
+  });
+
+  it('asks for the score once, two hours after the start', async ({ server }) => {
     const { playerA } = await createOpponentsWithMatch(server, TEST_MATCH_START);
 
     for (let hourIndex = 0; hourIndex < 5; hourIndex++) await runTimersAfter(server, HOUR_MS);
@@ -97,10 +105,19 @@ describe('a dispute', () => {
     expect(await server.database.selectFrom('reports').select('reason').execute()).toEqual(expected);
   });
 
+  it('tells both sides when it is reported', async ({ server }) => {
+    const { playerA, playerB } = await createDisputedMatch(server);
+
+    await runTimersAfter(server, 48 * HOUR_MS);
+
+    expect(await listTitles(playerA)).toContain('Still disputed vs Ben');
+    expect(await listTitles(playerB)).toContain('Still disputed vs Ava');
+  });
+
   it.for([
     [7 * DAY_MS - 1, { status: 'disputed' }],
     [7 * DAY_MS, { status: 'void', voidReason: 'unresolved_dispute' }],
-  ])('after %i ms of silence is %o', async ([elapsedMs, expected], { server }) => {
+  ])('after %i ms without agreement is %o', async ([elapsedMs, expected], { server }) => {
     const { playerA, matchId } = await createDisputedMatch(server);
 
     await runTimersAfter(server, elapsedMs);

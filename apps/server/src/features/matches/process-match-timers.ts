@@ -19,7 +19,7 @@ import { settleMatchIfOverdue } from './settle-match';
 /** The remainder is left for the next run, a minute later. */
 const MAX_MATCH_COUNT_PER_RUN = 2000;
 
-async function remindOfStart(transaction: TransactionContext, match: MatchRecord): Promise<void> {
+async function sendStartReminder(transaction: TransactionContext, match: MatchRecord): Promise<void> {
   await notifyParticipants(transaction, match, (side) => ({
     title: `Match vs ${getOpponentName(match, side)} coming up`,
     body: `${match.court.name}, ${formatMatchTime(match, match.scheduledAt)}.`,
@@ -27,7 +27,7 @@ async function remindOfStart(transaction: TransactionContext, match: MatchRecord
   }));
 }
 
-async function remindOfScore(transaction: TransactionContext, match: MatchRecord): Promise<void> {
+async function sendScoreReminder(transaction: TransactionContext, match: MatchRecord): Promise<void> {
   for (const side of SIDES.filter((candidate) => !match.submissions[candidate])) {
     const opponentName = getOpponentName(match, side);
     const submission = match.submissions[getOppositeSide(side)];
@@ -46,18 +46,29 @@ async function remindOfScore(transaction: TransactionContext, match: MatchRecord
   }
 }
 
+async function escalateDispute(transaction: TransactionContext, match: MatchRecord): Promise<void> {
+  const evidence = 'The two sides have not agreed on the result after 48 hours.';
+  await createSystemReport(transaction, { matchId: match.id, reason: 'unresolved_dispute', evidence });
+  const deadline = formatMatchTime(match, match.deadlineAt ?? transaction.now);
+  for (const side of SIDES) {
+    await notifyRepresentative(transaction, match, side, {
+      title: `Still disputed vs ${getOpponentName(match, side)}`,
+      body: `We’ve asked a moderator to look. You can still agree until ${deadline}.`,
+    });
+  }
+}
+
 async function followUpMatch(transaction: TransactionContext, match: MatchRecord): Promise<void> {
   const { database, now } = transaction;
   const followUpAt = match.status === 'scheduled' ? getScheduledTimers(match.scheduledAt, now).followUpAt : null;
   await database.updateTable('matches').set({ followUpAt }).where('id', '=', match.id).execute();
 
   if (match.status === 'disputed') {
-    const evidence = 'The two sides have not agreed on the result after 48 hours.';
-    await createSystemReport(transaction, { matchId: match.id, reason: 'unresolved_dispute', evidence });
+    await escalateDispute(transaction, match);
   } else if (isMatchUnstarted(match, now)) {
-    await remindOfStart(transaction, match);
+    await sendStartReminder(transaction, match);
   } else if (followUpAt === null) {
-    await remindOfScore(transaction, match);
+    await sendScoreReminder(transaction, match);
   }
 }
 
@@ -67,7 +78,7 @@ async function processMatch(transaction: TransactionContext, matchId: string): P
   if (match.followUpAt && match.followUpAt <= transaction.now) await followUpMatch(transaction, match);
 }
 
-/** Applies the 48 h, 72 h and 7-day deadlines, sends reminders, and reports stale disputes. */
+/** Applies the 48 h, 72 h and 7-day deadlines, sends reminders, and reports disputes that are 48 h old. */
 export async function processMatchTimers(context: ServerContext): Promise<void> {
   const now = context.clock.getNow();
   const dueMatches = await context.database

@@ -206,6 +206,16 @@ describe('declareMatchNotPlayed', () => {
     expect(await playerB.call('declareMatchNotPlayed', { matchId })).toMatchObject({ status: 'disputed' });
   });
 
+  it('asks the other side to agree or to enter the score', async ({ server }) => {
+    const { playerA, playerB, matchId } = await createOpponentsWithMatch(server);
+
+    await playerA.call('declareMatchNotPlayed', { matchId });
+
+    expect(await listTestNotifications(playerB)).toMatchObject([
+      { body: 'Ava says you didn’t play. Agree, or enter the score.' },
+    ]);
+  });
+
   it('voids the match when both sides state it', async ({ server }) => {
     const { playerA, playerB, matchId } = await createOpponentsWithMatch(server);
     await playerA.call('declareMatchNotPlayed', { matchId });

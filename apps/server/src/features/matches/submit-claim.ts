@@ -46,7 +46,7 @@ async function saveClaim(
     .execute();
 }
 
-/** Submits, corrects or confirms one side's account of the match. */
+/** Submits, corrects or confirms one side's claim. */
 export function submitClaim(context: ServerContext, viewer: Viewer, matchId: string, claim: Claim): Promise<Match> {
   return changeMatch(context, viewer, matchId, async (transaction, lockedMatch) => {
     const side = getRepresentedSide(lockedMatch, viewer.id);
@@ -67,9 +67,10 @@ export function submitClaim(context: ServerContext, viewer: Viewer, matchId: str
     const timers = status === match.status ? {} : getSubmissionTimers(status, transaction.now);
     await updateMatch(transaction, match, { status, ...timers });
     const oppositeSide = getOppositeSide(side);
+    const instruction = claim === 'not_played' ? 'Agree, or enter the score.' : 'Confirm it or enter yours.';
     await notifyRepresentative(transaction, match, oppositeSide, {
-      title: status === 'disputed' ? 'Your scores don’t match' : 'Confirm the result',
-      body: `${getOpponentName(match, oppositeSide)} says ${describeClaim(claim, oppositeSide)}. Confirm it or enter yours.`,
+      title: status === 'disputed' ? 'The result is disputed' : 'Confirm the result',
+      body: `${getOpponentName(match, oppositeSide)} says ${describeClaim(claim, oppositeSide)}. ${instruction}`,
     });
   });
 }
