@@ -1,3 +1,4 @@
+import { createTestPlayer } from '@streetball/server/test/factories/players';
 import type { Scenario } from '../support/scenario';
 
 const route = 'leaderboards';
@@ -24,4 +25,13 @@ export const scenarios: Scenario[] = [
   },
   createCourtScenario('court', 'Riverside Park'),
   createCourtScenario('court-empty', 'Pier Courts'),
+  {
+    name: 'court-unselected',
+    route,
+    async open({ openApp, server }) {
+      const page = await openApp(await createTestPlayer(server), { path: '/leaderboards' });
+      await page.getByRole('tab', { name: 'Courts' }).click();
+      return page;
+    },
+  },
 ];

@@ -1,12 +1,16 @@
 import { expect } from '@playwright/test';
+import { pressButton, pressButtons } from '../support/buttons';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
-/** Opens the open offer that `posterName`, a player or a team, has posted. */
+/** The open offer that `posterName`, a player or a team, has posted. */
+async function findOfferId(player, posterName) {
+  const { myOffers, nearbyOffers } = await player.call('getRankedOverview');
+  return [...myOffers, ...nearbyOffers].find(({ poster }) => poster.name === posterName).id;
+}
+
 async function openOffer({ openApp, signInAs }: ScenarioContext, playerName, posterName) {
   const player = await signInAs(playerName);
-  const { myOffers, nearbyOffers } = await player.call('getRankedOverview');
-  const offer = [...myOffers, ...nearbyOffers].find(({ poster }) => poster.name === posterName);
-  return openApp(player, { path: `/offers/${offer.id}` });
+  return openApp(player, { path: `/offers/${await findOfferId(player, posterName)}` });
 }
 
 async function openCreateOffer({ openApp, signInAs }: ScenarioContext, playerName, query = '') {
@@ -14,6 +18,35 @@ async function openCreateOffer({ openApp, signInAs }: ScenarioContext, playerNam
 }
 
 const route = 'offers/[offerId]';
+
+/** `buttonNames` are pressed in order, until `expectedText` shows. */
+function createButtonScenario(name, [playerName, posterName], buttonNames, expectedText): Scenario {
+  return {
+    name,
+    route,
+    async open(context) {
+      const page = await openOffer(context, playerName, posterName);
+      await pressButtons(page, ...buttonNames);
+      await expect(page.getByText(expectedText)).toBeVisible();
+      return page;
+    },
+  };
+}
+
+/** The requester's view after the poster has answered the request with `routeName`. */
+function createAnsweredScenario(name, requesterName, [posterPlayerName, posterName], routeName): Scenario {
+  return {
+    name,
+    route,
+    async open({ openApp, signInAs }) {
+      const [requester, poster] = [await signInAs(requesterName), await signInAs(posterPlayerName)];
+      const offerId = await findOfferId(poster, posterName);
+      const { requests } = await requester.call('getOffer', { offerId });
+      await poster.call(routeName, { offerId, requestId: requests[0].id });
+      return openApp(requester, { path: `/offers/${offerId}` });
+    },
+  };
+}
 
 export const scenarios: Scenario[] = [
   { name: 'poster', route, open: (context) => openOffer(context, 'JayRock', 'Riverside Kings') },
@@ -30,7 +63,7 @@ export const scenarios: Scenario[] = [
     route: 'offers/new',
     async open(context) {
       const page = await openCreateOffer(context, 'JayRock', '?format=3v3');
-      await page.getByRole('button', { name: 'Add another time' }).click();
+      await pressButton(page, 'Add another time');
       return page;
     },
   },
@@ -46,25 +79,28 @@ export const scenarios: Scenario[] = [
     open: async (context) => openCreateOffer(context, 'JayRock', `?opponentId=${(await context.signInAs('MikaB')).id}`),
   },
   { name: 'not-captain', route, open: (context) => openOffer(context, 'Rook', 'Glass Cleaners') },
+  createButtonScenario('edit-lineup', ['JayRock', 'Riverside Kings'], ['Edit lineup'], 'Pick your three'),
+  createButtonScenario(
+    'drop-out-confirmation',
+    ['DreDay', 'Riverside Kings'],
+    ['I can’t make it'],
+    'Drop out of the lineup?',
+  ),
+  createButtonScenario('decline-confirmation', ['Kobi O', 'Kobi O'], ['Decline JayRock'], 'Decline JayRock?'),
+  createButtonScenario('withdraw-confirmation', ['Rook', 'Rook'], ['Withdraw offer'], 'Withdraw this offer?'),
+  createButtonScenario('withdrawn', ['Rook', 'Rook'], ['Withdraw offer', 'Withdraw'], 'This offer was withdrawn'),
+  createAnsweredScenario('request-declined', 'Big Sol', ['JayRock', 'Riverside Kings'], 'declineOfferRequest'),
+  createAnsweredScenario('request-accepted', 'JayRock', ['Kobi O', 'Kobi O'], 'acceptOfferRequest'),
   {
-    name: 'edit-lineup',
-    route,
+    name: 'create-overlap',
+    route: 'offers/new',
     async open(context) {
-      const page = await openOffer(context, 'JayRock', 'Riverside Kings');
-      await page.getByRole('button', { name: 'Edit lineup' }).click();
-      await expect(page.getByText('Pick your three')).toBeVisible();
+      const page = await openCreateOffer(context, 'JayRock');
+      await pressButton(page, 'Add another time');
+      await page.getByLabel('Sunday, January 10').click();
+      await expect(page.getByText('Two of these times overlap')).toBeVisible();
       return page;
     },
   },
-  {
-    name: 'withdrawn',
-    route,
-    async open(context) {
-      const page = await openOffer(context, 'Rook', 'Rook');
-      await page.getByRole('button', { name: 'Withdraw offer' }).click();
-      await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
-      await expect(page.getByText('This offer was withdrawn')).toBeVisible();
-      return page;
-    },
-  },
+  { name: 'create-no-team', route: 'offers/new', open: (context) => openCreateOffer(context, 'Rook', '?format=3v3') },
 ];

@@ -23,16 +23,4 @@ export const scenarios: Scenario[] = [
     route,
     open: async ({ server, openApp }) => openApp(await createTestPlayer(server), { path: '/ranked?section=matches' }),
   },
-  {
-    name: 'loading',
-    route,
-    isLoading: true,
-    async open({ openApp, signInAs }) {
-      const page = await openApp(await signInAs('JayRock'), { path: '/teams' });
-      // The request is never answered.
-      await page.route('**/v1/ranked?*', () => undefined);
-      await page.getByRole('tab', { name: 'Ranked' }).click();
-      return page;
-    },
-  },
 ];

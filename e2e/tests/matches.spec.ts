@@ -7,9 +7,11 @@ import {
   TEST_MATCH_START,
   TEST_SCORE,
 } from '@streetball/server/test/factories/matches';
+import { listTestNotifications } from '@streetball/server/test/factories/notifications';
 import { createTestPlayer } from '@streetball/server/test/factories/players';
 import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { launchFromPush } from '../support/launch-from-push';
 import { submitScore } from '../support/score-entry';
 
 /** Opens a started 1v1 on the phones of Ava and Ben, and submits Ava's 21–11 win. */
@@ -69,6 +71,21 @@ test('acceptance check 8: the latest 10 of 11 wins count, and none older than 90
   await expect(page.getByRole('button', { name: 'Rank 1, Ava · you, 30, 10 W · 0 L' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Rank 2, Ben/ })).toBeVisible();
   await expect(page.getByText('Cam')).toHaveCount(0);
+});
+
+test('confirming a score from its push takes 2 taps from a cold start', async ({ server, openApp }) => {
+  const { playerA, playerB, matchId } = await createOpponentsWithMatch(server);
+  // An earlier launch leaves the match without a score in the persisted cache.
+  const page = await openApp(playerB, { path: `/matches/${matchId}` });
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('getMatch');
+  await page.goto('about:blank');
+  await playerA.call('confirmScore', { matchId, score: TEST_SCORE });
+  const [{ target }] = await listTestNotifications(playerB);
+
+  await launchFromPush(page, target);
+  await pressButton(page, 'Confirm 11–21');
+
+  await expect(page.getByRole('heading', { name: 'You lost' })).toBeVisible();
 });
 
 test('a proposed time moves the match once the other side accepts', async ({ server, openApp }) => {

@@ -2,6 +2,7 @@ import { createHostedRun } from '@streetball/server/test/factories/runs';
 import { createTestNotification } from '@streetball/server/test/factories/notifications';
 import { createTestPlayer, createTestPlayers } from '@streetball/server/test/factories/players';
 import { expect, test } from '../support/fixtures';
+import { launchFromPush } from '../support/launch-from-push';
 import { signInWithCode } from '../support/sign-in';
 
 const JOIN_BUTTON = { name: 'Join run', exact: true };
@@ -43,8 +44,7 @@ test('a tap on a push opens its run from a cold start, above the tabs', async ({
   const page = await openApp(await createTestPlayer(server));
   await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
 
-  await page.evaluate((id) => localStorage.setItem('preview-push-tap', JSON.stringify({ type: 'run', id })), runId);
-  await page.reload();
+  await launchFromPush(page, { type: 'run', id: runId });
 
   await expect(page.getByRole('button', JOIN_BUTTON)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
