@@ -19,11 +19,12 @@ export function CompetitorLink({
   competitor: Competitor;
   headToHead?: HeadToHead;
 }): ReactNode {
+  const record = formatRecord(competitor);
   return (
     <Touchable onPress={() => openCompetitorPage(competitor.kind, competitor.id)}>
       <CompetitorRow
         competitor={competitor}
-        subtitle={joinDetails(formatRecord(competitor), headToHead && describeHeadToHead(headToHead))}
+        subtitle={headToHead ? joinDetails(record, describeHeadToHead(headToHead)) : `${record} record`}
       />
     </Touchable>
   );

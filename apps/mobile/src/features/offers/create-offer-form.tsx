@@ -1,4 +1,3 @@
-import type { ApiError } from '@streetball/core/contract/api-error';
 import type { OfferOptions } from '@streetball/core/contract/offer-schemas';
 import { HOUR_MS } from '@streetball/core/rules/durations';
 import { createSlot } from '@streetball/core/rules/offers';
@@ -7,15 +6,13 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { router } from 'expo-router';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState, type ReactNode } from 'react';
-import { getErrorText } from '../../api/error-texts/error-texts';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Card } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { CourtField } from '../courts/court-field';
 import { FormatField } from '../matches/format-field';
 import { usePushPrompt } from '../notifications/use-push-prompt';
@@ -49,30 +46,27 @@ export function CreateOfferForm({ title, options, initialFormat, initialTeamId }
     opponentId: opponent?.id ?? null,
   });
   const { format, slots } = form.watch();
-  const { errors, isDirty } = form.formState;
-  const markSaved = useDiscardGuard(isDirty);
+  const { errors } = form.formState;
   const selection = useSideSelection(format === '3v3' ? options.teamOptions : [], initialTeamId);
   const isTeamMissing = format === '3v3' && options.teamOptions.length === 0;
 
-  const showSlotsError = (error: ApiError): void => form.setError('slots', { message: getErrorText(error) });
-  const createOffer = useApiMutation('createOffer', {
+  const { submitForm, isSubmitting } = useFormSubmission('createOffer', form, {
     onSuccess(offer) {
       cacheOffer(offer);
-      markSaved();
       platform.haptics.playFeedback('success');
       router.replace(`/offers/${offer.id}`);
       promptForPush();
     },
-    onRefusal: { slot_passed: showSlotsError, slot_too_late: showSlotsError },
+    fieldsByErrorCode: { slot_passed: 'slots', slot_too_late: 'slots' },
+    extraInput: { lineup: selection.lineup },
   });
-  const submitForm = form.handleSubmit((input) => createOffer.mutate({ ...input, lineup: selection.lineup }));
 
   const footer = (
     <SubmitFooter
       label={opponent ? 'Send challenge' : 'Post offer'}
       refusalText={isTeamMissing ? 'Only a team’s captain can post 3v3' : selection.refusalText}
-      isLoading={createOffer.isPending}
-      onPress={() => void submitForm()}
+      isLoading={isSubmitting}
+      onPress={submitForm}
     />
   );
   return (
@@ -80,7 +74,7 @@ export function CreateOfferForm({ title, options, initialFormat, initialTeamId }
       {opponent ? (
         <Field label={`${format} against`} hint="Only they see it. They accept by picking a time.">
           <Card>
-            <CompetitorRow competitor={opponent} subtitle={formatRecord(opponent)} />
+            <CompetitorRow competitor={opponent} subtitle={`${formatRecord(opponent)} record`} />
           </Card>
         </Field>
       ) : (

@@ -33,20 +33,17 @@ export const OfferCard = memo(function OfferCard({
   const formatDistance = useFormatDistance();
   const { court, outlook, requiredAction } = offer;
   const competitor = isPosterSide(offer) && offer.opponent ? offer.opponent : offer.poster;
-  const details = isCourtShown ? joinDetails(offer.format, court.name) : `${offer.format} offer`;
+  const details = isCourtShown ? joinDetails(offer.format, court.name, formatDistance(court)) : `${offer.format} offer`;
   return (
     <Card gap={10} onPress={() => router.push(`/offers/${offer.id}`)}>
       <CompetitorRow competitor={competitor} subtitle={details} />
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <SlotTags offer={offer} maxCount={MAX_SLOT_TAG_COUNT} />
         <Text
           variant={requiredAction ? 'captionStrong' : 'caption'}
           color={requiredAction ? 'accentText' : 'textMuted'}
-          align="right"
-          style={{ flexShrink: 0, maxWidth: '45%' }}
         >
-          {describeInvolvement(offer) ??
-            joinDetails(isCourtShown && formatDistance(court), outlook && OUTLOOK_TEXTS[outlook])}
+          {describeInvolvement(offer) ?? (outlook && OUTLOOK_TEXTS[outlook])}
         </Text>
       </Row>
     </Card>

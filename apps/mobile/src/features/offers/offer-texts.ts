@@ -7,10 +7,12 @@ export const OUTLOOK_TEXTS: Record<MatchupOutlook, string> = {
   tough: 'Tough',
 };
 
-/** "Sat 2–5 PM" or "Today 11:30 AM–1 PM". */
+/** "Sat 2–5 PM", "Today 11:30 AM–1 PM" or "Jan 17, 12–4 PM". */
 export function formatSlot(slot: AvailabilitySlot, timeZone: string, now: Date): string {
   const [fromTime, fromPeriod] = formatTime(slot.from, timeZone).replace(':00', '').split(' ');
   const toText = formatTime(slot.to, timeZone).replace(':00', '');
   const fromText = toText.endsWith(` ${fromPeriod}`) ? fromTime : `${fromTime} ${fromPeriod}`;
-  return `${formatShortDay(slot.from, timeZone, now)} ${fromText}–${toText}`;
+  const day = formatShortDay(slot.from, timeZone, now);
+  const endsWithDigit = /\d$/.test(day);
+  return `${day}${endsWithDigit ? ',' : ''} ${fromText}–${toText}`;
 }

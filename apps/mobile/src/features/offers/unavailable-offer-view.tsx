@@ -5,8 +5,11 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
+import { CompetitorLink } from './competitor-link';
 import { OfferLayout, type OfferViewProps } from './offer-layout';
+import { isPosterSide } from './offer-roles';
 import { PosterCard } from './poster-card';
 
 interface Explanation {
@@ -53,7 +56,7 @@ function explainOffer(offer: Offer): Explanation {
   return { title: 'Captains request 3v3 games', message: 'Ask your captain, or start a team of your own.', link };
 }
 
-/** An offer on which the viewer cannot act, with the reason and a way on. */
+/** An offer on which the viewer cannot act, with the reason and a link to the next screen. */
 export function UnavailableOfferView({ offer, onRefresh }: OfferViewProps): ReactNode {
   const { title, message, link } = explainOffer(offer);
   const isMatched = isViewerMatched(offer);
@@ -67,7 +70,12 @@ export function UnavailableOfferView({ offer, onRefresh }: OfferViewProps): Reac
         title={title}
         message={message}
       />
-      <PosterCard offer={offer} />
+      {!isPosterSide(offer) && <PosterCard offer={offer} />}
+      {isPosterSide(offer) && offer.opponent && (
+        <Card>
+          <CompetitorLink competitor={offer.opponent} />
+        </Card>
+      )}
     </OfferLayout>
   );
 }

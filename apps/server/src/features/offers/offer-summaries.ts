@@ -91,9 +91,9 @@ export async function loadOfferSummaries(
     const request = viewerRequests.find(({ offerId }) => offerId === offer.id);
 
     // A player on several teams is compared through the strongest of them.
-    const rivalIds = opponentSide ? [opponentSide.competitorId] : viewerIds[offer.format];
-    const rivalRatings = rivalIds.map((id) => pickCompetitor(competitors, id).rating);
-    const hasOutlook = rivalRatings.length > 0 && viewerRole !== 'poster' && viewerRole !== 'poster_teammate';
+    const comparedIds = opponentSide ? [opponentSide.competitorId] : viewerIds[offer.format];
+    const comparedRatings = comparedIds.map((id) => pickCompetitor(competitors, id).rating);
+    const hasOutlook = comparedRatings.length > 0 && viewerRole !== 'poster' && viewerRole !== 'poster_teammate';
     return {
       id: offer.id,
       format: offer.format,
@@ -108,7 +108,7 @@ export async function loadOfferSummaries(
         ? { status: getRequestStatus(request, now), startsAt: request.startsAt.toISOString() }
         : null,
       requiredAction: status === 'open' ? getRequiredAction(viewer, offer, request) : null,
-      outlook: hasOutlook ? getMatchupOutlook(Math.max(...rivalRatings), poster.rating) : null,
+      outlook: hasOutlook ? getMatchupOutlook(Math.max(...comparedRatings), poster.rating) : null,
     };
   });
 }

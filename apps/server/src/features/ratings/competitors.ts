@@ -18,7 +18,7 @@ export const COMPETITOR_TABLES = {
 };
 
 /** Holds for a `rating_changes` row that is a win or a loss and has not been reversed. */
-export const IS_STANDING_RESULT_SQL = sql<boolean>`not exists (
+export const IS_UNREVERSED_RESULT_SQL = sql<boolean>`not exists (
   select from rating_changes as reversals
   where reversals.match_id = rating_changes.match_id and reversals.kind = 'reversal'
 )`;
@@ -46,7 +46,7 @@ function defineCompetitorStatement(format: Format): Statement<{ ids: string[] },
       coalesce(loss_count, 0) as loss_count,
       array(
         select kind::text from rating_changes
-        where format = ${format} and competitor_id = competitors.id and ${IS_STANDING_RESULT_SQL}
+        where format = ${format} and competitor_id = competitors.id and ${IS_UNREVERSED_RESULT_SQL}
         order by id desc limit ${RECENT_FORM_LENGTH}
       ) as outcomes
     from ${COMPETITOR_TABLES[format]} as competitors

@@ -24,12 +24,12 @@ export async function getCourtLeaderboard(
   const standings = await findCourtStandings(context, range);
   const crownHolder = standings.find(isCrownHolder) ?? null;
   const viewerStanding = standings.find((standing) => standing.player.id === viewer.id) ?? null;
-  const isChasingCrown = crownHolder !== null && crownHolder !== viewerStanding;
+  const isBehindCrownHolder = crownHolder !== null && crownHolder !== viewerStanding;
 
   return {
     crownHolder,
     viewerStanding,
-    crownGap: isChasingCrown ? calculateCrownGap(viewerStanding?.points ?? 0, crownHolder.points) : null,
+    crownGap: isBehindCrownHolder ? calculateCrownGap(viewerStanding?.points ?? 0, crownHolder.points) : null,
     standings: standings.filter(({ rank }) => rank > cursor && rank <= lastRank),
     nextCursor: standings.some(({ rank }) => rank === lastRank + 1) ? lastRank : null,
   };

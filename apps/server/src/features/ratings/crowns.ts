@@ -2,6 +2,7 @@ import type { CourtSummary } from '@streetball/core/contract/courts';
 import type { PlayerSummary } from '@streetball/core/contract/users';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
+import { lockKey } from '../../infrastructure/database/lock-key';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries';
 import { createNotifications } from '../notifications/create-notifications';
@@ -53,7 +54,7 @@ export async function trackCrownChange(
   operation: () => Promise<unknown>,
 ): Promise<string | null> {
   // Without the lock, two concurrent confirmations would each compare against the same previous holder.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`crown:${court.id}`}, 0))`.execute(transaction.database);
+  await lockKey(transaction, `crown:${court.id}`);
   const previousHolder = await findCrownHolder(transaction, court.id);
   await operation();
   const holder = await findCrownHolder(transaction, court.id);

@@ -3,7 +3,7 @@ import { DAY_MS } from '@streetball/core/rules/durations';
 import type { Format } from '@streetball/core/rules/rating';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
-import { getCompetitor, IS_STANDING_RESULT_SQL } from './competitors';
+import { getCompetitor, IS_UNREVERSED_RESULT_SQL } from './competitors';
 import { findLeaderboardEntries } from './leaderboard';
 
 const HISTORY_CHANGE_COUNT = 30;
@@ -32,7 +32,7 @@ export async function getRatingOverview(
     .executeTakeFirstOrThrow();
 
   async function getStreak(outcome: Outcome): Promise<RatingOverview['streak']> {
-    const results = changes.where(IS_STANDING_RESULT_SQL);
+    const results = changes.where(IS_UNREVERSED_RESULT_SQL);
     const lastOtherId = results.select(sql<number>`coalesce(max(id), 0)`.as('id')).where('kind', '<>', outcome);
     const { matchCount } = await results
       .select(sql<number>`count(*)`.as('matchCount'))
