@@ -20,6 +20,7 @@ import { useNow } from '../../ui/use-now';
 import { useProfile } from '../auth/account-provider';
 import { CourtRow } from '../courts/court-row';
 import { openCase } from '../moderation/open-case';
+import { openReportForm } from '../reports/open-report-form';
 import { MatchLineups } from './match-lineups';
 import { MatchStatusTag } from './match-status-tag';
 import { Scoreboard } from './scoreboard';
@@ -60,7 +61,7 @@ export function MatchLayout({ match, onRefresh, headline, score, ...props }: Mat
   const reportAction: SheetAction = {
     label: 'Report match',
     icon: FlagIcon,
-    onPress: () => router.push({ pathname: '/report', params: { targetType: 'match', targetId: match.id } }),
+    onPress: () => openReportForm('match', match.id),
   };
 
   return (

@@ -6,11 +6,12 @@ import { Card } from '../../ui/card';
 import { formatCount } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { getPerspective, type MatchSide } from './match-perspective';
 
 function Lineup({ side: { competitor, players } }: { side: MatchSide }): ReactNode {
   return (
-    <Column flex={1} gap={12}>
+    <Column gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: useIsLargeText() ? '100%' : 0 }}>
       <Text variant="label" numberOfLines={1}>
         {competitor.name}
       </Text>
@@ -33,7 +34,7 @@ export function MatchLineups({ match }: { match: Match }): ReactNode {
   const { own, opponent } = getPerspective(match);
   return (
     <Card>
-      <Row align="flex-start" gap={12}>
+      <Row wrap align="flex-start" gap={12}>
         <Lineup side={own} />
         <Lineup side={opponent} />
       </Row>

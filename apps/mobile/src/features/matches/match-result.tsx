@@ -4,8 +4,7 @@ import { getWinningSide, type Score } from '@streetball/core/rules/score';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useApiClient } from '../../api/client';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { useProfile } from '../auth/account-provider';
 import { CourtOutcomeNotice } from './court-outcome-notice';
@@ -55,10 +54,10 @@ export function MatchResult({ score, ...props }: MatchViewProps & { score: Score
       headline={getHeadline(match, score)}
       score={score}
       footer={
-        <Row align="stretch">
+        <ButtonRow>
           <Button label="Share" icon={ExportIcon} variant="secondary" flex={1} onPress={() => setIsSharing(true)} />
           {match.canRematch && <RematchButton match={match} label="Run it back" flex={1} />}
-        </Row>
+        </ButtonRow>
       }
     >
       <RatingChangeCard match={match} score={score} isAnimated={isFirstView} />

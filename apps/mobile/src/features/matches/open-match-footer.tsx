@@ -2,8 +2,7 @@ import type { Match } from '@streetball/core/contract/matches';
 import { formatScore } from '@streetball/core/rules/score';
 import type { Claim } from '@streetball/core/rules/score-confirmation';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { formatDuration } from '../../ui/time';
 import { useNow } from '../../ui/use-now';
@@ -24,7 +23,7 @@ function AnswerButtons({ match, claim, onOpenSheet }: FooterProps & { claim: Cla
   const verb = match.status === 'disputed' ? 'Accept' : 'Confirm';
   const alternativeLabel = match.status === 'disputed' ? 'Resubmit' : 'Not right';
   return (
-    <Row align="stretch">
+    <ButtonRow>
       <Button
         label={isNotPlayed ? 'Enter score' : alternativeLabel}
         variant="secondary"
@@ -37,7 +36,7 @@ function AnswerButtons({ match, claim, onOpenSheet }: FooterProps & { claim: Cla
         isLoading={isPending}
         onPress={() => submitClaim(claim)}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -53,10 +52,10 @@ function WaitingFooter({ match, caption, secondaryAction }: WaitingFooterProps):
       <Text variant="caption" align="center">
         {caption}
       </Text>
-      <Row align="stretch">
+      <ButtonRow>
         {secondaryAction && <Button {...secondaryAction} variant="secondary" flex={1} />}
         <Button label="Open chat" flex={1} onPress={() => openMatchChat(match)} />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -2,8 +2,7 @@ import type { Match } from '@streetball/core/contract/matches';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { formatDayAndTime } from '../../ui/time';
 import { useNow } from '../../ui/use-now';
@@ -21,7 +20,7 @@ export function ProposalButtons({ match: { id: matchId, proposal, viewerSide } }
   if (proposal.side === viewerSide)
     return <Button label="Withdraw" variant="floating" size="small" {...discardProps} />;
   return (
-    <Row align="stretch">
+    <ButtonRow>
       <Button label="Decline" variant="secondary" flex={2} {...discardProps} />
       <Button
         label="Accept new time"
@@ -29,7 +28,7 @@ export function ProposalButtons({ match: { id: matchId, proposal, viewerSide } }
         isLoading={accept.isPending}
         onPress={() => accept.mutate({ matchId, startsAt: proposal.startsAt })}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 

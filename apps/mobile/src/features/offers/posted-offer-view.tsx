@@ -7,7 +7,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { formatCount } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { CompetitorLink } from './competitor-link';
 import { OfferLayout, type OfferViewProps } from './offer-layout';
 import { OwnLineupSection } from './own-lineup-section';
@@ -53,13 +52,7 @@ function OfferResponses({ offer }: { offer: Offer }): ReactNode {
   return (
     <Section
       title={formatCount(requests.length, 'request')}
-      action={
-        requests.length > 1 && (
-          <Text variant="caption" align="right" style={{ flex: 1 }}>
-            Accept one, the rest are declined
-          </Text>
-        )
-      }
+      detail={requests.length > 1 ? 'Accept one, the rest are declined' : undefined}
       gap={10}
     >
       {requests.map((request) => (

@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout';
 import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
 import { formatDayAndTime } from '../../ui/time';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useNow } from '../../ui/use-now';
 import { CompetitorLink } from './competitor-link';
 import { LineupRow } from './lineup-row';
@@ -17,6 +18,7 @@ import { RatingStakes } from './rating-stakes';
 
 export function RequestCard({ offer, request }: { offer: Offer; request: OfferRequest }): ReactNode {
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { showConfirmation } = useSheets();
   const acceptRequest = useApiMutation('acceptOfferRequest', { onSuccess: useOpenAcceptedMatch() });
   const declineRequest = useApiMutation('declineOfferRequest', { onSuccess: useCacheOffer() });
@@ -37,8 +39,8 @@ export function RequestCard({ offer, request }: { offer: Offer; request: OfferRe
       <CompetitorLink competitor={requester} headToHead={request.headToHead} />
       {offer.format === '3v3' && <LineupRow lineup={request.lineup} />}
       {request.message !== '' && <Text size={14}>“{request.message}”</Text>}
-      <Row>
-        <Column flex={1}>
+      <Row wrap justify="flex-end">
+        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : 0 }}>
           <Text variant="bodyStrong" size={14}>
             {formatDayAndTime(request.startsAt, offer.court.timeZone, now)}
           </Text>

@@ -7,12 +7,13 @@ import { DayPicker, TimeButton } from '../../ui/date-time-fields';
 import { Field } from '../../ui/field';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useNow } from '../../ui/use-now';
 import { addCalendarDays, convertToInstant, getWallClock } from '../../ui/wall-clock';
 import { formatSlot } from './offer-texts';
 
 const SELECTABLE_DAY_COUNT = 30;
-const TIME_COLUMN_STYLE = { flexGrow: 1, flexBasis: 170 };
+const MIN_TIME_COLUMN_WIDTH = 170;
 
 function moveSlot(slot: AvailabilitySlot, from: string): AvailabilitySlot {
   return createSlot(Date.parse(from), getSlotDurationMs(slot));
@@ -42,16 +43,17 @@ interface SlotEditorProps {
 }
 
 function SlotEditor({ slot, timeZone, onChange }: SlotEditorProps): ReactNode {
+  const timeColumnStyle = { flexGrow: 1, flexBasis: useIsLargeText() ? '100%' : MIN_TIME_COLUMN_WIDTH } as const;
   const startProps = { value: slot.from, timeZone, onChange: (from: string) => onChange(moveSlot(slot, from)) };
   return (
     <>
       <DayPicker {...startProps} dayCount={SELECTABLE_DAY_COUNT} />
       <Row wrap>
-        <Column gap={4} style={TIME_COLUMN_STYLE}>
+        <Column gap={4} style={timeColumnStyle}>
           <Text variant="caption">From</Text>
           <TimeButton label="From" {...startProps} />
         </Column>
-        <Column gap={4} style={TIME_COLUMN_STYLE}>
+        <Column gap={4} style={timeColumnStyle}>
           <Text variant="caption">Until</Text>
           <TimeButton
             label="Until"

@@ -3,30 +3,47 @@ import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { RecentForm } from './recent-form';
 
-export function CompetitorRow({ competitor, subtitle }: { competitor: Competitor; subtitle: string }): ReactNode {
-  const { id, kind, name, rating, isProvisional, recentForm } = competitor;
+function RatingValue({ competitor: { rating, isProvisional } }: { competitor: Competitor }): ReactNode {
   return (
-    <Row gap={12}>
+    <Row gap={6} align="baseline">
+      {isProvisional && (
+        <Text variant="label" size={10} aria-label="Provisional rating">
+          New
+        </Text>
+      )}
+      <Text variant="number">{rating}</Text>
+    </Row>
+  );
+}
+
+/** With large text, the rating and the recent form move below the name. */
+export function CompetitorRow({ competitor, subtitle }: { competitor: Competitor; subtitle: string }): ReactNode {
+  const { id, kind, name, recentForm } = competitor;
+  const isLargeText = useIsLargeText();
+  const rating = (
+    <>
+      <RatingValue competitor={competitor} />
+      <RecentForm outcomes={recentForm} />
+    </>
+  );
+  return (
+    <Row gap={12} align={isLargeText ? 'flex-start' : 'center'}>
       <Avatar id={id} name={name} kind={kind} />
       <Column flex={1}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption">{subtitle}</Text>
+        {isLargeText && <Row justify="space-between">{rating}</Row>}
       </Column>
-      <Column align="flex-end" gap={2}>
-        <Row gap={6} align="baseline">
-          {isProvisional && (
-            <Text variant="label" size={10} aria-label="Provisional rating">
-              New
-            </Text>
-          )}
-          <Text variant="number">{rating}</Text>
-        </Row>
-        <RecentForm outcomes={recentForm} />
-      </Column>
+      {!isLargeText && (
+        <Column align="flex-end" gap={2}>
+          {rating}
+        </Column>
+      )}
     </Row>
   );
 }

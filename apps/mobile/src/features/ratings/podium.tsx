@@ -10,6 +10,8 @@ import { HonoredAvatar } from './honored-avatar';
 import { openCompetitorPage } from './standing-row';
 
 export const PODIUM_SIZE = 3;
+// A step is a third of the screen wide at every text size.
+const MAX_NAME_FONT_SCALE = 1.3;
 
 /** From left to right: the index of the entry and the height of its step. */
 const STEPS = [
@@ -35,7 +37,7 @@ function PodiumStep({ entry, height }: { entry: LeaderboardEntry; height: number
           <Avatar id={id} name={name} kind={kind} size={52} />
         )}
       </Column>
-      <Text variant="bodyStrong" size={14} align="center" numberOfLines={2}>
+      <Text variant="bodyStrong" size={14} align="center" numberOfLines={2} maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
         {name}
       </Text>
       <Column

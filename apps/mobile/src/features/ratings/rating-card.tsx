@@ -14,7 +14,7 @@ export function RatingCard({ overview }: { overview: RatingOverview }): ReactNod
   const remainingMatchCount = ESTABLISHED_MATCH_COUNT - winCount - lossCount;
   return (
     <Card gap={4}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Column>
           <Text variant="label">{kind === 'team' ? '3v3 rating' : '1v1 rating'}</Text>
           <Text variant="number" size={40}>

@@ -6,6 +6,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADII, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useProfile } from '../auth/account-provider';
 
 const HIGHLIGHT_OVERHANG = 8;
@@ -27,6 +28,7 @@ export function openCompetitorPage(kind: 'player' | 'team', id: string): void {
 /** One row of any leaderboard. It opens the player's or team's page. */
 export function StandingRow({ rank, id, kind, name, subtitle, value, isOwn }: StandingRowProps): ReactNode {
   const { colors } = useTheme();
+  const maxLineCount = useIsLargeText() ? 2 : 1;
   const title = isOwn ? `${name} · ${kind === 'team' ? 'your team' : 'you'}` : name;
   return (
     <Touchable
@@ -50,10 +52,10 @@ export function StandingRow({ rank, id, kind, name, subtitle, value, isOwn }: St
         </Text>
         <Avatar id={id} name={name} kind={kind} size={36} />
         <Column flex={1}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={maxLineCount}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         </Column>
