@@ -28,7 +28,6 @@ export function TeamCard({ team, children }: PropsWithChildren<{ team: TeamListI
     <Card gap={12}>
       <Touchable style={{ gap: 10 }} onPress={() => router.push(`/teams/${team.id}`)}>
         <CompetitorRow
-         
           competitor={team}
           subtitle={joinDetails(formatRecord(team), formatCount(team.memberCount, 'player'))}
         />
