@@ -1,8 +1,7 @@
 import type { TeamSummary } from '@streetball/core/contract/teams';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow } from '../../ui/button';
 import { useJoinTeam } from './team-queries';
 
 interface InvitationButtonsProps {
@@ -16,7 +15,7 @@ export function InvitationButtons({ team, size, isJoinDisabled }: InvitationButt
   const declineInvitation = useApiMutation('leaveTeam');
   const input = { teamId: team.id };
   return (
-    <Row>
+    <ButtonRow>
       <Button
         label="Decline"
         accessibilityLabel={`Decline invite from ${team.name}`}
@@ -35,6 +34,6 @@ export function InvitationButtons({ team, size, isJoinDisabled }: InvitationButt
         isLoading={joinTeam.isPending}
         onPress={() => joinTeam.mutate(input)}
       />
-    </Row>
+    </ButtonRow>
   );
 }

@@ -9,6 +9,7 @@ import { Row } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useFormatDistance } from '../location/use-format-distance';
 import { CompetitorRow } from '../ratings/competitor-row';
 import { formatRecord } from '../ratings/rating-texts';
@@ -23,6 +24,7 @@ function TeamStatusTag({ team }: { team: TeamListItem }): ReactNode {
 /** Children are controls. They appear at the bottom, outside the press area that opens the team. */
 export function TeamCard({ team, children }: PropsWithChildren<{ team: TeamListItem }>): ReactNode {
   const formatDistance = useFormatDistance();
+  const isLargeText = useIsLargeText();
   const { homeCourt } = team;
   return (
     <Card gap={12}>
@@ -31,9 +33,9 @@ export function TeamCard({ team, children }: PropsWithChildren<{ team: TeamListI
           competitor={team}
           subtitle={joinDetails(formatRecord(team), formatCount(team.memberCount, 'player'))}
         />
-        <Row>
+        <Row wrap={isLargeText} justify="space-between">
           <AvatarStack players={team.members} />
-          <Text variant="caption" numberOfLines={1} style={{ flex: 1 }}>
+          <Text variant="caption" numberOfLines={1} style={isLargeText ? undefined : { flex: 1 }}>
             {homeCourt && joinDetails(formatDistance(homeCourt), homeCourt.name)}
           </Text>
           <TeamStatusTag team={team} />

@@ -5,8 +5,7 @@ import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
 import type { ReactNode } from 'react';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { InvitationButtons } from './invitation-buttons';
 import { getRemainingCapacity } from './roster-capacity';
@@ -23,7 +22,7 @@ function MemberFooter({ team, onInvite }: TeamFooterProps): ReactNode {
   const canPostOffer = isCaptain && rosterRefusalReason === null;
   const needsInvitees = isCaptain && rosterRefusalReason === 'roster_too_small' && getRemainingCapacity(team) > 0;
   return (
-    <Row>
+    <ButtonRow>
       <Button
         label="Team chat"
         icon={ChatCircleIcon}
@@ -35,7 +34,7 @@ function MemberFooter({ team, onInvite }: TeamFooterProps): ReactNode {
       {canPostOffer && (
         <Button label="Post offer" flex={1} onPress={() => router.push(`/offers/new?format=3v3&teamId=${team.id}`)} />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -45,7 +44,7 @@ function VisitorButtons({ team }: { team: TeamPage }): ReactNode {
   const input = { teamId: team.id };
   const hasRequested = team.viewerStatus === 'requested';
   return (
-    <Row>
+    <ButtonRow>
       {hasRequested && (
         <Button
           label="Cancel request"
@@ -73,7 +72,7 @@ function VisitorButtons({ team }: { team: TeamPage }): ReactNode {
           onPress={() => router.push(`/offers/new?format=3v3&opponentId=${team.id}`)}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -5,47 +5,28 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState, type ReactNode } from 'react';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
-import { Avatar } from '../../ui/avatar';
 import { CourtBackdrop } from '../../ui/court-art';
-import { formatCount, joinDetails } from '../../ui/format';
-import { Column, Row } from '../../ui/layout';
+import { formatCount } from '../../ui/format';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { QueryScreen } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { ShareButton } from '../../ui/share-button';
-import { Tag } from '../../ui/tag';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/skeleton';
+import { RADII, useTheme } from '../../ui/theme';
 import { RatingCard } from '../ratings/rating-card';
-import { formatRecord } from '../ratings/rating-texts';
 import { TitleList } from '../tournaments/title-list';
 import { InviteMembersSheet } from './invite-members-sheet';
 import { LeaveTeamButton } from './leave-team-button';
 import { JoinRequestsSection, RosterSections } from './roster-sections';
 import { hasTeamFooter, TeamFooter } from './team-footer';
+import { TeamHeading, TeamHeadingSkeleton } from './team-heading';
 import { getTeamLink } from './team-link';
 import { OpenMatchesSection, ResultsSection } from './team-match-sections';
 import { TeamMenuButton } from './team-menu-button';
 import { useTeamPage } from './team-queries';
 
 const TITLE = 'Team';
-
-function TeamHeading({ team }: { team: TeamPage }): ReactNode {
-  return (
-    <Row gap={14}>
-      <Avatar id={team.id} name={team.name} kind="team" size={72} />
-      <Column flex={1} gap={2}>
-        <Text variant="title" size={32}>
-          {team.name}
-        </Text>
-        <Row wrap style={{ rowGap: 4 }}>
-          <Text variant="caption">{joinDetails(`${formatRecord(team)} record`, team.homeCourt?.name)}</Text>
-          {team.isRecruiting && <Tag tone="success" label="Recruiting" />}
-        </Row>
-      </Column>
-    </Row>
-  );
-}
 
 function TeamNotice({ team }: { team: TeamPage }): ReactNode {
   if (team.isArchived) {
@@ -103,11 +84,21 @@ function TeamDetail({ team, onRefresh }: { team: TeamPage; onRefresh: () => Prom
   );
 }
 
+function TeamSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <TeamHeadingSkeleton />
+      <SkeletonBlock height={180} radius={RADII.card} />
+      <SkeletonRows rowCount={LINEUP_SIZE} />
+    </Skeleton>
+  );
+}
+
 export function TeamScreen(): ReactNode {
   const { teamId } = useLocalSearchParams<{ teamId: string }>();
   const query = useTeamPage(teamId);
   return (
-    <QueryScreen query={query} title={TITLE}>
+    <QueryScreen query={query} title={TITLE} skeleton={<TeamSkeleton />}>
       {(team) => <TeamDetail team={team} onRefresh={query.refetch} />}
     </QueryScreen>
   );

@@ -15,6 +15,8 @@ import { RADII, useTheme } from '../../ui/theme';
 import { describeWin } from './bracket-text';
 import { getEntrantKind } from './tournament-text';
 
+const MAX_LARGE_NAME_LENGTH = 12;
+
 /** `ref` is the view that is shared as an image, so it names the tournament again. */
 export function ChampionCard({ tournament, ref }: { tournament: Tournament; ref: Ref<View> }): ReactNode {
   const { colors } = useTheme();
@@ -39,7 +41,7 @@ export function ChampionCard({ tournament, ref }: { tournament: Tournament; ref:
           <Text variant="label" color="gold">
             Champion
           </Text>
-          <Text variant="title" size={44} align="center">
+          <Text variant="title" size={champion.name.length > MAX_LARGE_NAME_LENGTH ? 30 : 44} align="center">
             {champion.name}
           </Text>
           <Text variant="bodyStrong" align="center">

@@ -8,6 +8,7 @@ import { List } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { ListSkeleton } from '../../ui/skeleton';
 import { PastTournamentRow } from './past-tournament-row';
 import { TournamentRow } from './tournament-row';
 
@@ -64,7 +65,7 @@ export function MyTournamentsScreen(): ReactNode {
       onRefresh={query.refetch}
       footer={hasFooter && <Button label={CREATE_LABEL} onPress={openCreateTournament} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ListSkeleton leading="tile" />}>
         {(lists) => (isEmpty(lists) ? <NoTournaments /> : <TournamentSections {...lists} />)}
       </QueryView>
     </Screen>

@@ -7,8 +7,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { Button, IconButton } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { useShareLink } from '../../ui/share-button';
 import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
@@ -48,7 +47,7 @@ export function StartControls({ tournament }: { tournament: Tournament }): React
           ? 'It starts by itself at the start time.'
           : `It needs ${MIN_ENTRANT_COUNT} ${entrantNoun} by the start, or it’s cancelled.`}
       </Text>
-      <Row>
+      <ButtonRow>
         {canStart && (
           <Button
             label="Start now"
@@ -66,7 +65,7 @@ export function StartControls({ tournament }: { tournament: Tournament }): React
             onPress={() => shareLink(getTournamentLink(tournament))}
           />
         )}
-      </Row>
+      </ButtonRow>
     </>
   );
 }
