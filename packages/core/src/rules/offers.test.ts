@@ -43,4 +43,12 @@ describe('getRematchSlots', () => {
   it('starts at the next quarter hour just after a match', () => {
     expect(getStarts('2027-01-10T21:00:00Z', '2027-01-10T21:35:00Z')[0]).toBe('2027-01-10T21:45:00.000Z');
   });
+
+  it('has no immediate slot before the start of a cancelled match', () => {
+    expect(getStarts('2027-01-11T05:30:00Z', '2027-01-11T04:30:00Z')).toEqual([
+      '2027-01-11T05:30:00.000Z',
+      '2027-01-12T05:30:00.000Z',
+      '2027-01-13T05:30:00.000Z',
+    ]);
+  });
 });

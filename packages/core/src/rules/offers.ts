@@ -100,7 +100,9 @@ export function getRematchSlots(scheduledAt: Date, timeZone: string, now: Date):
   const localStart = new TZDate(scheduledAt, timeZone);
   const elapsedDayCount = differenceInCalendarDays(new TZDate(now, timeZone), localStart);
   const slots = [1, 2, 3].map((dayOffset) => createSlot(addDays(localStart, elapsedDayCount + dayOffset).getTime()));
-  if (now.getTime() - scheduledAt.getTime() > IMMEDIATE_REMATCH_WINDOW_MS) return slots;
+  // Negative for a match that was cancelled before its start.
+  const elapsedMs = now.getTime() - scheduledAt.getTime();
+  if (elapsedMs < 0 || elapsedMs > IMMEDIATE_REMATCH_WINDOW_MS) return slots;
 
   const immediateSlot = createSlot(Math.ceil(now.getTime() / EARLIEST_START_STEP_MS) * EARLIEST_START_STEP_MS);
   return [immediateSlot, ...slots];
