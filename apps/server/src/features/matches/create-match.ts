@@ -2,7 +2,7 @@ import type { Format } from '@streetball/core/rules/rating';
 import { SIDES } from '@streetball/core/rules/score';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { createChannel, setChannelMembers } from '../chat/channels';
-import { publishMatchChange } from './match-lock';
+import { publishMatchChange } from './match-events';
 import { notifyNamedPlayers } from './match-notifications';
 import { getMatchRecord } from './match-records';
 import { getScheduledTimers } from './match-timers';

@@ -1,7 +1,7 @@
 import type { Side } from '@streetball/core/rules/score';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
 import { setChannelMembers } from '../chat/channels';
-import { publishMatchChange } from './match-lock';
+import { publishMatchChange } from './match-events';
 import { getOpponentName, notifyNamedPlayers, notifyRepresentative } from './match-notifications';
 import { getMatchRecord, type MatchRecord } from './match-records';
 import { getLineupIds, getParticipantIds } from './participants';

@@ -6,10 +6,9 @@ import type { ServerContext } from '../../infrastructure/context';
 import type { Matches } from '../../infrastructure/database/schema';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
 import type { Viewer } from '../../infrastructure/session';
-import { publishCourtChange } from '../courts/publish-court-change';
 import { getMatch } from './get-match';
+import { publishMatchChange } from './match-events';
 import { findMatchRecords, getMatchRecord, type MatchRecord } from './match-records';
-import { getParticipantIds } from './participants';
 
 export async function lockMatch({ database }: TransactionContext, matchId: string): Promise<MatchRecord> {
   await database.selectFrom('matches').select('id').where('id', '=', matchId).forNoKeyUpdate().execute();
@@ -44,20 +43,6 @@ export function changeMatch(
     await operation(transaction, await lockMatch(transaction, matchId));
     return getMatch(transaction, viewer, matchId);
   });
-}
-
-export function publishMatchChange(transaction: TransactionContext, match: MatchRecord): void {
-  transaction.publishChange(`match:${match.id}`);
-  for (const { competitor } of Object.values(match.sides))
-    transaction.publishChange(`${competitor.kind}:${competitor.id}`);
-  if (match.format === '3v3') {
-    // A player's page lists their 3v3 matches, and the Teams tab shows each team's rating.
-    for (const { id } of Object.values(match.sides).flatMap((side) => side.players))
-      transaction.publishChange(`player:${id}`);
-    transaction.publishAccountChange(getParticipantIds(match), 'account:teams');
-  }
-  transaction.publishAccountChange(getParticipantIds(match), 'account:ranked');
-  publishCourtChange(transaction, match.court);
 }
 
 /** Writes columns of a locked match and publishes the change. */

@@ -1,10 +1,11 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import { settleClaim, type Claim } from '@streetball/core/rules/score-confirmation';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
-import { moveCourtResults, removeCourtResults } from '../ratings/court-results';
+import { removeCourtResults } from '../ratings/court-results';
 import { reverseRatingResult } from '../ratings/rating-changes';
 import { convertToRatedMatch } from './confirm-match';
-import { lockMatch } from './match-lock';
+import { buildPlayedBySql } from './match-conditions';
+import { lockMatch, lockOpenMatches } from './match-lock';
 import { settleMatch } from './settle-match';
 import { voidMatch } from './void-match';
 
@@ -28,16 +29,9 @@ export async function reverseMatch(transaction: TransactionContext, matchId: str
   await voidMatch(transaction, match, 'reversed');
 }
 
-/** For a court merge: moves the matches and the court results. */
-export async function moveMatchesToCourt(
-  transaction: TransactionContext,
-  sourceCourtId: string,
-  targetCourtId: string,
-): Promise<void> {
-  await transaction.database
-    .updateTable('matches')
-    .set({ courtId: targetCourtId })
-    .where('courtId', '=', sourceCourtId)
-    .execute();
-  await moveCourtResults(transaction, sourceCourtId, targetCourtId);
+/** For a player who was never eligible: voids every open match with them in a lineup, started ones included. */
+export async function voidOpenMatchesOfPlayer(transaction: TransactionContext, userId: string): Promise<void> {
+  for (const match of await lockOpenMatches(transaction, buildPlayedBySql('player', userId))) {
+    await voidMatch(transaction, match, 'moderator');
+  }
 }

@@ -70,23 +70,37 @@ describe('acceptMatchTime', () => {
 });
 
 describe('discardMatchProposal', () => {
-  it('tells the proposing side of a decline', async ({ server }) => {
-    const { playerA, playerB, matchId } = await createProposal(server);
+  it('removes the proposal', async ({ server }) => {
+    const { playerB, matchId } = await createProposal(server);
 
     const match = await playerB.call('discardMatchProposal', { matchId });
 
     expect(match.proposal).toBeNull();
+  });
+
+  it('tells the proposing side of a decline', async ({ server }) => {
+    const { playerA, playerB, matchId } = await createProposal(server);
+
+    await playerB.call('discardMatchProposal', { matchId });
+
     expect(await listTestNotifications(playerA)).toMatchObject([{ title: 'Ben declined the new time' }]);
   });
 });
 
 describe('cancelMatch', () => {
-  it('voids the match and tells the other side', async ({ server }) => {
-    const { playerA, playerB, matchId } = await createOpponentsWithMatch(server, TEST_MATCH_START);
+  it('voids the match', async ({ server }) => {
+    const { playerB, matchId } = await createOpponentsWithMatch(server, TEST_MATCH_START);
 
     const match = await playerB.call('cancelMatch', { matchId });
 
     expect(match).toMatchObject({ status: 'void', voidReason: 'cancelled' });
+  });
+
+  it('tells the other side', async ({ server }) => {
+    const { playerA, playerB, matchId } = await createOpponentsWithMatch(server, TEST_MATCH_START);
+
+    await playerB.call('cancelMatch', { matchId });
+
     expect(await listTestNotifications(playerA)).toMatchObject([{ title: 'Match vs Ben cancelled' }]);
   });
 });

@@ -6,7 +6,7 @@ import type { TransactionContext } from '../../infrastructure/database/transacti
 import { enqueueJob } from '../../infrastructure/jobs/job';
 import type { Viewer } from '../../infrastructure/session';
 import { applyRosterChangeToMatches } from '../matches/apply-roster-change';
-import { voidOpenMatchesOfPlayer } from '../matches/void-for-moderation';
+import { voidOpenMatchesOfPlayer } from '../matches/moderate-match';
 import { applyRosterChangeToOffers } from '../offers/apply-roster-change';
 import { withdrawUserFromOffers } from '../offers/remove-user';
 import { relistEligiblePlayer } from '../ratings/relist-player';

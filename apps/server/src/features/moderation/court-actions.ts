@@ -8,7 +8,7 @@ import type { Viewer } from '../../infrastructure/session';
 import { deleteCheckInsAtCourt } from '../check-ins/apply-court-change';
 import { setCourtHidden, setCourtPosition } from '../courts/court-listing';
 import { saveCourtDetails } from '../courts/update-court';
-import { voidUnstartedMatchesAtCourt } from '../matches/void-for-moderation';
+import { voidUnstartedMatchesAtCourt } from '../matches/apply-court-change';
 import { withdrawOffersAtCourt } from '../offers/apply-court-change';
 import { cancelRunsAtCourt } from '../runs/apply-court-change';
 import { moveTeamsToCourt } from '../teams/apply-moderation';

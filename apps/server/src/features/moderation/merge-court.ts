@@ -10,7 +10,7 @@ import { moveCheckInsToCourt } from '../check-ins/apply-court-change';
 import { redirectCourt } from '../courts/court-listing';
 import { getCourt } from '../courts/court-queries';
 import { saveCourtDetails } from '../courts/update-court';
-import { moveMatchesToCourt } from '../matches/moderate-match';
+import { moveMatchesToCourt } from '../matches/apply-court-change';
 import { moveOffersToCourt } from '../offers/apply-court-change';
 import { moveRunsToCourt } from '../runs/apply-court-change';
 import { moveTeamsToCourt } from '../teams/apply-moderation';
