@@ -6,6 +6,7 @@ import { useMarkTargetRead } from '../notifications/use-mark-target-read';
 import { MATCH_TITLE } from './match-layout';
 import { useMatch } from './match-queries';
 import { MatchResult } from './match-result';
+import { MatchSkeleton } from './match-skeleton';
 import { OpenMatch } from './open-match';
 import { VoidMatch } from './void-match';
 
@@ -22,7 +23,7 @@ export function MatchScreen(): ReactNode {
   }
 
   return (
-    <QueryScreen query={query} title={MATCH_TITLE}>
+    <QueryScreen query={query} title={MATCH_TITLE} skeleton={<MatchSkeleton />}>
       {renderMatch}
     </QueryScreen>
   );

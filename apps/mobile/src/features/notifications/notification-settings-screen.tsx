@@ -7,6 +7,7 @@ import { Column } from '../../ui/layout';
 import { ListCard } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { FormSkeleton } from '../../ui/skeleton';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { useProfile } from '../auth/account-provider';
@@ -65,7 +66,7 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <Screen title="Notification settings" gap={24} onRefresh={query.refetch}>
       <PushPermissionNotice />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(preferences) =>
           GROUPS.map(({ title, note, categories }) => (
             <Column key={title} gap={8}>

@@ -6,6 +6,7 @@ import { useMarkTargetRead } from '../notifications/use-mark-target-read';
 import type { OfferViewProps } from './offer-layout';
 import { OfferResponseView } from './offer-response-view';
 import { isPosterSide } from './offer-roles';
+import { OfferSkeleton } from './offer-skeleton';
 import { PostedOfferView } from './posted-offer-view';
 import { RequestedOfferView } from './requested-offer-view';
 import { UnavailableOfferView } from './unavailable-offer-view';
@@ -26,7 +27,7 @@ export function OfferScreen(): ReactNode {
   const query = useApiQuery('getOffer', { offerId }, { topics: [`offer:${offerId}`, 'account:teams'] });
   useMarkTargetRead({ type: 'offer', id: offerId });
   return (
-    <QueryScreen query={query} title="Offer">
+    <QueryScreen query={query} title="Offer" skeleton={<OfferSkeleton />}>
       {(offer) => <OfferView offer={offer} onRefresh={query.refetch} />}
     </QueryScreen>
   );

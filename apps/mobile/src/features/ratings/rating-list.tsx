@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { useProfile } from '../auth/account-provider';
 import { ALWAYS_VISIBLE_ROW_COUNT, PinnedRow } from './pinned-row';
 import { Podium, PODIUM_SIZE } from './podium';
+import { PodiumSkeleton } from './podium-skeleton';
 import { formatRecord } from './rating-texts';
 import { StandingRow } from './standing-row';
 
@@ -41,6 +42,7 @@ export function RatingList({ format }: { format: Format }): ReactNode {
     <>
       <PagedList
         query={query}
+        skeleton={<PodiumSkeleton />}
         getItems={(page) => page.entries.filter((entry) => !podiumEntries.includes(entry))}
         // A competitor whose rating drops between two requests can be on two pages.
         keyExtractor={({ id, rating }) => `${id}:${rating}`}
