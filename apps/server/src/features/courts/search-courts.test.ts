@@ -7,6 +7,16 @@ async function searchNames(player, input) {
   return (await player.call('searchCourts', input)).courts.map((court) => court.name);
 }
 
+/** Adds more courts than a search reads for a common word. */
+async function createDistantCourts(server, name) {
+  await server.context.pool.query(
+    `insert into courts (id, name, search_terms, lat, lng, time_zone, created_at)
+     select gen_random_uuid(), $1, lower($1)::tsvector, 10, index / 100.0, 'UTC', now()
+     from generate_series(1, 1000) as index`,
+    [name],
+  );
+}
+
 describe('searchCourts by name', () => {
   it.for([
     ['Rucker Park', 'ruck'],
@@ -40,16 +50,44 @@ describe('searchCourts by name', () => {
 
   it('finds the nearby court among a thousand distant matches', async ({ server }) => {
     const player = await createTestPlayer(server);
-    await server.context.pool.query(`
-      insert into courts (id, name, search_terms, lat, lng, time_zone, created_at)
-      select gen_random_uuid(), 'Far Park', 'far park', 10, index / 100.0, 'UTC', now()
-      from generate_series(1, 1000) as index
-    `);
+    await createDistantCourts(server, 'Far Park');
     await createTestCourt(player, { name: 'Near Park' });
 
     const names = await searchNames(player, { query: 'park', ...TEST_POSITION });
 
     expect(names).toEqual(['Near Park', ...Array(29).fill('Far Park')]);
+  });
+
+  it.for(['park rucker', 'far beach'])('finds the one match of %j among common words', async (query, { server }) => {
+    const player = await createTestPlayer(server);
+    await createDistantCourts(server, 'Far Park');
+    await createDistantCourts(server, 'Beach Gym');
+    await createTestCourt(player, { name: 'Far Rucker Beach Park' });
+
+    expect(await searchNames(player, { query })).toEqual(['Far Rucker Beach Park']);
+  });
+
+  it('finds a whole word among a thousand longer ones', async ({ server }) => {
+    const player = await createTestPlayer(server);
+    await createDistantCourts(server, 'Oakwood Park');
+    await createTestCourt(player, { name: 'Oak Park' });
+
+    expect((await searchNames(player, { query: 'oak' }))[0]).toBe('Oak Park');
+  });
+
+  it('lists a court once when two of its words match', async ({ server }) => {
+    const player = await createTestPlayer(server);
+    await createTestCourt(player, { name: 'Parkside Park' });
+
+    expect(await searchNames(player, { query: 'park', ...TEST_POSITION })).toEqual(['Parkside Park']);
+  });
+
+  it('finds a renamed court by a word that it keeps', async ({ server }) => {
+    const player = await createTestPlayer(server);
+    await createTestCourt(player, { name: 'Rucker Park' });
+    await server.database.updateTable('courts').set({ name: 'Dyckman Park', searchTerms: 'dyckman park' }).execute();
+
+    expect(await searchNames(player, { query: 'park' })).toEqual(['Dyckman Park']);
   });
 
   it('omits a hidden court', async ({ server }) => {

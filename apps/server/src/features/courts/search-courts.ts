@@ -1,6 +1,7 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import type { RouteParsedInput } from '@streetball/core/contract/routes';
 import { NEARBY_RADIUS_METERS } from '@streetball/core/rules/geography';
+import { tokenizeText } from '@streetball/core/rules/text';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import {
@@ -10,7 +11,7 @@ import {
   findCourtsWithinRadius,
   mapCourtSummary,
 } from './court-queries';
-import { buildSearchQuery } from './search-terms';
+import { buildCourtIdsByNameSql, buildNameMatchesSql } from './name-search';
 
 const MAX_RESULT_COUNT = 30;
 // Bounds the rows that are sorted for a common word such as "park".
@@ -22,30 +23,23 @@ export async function searchCourts(
   { query, lat, lng }: RouteParsedInput<'searchCourts'>,
 ): Promise<CourtSummary[]> {
   const center = lat === undefined || lng === undefined ? null : { lat, lng };
-  const searchQuery = buildSearchQuery(query);
-  if (searchQuery === '') {
+  const words = tokenizeText(query);
+  if (words.length === 0) {
     return center ? findCourtsWithinRadius(database, center, NEARBY_RADIUS_METERS, MAX_RESULT_COUNT) : [];
   }
 
-  const matchesQuery = sql<boolean>`search_terms @@ ${searchQuery}::tsquery`;
-  const visibleCourts = database.selectFrom('courts').where('hiddenAt', 'is', null);
-  const distantIds = database
-    .selectFrom(visibleCourts.select('id').where(matchesQuery).limit(MAX_DISTANT_CANDIDATE_COUNT).as('distant'))
-    .select('id');
-  // `is true` keeps the planner from the name index, whose entries for a common word grow with the whole table.
+  const isVisible = sql<boolean>`hidden_at is null`;
+  const distantIds = buildCourtIdsByNameSql(words, isVisible, MAX_DISTANT_CANDIDATE_COUNT);
   const candidateIds = center
-    ? distantIds.union(
-        visibleCourts
-          .select('id')
-          .where(buildCourtWithinRadiusSql(center, NEARBY_RADIUS_METERS))
-          .where(sql<boolean>`(${matchesQuery}) is true`),
-      )
+    ? sql`${distantIds} union all
+        select id from courts
+        where ${buildCourtWithinRadiusSql(center, NEARBY_RADIUS_METERS)} and ${buildNameMatchesSql(words)} and ${isVisible}`
     : distantIds;
 
   const rows = await database
     .selectFrom('courts')
     .select(COURT_SUMMARY_COLUMNS)
-    .where('id', 'in', candidateIds)
+    .where(sql<boolean>`id = any(array(${candidateIds}))`)
     .orderBy(center ? buildCourtDistanceSql(center) : sql`char_length(name), name`)
     .limit(MAX_RESULT_COUNT)
     .execute();

@@ -20,10 +20,3 @@ export function buildSearchTerms(name: string | null): string {
     .map((term) => `'${term}'`)
     .join(' ');
 }
-
-/** Returns a tsquery literal that requires each word of `query` as a prefix. */
-export function buildSearchQuery(query: string): string {
-  return tokenizeText(query)
-    .map((token) => `'${token}':*`)
-    .join(' & ');
-}

@@ -1,8 +1,9 @@
 import type { RouteOutput } from '@streetball/core/contract/routes';
 import { UNNAMED_COURT_NAME } from '@streetball/core/rules/court-names';
+import { tokenizeText } from '@streetball/core/rules/text';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import { buildSearchQuery } from '../courts/search-terms';
+import { buildCourtIdsByNameSql } from '../courts/name-search';
 import { findUserIdsByName } from '../users/name-search';
 import { COURT_STATUS_SQL } from './moderated-courts';
 import { findModeratedUsers } from './moderated-users';
@@ -25,18 +26,14 @@ async function searchUsers(database: Database, query: string): Promise<SearchRes
 }
 
 async function searchAllCourts(database: Database, query: string): Promise<SearchResult['courts']> {
-  const searchQuery = buildSearchQuery(query);
-  if (searchQuery === '') return [];
-  const candidates = database
+  const words = tokenizeText(query);
+  if (words.length === 0) return [];
+  const candidateIds = buildCourtIdsByNameSql(words, sql`merged_into_id is null`, MAX_COURT_CANDIDATE_COUNT);
+  return database
     .selectFrom('courts')
     .select(['id', 'lat', 'lng', COURT_STATUS_SQL.as('status')])
     .select(sql<string>`coalesce(name, ${UNNAMED_COURT_NAME})`.as('name'))
-    .where(sql<boolean>`search_terms @@ ${searchQuery}::tsquery`)
-    .where('mergedIntoId', 'is', null)
-    .limit(MAX_COURT_CANDIDATE_COUNT);
-  return database
-    .selectFrom(candidates.as('candidates'))
-    .selectAll()
+    .where(sql<boolean>`id = any(array(${candidateIds}))`)
     .orderBy(sql`char_length(name), name`)
     .limit(MAX_RESULT_COUNT)
     .execute();

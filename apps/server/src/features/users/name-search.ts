@@ -1,9 +1,7 @@
 import { foldText } from '@streetball/core/rules/text';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-
-/** The highest code point. Every key that starts with a prefix sorts between the prefix and the prefix plus this. */
-const MAX_CHARACTER = '\u{10ffff}';
+import { buildStartsWithSql } from '../../infrastructure/database/prefix-sql';
 
 /** Each pair repeats the expression and the predicate of an index, so that each search is one short range scan. */
 const NAME_INDEXES = [
@@ -29,7 +27,7 @@ export async function findUserIdsByName(
       database
         .selectFrom('users')
         .select('id')
-        .where(sql<boolean>`${key} between ${prefix} and ${prefix + MAX_CHARACTER}`)
+        .where(buildStartsWithSql(key, prefix))
         .where(predicate)
         .where(condition)
         .orderBy(key)

@@ -10,6 +10,7 @@ import { offersSql } from './0009-offers';
 import { tournamentsSql } from './0010-tournaments';
 import { moderationSql } from './0011-moderation';
 import { suspendedEmailsSql } from './0012-suspended-emails';
+import { courtSearchTermsSql } from './0013-court-search-terms';
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const MIGRATION_SQL: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATION_SQL: Record<string, string> = {
   '0010-tournaments': tournamentsSql,
   '0011-moderation': moderationSql,
   '0012-suspended-emails': suspendedEmailsSql,
+  '0013-court-search-terms': courtSearchTermsSql,
 };
