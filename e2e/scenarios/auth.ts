@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
-import type { Scenario } from '../support/scenario';
-import { signInWithCode } from '../support/sign-in';
+import { pressButtons } from '../support/buttons';
+import type { Scenario, ScenarioContext } from '../support/scenario';
+import { completeProfileSetup, signInWithCode } from '../support/sign-in';
+
+async function openProfileSetup({ openApp, server }: ScenarioContext) {
+  const page = await openApp(null, { device: { locationPermission: 'undetermined' } });
+  await signInWithCode(page, server, 'new@example.com');
+  return page;
+}
 
 export const scenarios: Scenario[] = [
   { name: 'email', route: 'sign-in', open: ({ openApp }) => openApp(null) },
@@ -22,10 +29,29 @@ export const scenarios: Scenario[] = [
   {
     name: 'setup',
     route: 'sign-in',
-    async open({ openApp, server }) {
-      const page = await openApp(null);
-      await signInWithCode(page, server, 'new@example.com');
+    async open(context) {
+      const page = await openProfileSetup(context);
       await page.getByLabel('Display name').fill('Skywalker');
+      return page;
+    },
+  },
+  {
+    name: 'setup-errors',
+    route: 'sign-in',
+    open: async (context) => pressButtons(await openProfileSetup(context), 'Start playing'),
+  },
+  {
+    name: 'setup-home-court',
+    route: 'sign-in',
+    open: async (context) => pressButtons(await openProfileSetup(context), /^Home court/),
+  },
+  {
+    name: 'below-minimum-age',
+    route: 'sign-in',
+    async open(context) {
+      const page = await openProfileSetup(context);
+      await completeProfileSetup(page, 'Skywalker', '2016-05-17');
+      await expect(page.getByText('Streetball is 13+')).toBeVisible();
       return page;
     },
   },

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { createTestPlayer } from '@streetball/server/test/factories/players';
+import { pressButtons } from '../support/buttons';
 import { openCourt } from '../support/open-court';
 import type { Scenario } from '../support/scenario';
 
@@ -47,9 +49,35 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'unavailable',
+    name: 'add-without-map',
+    route: 'courts/new',
+    async open({ openApp, signInAs }) {
+      const page = await openApp(await signInAs('JayRock'), { path: '/courts/new', device: { isMapReachable: false } });
+      await expect(page.getByText('The map isn’t available')).toBeVisible();
+      return pressButtons(page, 'Save court');
+    },
+  },
+  {
+    name: 'empty-picker',
+    route: 'runs/new',
+    async open({ openApp, server }) {
+      const device = { position: { lat: 44.5, lng: -100.3 } };
+      const page = await openApp(await createTestPlayer(server), { path: '/runs/new', device });
+      return pressButtons(page, 'Court: Pick a court');
+    },
+  },
+  {
+    name: 'remove-home-court',
     route: ROUTE,
-    open: async ({ openApp, signInAs }) =>
-      openApp(await signInAs('JayRock'), { path: `/courts/${crypto.randomUUID()}` }),
+    open: async (context) => pressButtons(await openCourt(context, 'Riverside Park'), 'Your home court'),
+  },
+  {
+    name: 'unnamed',
+    route: ROUTE,
+    async open({ openApp, server, signInAs, getCourtId }) {
+      const courtId = await getCourtId('Girard Blacktop');
+      await server.database.updateTable('courts').set({ name: null }).where('id', '=', courtId).execute();
+      return openApp(await signInAs('JayRock'), { path: `/courts/${courtId}` });
+    },
   },
 ];

@@ -22,6 +22,15 @@ export const scenarios: Scenario[] = [
   { name: 'list', route: '', open: openMapAndPress('Show list') },
   { name: 'search', route: '', open: openMapAndPress('Search courts') },
   { name: 'empty-area', route: '', open: (context) => openMap(context, { position: { lat: 44.5, lng: -100.3 } }) },
+  {
+    name: 'filtered',
+    route: '',
+    async open(context) {
+      const page = await openMap(context);
+      for (const name of ['Tournaments', 'Matches', 'Runs']) await page.getByRole('checkbox', { name }).click();
+      return page;
+    },
+  },
   { name: 'map-unreachable', route: '', open: (context) => openMap(context, { isMapReachable: false }) },
   {
     name: 'offline',

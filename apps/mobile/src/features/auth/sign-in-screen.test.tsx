@@ -51,6 +51,15 @@ describe('SignInScreen', () => {
     expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
   });
 
+  it('asks before profile setup is abandoned', async () => {
+    await requestCode({ signIn: () => ({ token: 'new-token', profile: null }) });
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Cancel sign-up' }));
+
+    expect(await screen.findByText('Stop signing up?')).toBeOnTheScreen();
+  });
+
   it('leads an existing account to the tabs', async () => {
     await requestCode({ signIn: () => ({ token: 'new-token', profile: buildProfile() }) });
 

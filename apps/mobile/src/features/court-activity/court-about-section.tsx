@@ -1,6 +1,7 @@
 import type { Court } from '@streetball/core/contract/courts';
 import { router } from 'expo-router';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
+import { GavelIcon } from 'phosphor-react-native/src/icons/Gavel';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
@@ -10,6 +11,8 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useProfile } from '../auth/account-provider';
 import { SURFACE_LABELS } from '../courts/surface-labels';
+import { openCase } from '../moderation/open-case';
+import { openReportForm } from '../reports/open-report-form';
 
 export function CourtAboutSection({ court }: { court: Court }): ReactNode {
   const { id, surface, hasLights, accessNotes, attribution } = court;
@@ -29,18 +32,8 @@ export function CourtAboutSection({ court }: { court: Court }): ReactNode {
           subtitle={hasDetails ? undefined : 'Lights, surface and how to get in'}
           onPress={() => router.push(`/courts/${id}/edit`)}
         />
-        <ListRow
-          icon={FlagIcon}
-          title="Report a problem"
-          onPress={() => router.push(`/report?targetType=court&targetId=${id}`)}
-        />
-        {isModerator && (
-          <ListRow
-            icon={FlagIcon}
-            title="Moderate"
-            onPress={() => router.push(`/moderation/case?targetType=court&targetId=${id}`)}
-          />
-        )}
+        <ListRow icon={FlagIcon} title="Report a problem" onPress={() => openReportForm('court', id)} />
+        {isModerator && <ListRow icon={GavelIcon} title="Moderate" onPress={() => openCase('court', id)} />}
       </ListCard>
       {attribution !== null && (
         <Text variant="caption" align="center">

@@ -2,7 +2,7 @@ import { getAreaTopic } from '@streetball/core/contract/topics';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocation, createFakePlatform, fakeMap } from '../../../test/fake-platform';
-import { buildCourtSummary, buildMapArea, buildProfile, TEST_POSITION } from '../../../test/fixtures';
+import { buildCourtPage, buildCourtSummary, buildMapArea, buildProfile, TEST_POSITION } from '../../../test/fixtures';
 import { renderApp } from '../../../test/render-app';
 import { buildRun } from '../../../test/run-fixtures';
 
@@ -57,6 +57,42 @@ describe('MapScreen', () => {
     await renderMap(buildMapArea());
 
     expect(await screen.findByRole('button', { name: 'Add the first court' })).toBeOnTheScreen();
+  });
+
+  it('omits a cached run that has ended', async () => {
+    await renderMap(buildMapArea({ courts: [court], runs: [buildRun({ court, startsAt: '2027-01-10T15:00:00Z' })] }));
+
+    expect(await screen.findByText('Nothing on yet')).toBeOnTheScreen();
+  });
+
+  it('resets filters that hide everything', async () => {
+    await renderMap();
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Runs' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Show everything' }));
+
+    expect(await screen.findByLabelText('The Cage, run today, 3:00 PM')).toBeOnTheScreen();
+  });
+
+  it('hosts a run at the home court in two taps from launch', async () => {
+    const homeCourt = buildCourtSummary({ name: 'Rucker Park' });
+    const { api } = await renderMap(areaWithRun, { profile: buildProfile({ homeCourt }) });
+    api.handlers.createRun = () => buildRun();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Host a run' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Post run' }));
+
+    await waitFor(() => expect(api.getInputs('createRun')).toMatchObject([{ courtId: homeCourt.id }]));
+  });
+
+  it('starts a run at the nearest court without a home court', async () => {
+    const { api } = await renderMap();
+    api.handlers.getCourtPage = () => buildCourtPage();
+    await screen.findByText('Courts nearby');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Host a run' }));
+
+    await waitFor(() => expect(api.getInputs('getCourtPage')[0]).toEqual({ courtId: court.id }));
   });
 
   it('centres on the home court without location permission', async () => {

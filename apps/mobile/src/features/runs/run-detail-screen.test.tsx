@@ -32,6 +32,20 @@ describe('RunDetailScreen', () => {
     await waitFor(() => expect(platform.haptics.playFeedback).toHaveBeenCalledWith('success'));
   });
 
+  it('joins from an open spot', async () => {
+    const { api, run } = await renderRun({ playerCap: 3 }, 'joinRun', { isJoined: true });
+
+    await pressButtons('Open spot: take it');
+
+    await waitFor(() => expect(api.getInputs('joinRun')).toEqual([{ runId: run.id }]));
+  });
+
+  it('shows a cached run as done once its time has passed', async () => {
+    await renderRun({ startsAt: '2027-01-10T15:00:00Z' });
+
+    expect(await screen.findByText('2 played')).toBeOnTheScreen();
+  });
+
   it('gives the reason when the skill limit disables Join', async () => {
     await renderRun({ skillMin: 4, joinRefusalReason: 'skill_out_of_range' });
 

@@ -98,6 +98,14 @@ function RunDetail({ run, now, onRefresh }: { run: Run; now: Date; onRefresh: ()
               onPress={() => router.push(`/players/${host.id}`)}
             />
           )}
+          {isActive && run.nextRunId && (
+            <ListRow
+              icon={CalendarBlankIcon}
+              title="Repeats weekly"
+              subtitle="See the next one"
+              onPress={() => router.push(`/runs/${run.nextRunId}`)}
+            />
+          )}
         </ListCard>
       </Column>
       <RunPlayersSection run={run} onInvite={openInvitations} />

@@ -1,6 +1,6 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildCourtSummary, buildProfile } from '../../../test/fixtures';
+import { buildCourtPage, buildCourtSummary, buildProfile } from '../../../test/fixtures';
 import { renderApp } from '../../../test/render-app';
 import { buildRun } from '../../../test/run-fixtures';
 
@@ -25,6 +25,23 @@ describe('CreateRunScreen', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Post run' }));
 
     await waitFor(() => expect(api.getInputs('createRun')).toMatchObject([{ isWeekly: true, isHostPlaying: true }]));
+  });
+
+  it('returns to the court picker after adding a missing court', async () => {
+    const courts = [];
+    const { court } = buildCourtPage();
+    const addCourt = () => {
+      courts.push(court);
+      return court;
+    };
+    await renderApp('/runs/new', { routes: { searchCourts: () => ({ courts }), addCourt } });
+    fireEvent.press(await screen.findByRole('button', { name: 'Court: Pick a court' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Add a missing court' }));
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'The Cage');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save court' }));
+
+    expect(await screen.findByRole('button', { name: /^The Cage/ })).toBeOnTheScreen();
   });
 
   it('shows a refused start time beside its field', async () => {
