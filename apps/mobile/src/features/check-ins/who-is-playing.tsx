@@ -2,7 +2,7 @@ import type { CourtPresence } from '@streetball/core/contract/check-ins';
 import { router } from 'expo-router';
 import { BasketballIcon } from 'phosphor-react-native/src/icons/Basketball';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ViewStyle } from 'react-native';
 import { Avatar } from '../../ui/avatar';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -11,15 +11,19 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { formatDuration } from '../../ui/time';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useNow } from '../../ui/use-now';
 
 const AVATAR_SIZE = 44;
-const CELL_STYLE = { width: 62, alignItems: 'center', gap: 4 } as const;
+
+function useCellStyle(): ViewStyle {
+  return { width: useIsLargeText() ? 110 : 62, alignItems: 'center', gap: 4 };
+}
 
 function UnnamedPlayersCell({ count }: { count: number }): ReactNode {
   const backgroundColor = useTheme().colors.surfaceRaised;
   return (
-    <Column accessible aria-label={`${count} not named`} style={CELL_STYLE}>
+    <Column accessible aria-label={`${count} not named`} style={useCellStyle()}>
       <Column
         align="center"
         justify="center"
@@ -38,6 +42,7 @@ function UnnamedPlayersCell({ count }: { count: number }): ReactNode {
 
 export function WhoIsPlaying({ presence }: { presence: CourtPresence }): ReactNode {
   const now = useNow();
+  const cellStyle = useCellStyle();
   const { players, playerCount, checkInExpiresAt } = presence;
   if (playerCount === 0) {
     return (
@@ -69,7 +74,7 @@ export function WhoIsPlaying({ presence }: { presence: CourtPresence }): ReactNo
         contentContainerStyle={{ gap: 2, paddingHorizontal: 6 }}
       >
         {players.map(({ id, displayName }) => (
-          <Touchable key={id} style={CELL_STYLE} onPress={() => router.push(`/players/${id}`)}>
+          <Touchable key={id} style={cellStyle} onPress={() => router.push(`/players/${id}`)}>
             <Avatar id={id} name={displayName} size={AVATAR_SIZE} />
             <Text variant="caption" size={12} color="text" numberOfLines={1} style={{ maxWidth: '100%' }}>
               {displayName}

@@ -7,8 +7,8 @@ import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import type { ReactNode } from 'react';
 import { usePlatform } from '../../platform/platform';
-import { Button, IconButton } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { useSheets } from '../../ui/sheets-provider';
 import { showErrorToast } from '../../ui/toast';
 import { CheckInButton } from '../check-ins/check-in-button';
@@ -32,7 +32,7 @@ export function CourtActions({ court, presence }: Pick<CourtPage, 'court' | 'pre
     onPress: () => router.push({ pathname: path, params: { courtId: court.id } }),
   }));
   return (
-    <Row>
+    <ButtonRow>
       <CheckInButton court={court} presence={presence} />
       <Button
         flex={1}
@@ -41,12 +41,14 @@ export function CourtActions({ court, presence }: Pick<CourtPage, 'court' | 'pre
         icon={PlusIcon}
         onPress={() => showActions('Host here', hostingActions)}
       />
-      <IconButton
-        label="Directions"
-        icon={NavigationArrowIcon}
-        isFilled
-        onPress={() => void openUrl(map.getDirectionsUrl(court)).catch(showErrorToast)}
-      />
-    </Row>
+      <Column justify="center">
+        <IconButton
+          label="Directions"
+          icon={NavigationArrowIcon}
+          isFilled
+          onPress={() => void openUrl(map.getDirectionsUrl(court)).catch(showErrorToast)}
+        />
+      </Column>
+    </ButtonRow>
   );
 }

@@ -28,6 +28,7 @@ import { CourtAboutSection } from './court-about-section';
 import { CourtActions } from './court-actions';
 import { CourtHeader } from './court-header';
 import { CourtPinnedHeader } from './court-pinned-header';
+import { CourtSkeleton } from './court-skeleton';
 import { buildScheduledItems, ScheduledRow } from './scheduled-items';
 
 /** The scroll offset at which the header's buttons are out of view. */
@@ -124,7 +125,7 @@ export function CourtScreen(): ReactNode {
   const { courtId } = useLocalSearchParams<{ courtId: string }>();
   const query = useCourtPage(courtId);
   return (
-    <QueryScreen query={query} title="Court">
+    <QueryScreen query={query} title="Court" skeleton={<CourtSkeleton />}>
       {(page) => <CourtPageView page={page} onRefresh={query.refetch} />}
     </QueryScreen>
   );

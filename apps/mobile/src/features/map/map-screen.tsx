@@ -1,12 +1,11 @@
 import type { Coordinates } from '@streetball/core/rules/geography';
 import { useState, type ReactNode } from 'react';
-import { Screen } from '../../ui/screen';
-import { DetailSkeleton } from '../../ui/skeleton';
 import { useDebouncedValue } from '../../ui/use-debounced-value';
 import { useProfile } from '../auth/account-provider';
 import { useLocation } from '../location/location-provider';
 import { AreaView } from './area-view';
 import { LocationPrompt } from './location-prompt';
+import { MapSkeleton } from './map-skeleton';
 
 /** Centres on the device's position, else on the home court, else on a court that the player searches for. */
 export function MapScreen(): ReactNode {
@@ -18,12 +17,6 @@ export function MapScreen(): ReactNode {
   const hasDelayElapsed = useDebouncedValue(permission !== null);
   const canShowCenter = position !== null || (center !== null && hasDelayElapsed);
 
-  if (permission === null || (isLocating && !canShowCenter)) {
-    return (
-      <Screen kind="tab" title="Find a run">
-        <DetailSkeleton />
-      </Screen>
-    );
-  }
+  if (permission === null || (isLocating && !canShowCenter)) return <MapSkeleton />;
   return center ? <AreaView initialCenter={center} /> : <LocationPrompt onSelectCourt={setSearchedCourt} />;
 }

@@ -4,9 +4,9 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
+import { getErrorText } from '../../api/error-texts/error-texts';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { QueryFallback } from '../../ui/query-view';
 import { ListSkeleton } from '../../ui/skeleton';
 import type { MapAreaQuery } from './use-map-area';
 
@@ -30,18 +30,15 @@ export function NearbyStatus({
   onHostRun,
 }: NearbyStatusProps): ReactNode {
   const isOnline = useIsOnline();
-  if (!area) return <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />;
-  if (query.isFallback && query.error && isOnline) {
+  // Offline, the last cached area stands in for the requested one, under the Offline banner.
+  if (query.isFallback && query.error && (isOnline || !area)) {
     return (
-      <Notice
-        tone="danger"
-        icon={WarningCircleIcon}
-        title="Couldn’t load this area"
-        message="Tap to retry."
-        onPress={() => void query.refetch()}
-      />
+      <Notice icon={WarningCircleIcon} title="Couldn’t load this area" message={getErrorText(query.error)}>
+        <Button label="Retry" onPress={() => void query.refetch()} />
+      </Notice>
     );
   }
+  if (!area) return <ListSkeleton rowCount={3} leading="tile" />;
   if (hasActivity) return null;
   if (area.courts.length === 0) {
     return (

@@ -28,6 +28,7 @@ import { RunNotices } from './run-notices';
 import { RunPlayersSection } from './run-players-section';
 import { useRouteRun } from './run-queries';
 import { RunSidesSection } from './run-sides-section';
+import { RunSkeleton } from './run-skeleton';
 import { buildRunLink } from './run-text';
 import { advanceRun } from './run-timing';
 import { describeSkillRange } from './skill-range';
@@ -125,7 +126,7 @@ export function RunDetailScreen(): ReactNode {
   const query = useRouteRun();
   const now = useNow();
   return (
-    <QueryScreen query={query} title={TITLE}>
+    <QueryScreen query={query} title={TITLE} skeleton={<RunSkeleton />}>
       {(run) => <RunDetail run={advanceRun(run, now)} now={now} onRefresh={query.refetch} />}
     </QueryScreen>
   );

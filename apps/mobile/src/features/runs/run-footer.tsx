@@ -4,8 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow } from '../../ui/button';
 import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
 import { useCacheRun, useHandleRunEntry, useJoinRun } from './run-queries';
@@ -69,7 +68,7 @@ export function RunFooter({ run, onInvite }: { run: Run; onInvite: () => void })
           {ERROR_TEXTS[joinRefusalReason]}
         </Text>
       )}
-      <Row align="stretch">
+      <ButtonRow>
         {run.isJoined ? (
           <LeaveButton run={run} />
         ) : (
@@ -84,7 +83,7 @@ export function RunFooter({ run, onInvite }: { run: Run; onInvite: () => void })
         )}
         {hasWaitlistButton && <WaitlistButton run={run} />}
         {hasInviteButton && <Button label="Invite players" flex={1} onPress={onInvite} />}
-      </Row>
+      </ButtonRow>
     </>
   );
 }

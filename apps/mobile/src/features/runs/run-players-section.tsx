@@ -3,7 +3,7 @@ import { isRunActive } from '@streetball/core/rules/runs';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Avatar } from '../../ui/avatar';
 import { joinDetails } from '../../ui/format';
 import { Icon } from '../../ui/icon';
@@ -12,13 +12,20 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useJoinRun } from './run-queries';
 import { describeRemainingCapacity } from './run-text';
 import { useSelectRunPlayer } from './use-select-run-player';
 
 const AVATAR_SIZE = 52;
-const COLUMN_COUNT = 5;
-const CELL_STYLE = { width: `${100 / COLUMN_COUNT}%`, alignItems: 'center', gap: 4, paddingHorizontal: 2 } as const;
+
+function useColumnCount(): number {
+  return useIsLargeText() ? 3 : 5;
+}
+
+function useCellStyle(): ViewStyle {
+  return { width: `${100 / useColumnCount()}%`, alignItems: 'center', gap: 4, paddingHorizontal: 2 };
+}
 
 function PlaceholderAvatar({ isOccupied }: { isOccupied: boolean }): ReactNode {
   const { colors } = useTheme();
@@ -39,7 +46,7 @@ function PlaceholderAvatar({ isOccupied }: { isOccupied: boolean }): ReactNode {
 
 function UnnamedPlayerCell(): ReactNode {
   return (
-    <View style={CELL_STYLE}>
+    <View style={useCellStyle()}>
       <PlaceholderAvatar isOccupied />
       <Text variant="caption" size={12}>
         Player
@@ -50,20 +57,21 @@ function UnnamedPlayerCell(): ReactNode {
 
 function EmptyCell({ run, onInvite }: { run: Run; onInvite: () => void }): ReactNode {
   const joinRun = useJoinRun();
+  const cellStyle = useCellStyle();
   const avatar = <PlaceholderAvatar isOccupied={false} />;
   if (run.isHost || run.isJoined) {
     return (
-      <Touchable aria-label="Open spot: invite a player" style={CELL_STYLE} onPress={onInvite}>
+      <Touchable aria-label="Open spot: invite a player" style={cellStyle} onPress={onInvite}>
         {avatar}
       </Touchable>
     );
   }
-  if (run.joinRefusalReason !== null) return <View style={CELL_STYLE}>{avatar}</View>;
+  if (run.joinRefusalReason !== null) return <View style={cellStyle}>{avatar}</View>;
   return (
     <Touchable
       aria-label="Open spot: take it"
       disabled={joinRun.isPending}
-      style={CELL_STYLE}
+      style={cellStyle}
       onPress={() => joinRun.mutate({ runId: run.id })}
     >
       {avatar}
@@ -97,11 +105,13 @@ function describePlayerCount({ status, playerCount, playerCap }: Run): string {
 
 export function RunPlayersSection({ run, onInvite }: { run: Run; onInvite: () => void }): ReactNode {
   const selectPlayer = useSelectRunPlayer(run);
+  const columnCount = useColumnCount();
+  const cellStyle = useCellStyle();
   const { players, playerCount, playerCap } = run;
   const isActive = isRunActive(run.status);
   // Empty cells complete the last row only, so that a large cap does not push the note off the screen.
   const cellCount = isActive
-    ? Math.min(playerCap, COLUMN_COUNT * Math.ceil((playerCount + 1) / COLUMN_COUNT))
+    ? Math.min(playerCap, columnCount * Math.ceil((playerCount + 1) / columnCount))
     : playerCount;
   return (
     <Section
@@ -116,7 +126,7 @@ export function RunPlayersSection({ run, onInvite }: { run: Run; onInvite: () =>
       {isActive && <CapacityBar run={run} />}
       <Row wrap gap={0} align="flex-start" style={{ rowGap: 14, marginHorizontal: -4 }}>
         {players.map((player) => (
-          <Touchable key={player.id} style={CELL_STYLE} onPress={() => selectPlayer(player)}>
+          <Touchable key={player.id} style={cellStyle} onPress={() => selectPlayer(player)}>
             <Avatar id={player.id} name={player.displayName} size={AVATAR_SIZE} />
             <Column align="center" style={{ maxWidth: '100%' }}>
               <Text variant="caption" size={12} color="text" numberOfLines={1}>

@@ -11,6 +11,7 @@ import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useProfile } from '../auth/account-provider';
 import { useCacheRun } from './run-queries';
 
@@ -18,9 +19,10 @@ const SIDE_LETTERS = 'ABCDEF';
 
 function SideCard({ side, letter }: { side: Run['sides'][number]; letter: string }): ReactNode {
   const viewerId = useProfile().id;
+  const flexBasis = useIsLargeText() ? '100%' : '45%';
   const isOwnSide = side.players.some((player) => player.id === viewerId);
   return (
-    <Card tone={isOwnSide ? 'accent' : undefined} gap={10} style={{ flexGrow: 1, flexBasis: '45%' }}>
+    <Card tone={isOwnSide ? 'accent' : undefined} gap={10} style={{ flexGrow: 1, flexBasis }}>
       <Column>
         <Text variant="heading" size={20} color={isOwnSide ? 'accentText' : 'text'}>
           {`Team ${letter}${isOwnSide ? ' · you' : ''}`}
