@@ -6,15 +6,17 @@ import { RADII } from '../../ui/theme';
 
 const CARD_COUNT = 3;
 
+type CompetitorCardsSkeletonProps = PropsWithChildren<{ kind?: 'player' | 'team' }>;
+
 /** The shape of a list of team or offer cards. Children are placeholders above the list. */
-export function CompetitorCardsSkeleton({ children }: PropsWithChildren): ReactNode {
+export function CompetitorCardsSkeleton({ kind = 'player', children }: CompetitorCardsSkeletonProps): ReactNode {
   return (
     <Skeleton>
       {children}
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} gap={12}>
           <Row gap={12}>
-            <SkeletonBlock width={44} height={44} radius={RADII.pill} />
+            <SkeletonBlock width={44} height={44} radius={kind === 'team' ? RADII.control : RADII.pill} />
             <Column flex={1} gap={6}>
               <SkeletonBlock width="45%" height={14} />
               <SkeletonBlock width="70%" height={12} />

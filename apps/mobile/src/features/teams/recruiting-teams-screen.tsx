@@ -35,7 +35,7 @@ export function RecruitingTeamsScreen(): ReactNode {
   const query = useApiQuery('listRecruitingTeams', position, { topics: ['account:teams'], keepsPreviousData: true });
   return (
     <Screen title="Recruiting nearby" gap={10} onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<CompetitorCardsSkeleton />}>
+      <QueryView query={query} skeleton={<CompetitorCardsSkeleton kind="team" />}>
         {({ center, teams }) => {
           if (!center) return <LocationNeededState subject="teams" />;
           if (teams.length > 0) return teams.map((team) => <RecruitingTeamCard key={team.id} team={team} />);

@@ -75,7 +75,7 @@ export function TeamsScreen(): ReactNode {
         hasCreateButton && <IconButton label="Create team" icon={PlusIcon} variant="primary" onPress={openCreateTeam} />
       }
     >
-      <QueryView query={query} skeleton={<CompetitorCardsSkeleton />}>
+      <QueryView query={query} skeleton={<CompetitorCardsSkeleton kind="team" />}>
         {({ teams }) => <TeamSections teams={teams} />}
       </QueryView>
     </Screen>

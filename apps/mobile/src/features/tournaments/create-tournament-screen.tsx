@@ -1,6 +1,5 @@
 import type { CourtSummary } from '@streetball/core/contract/courts';
 import { DAY_MS } from '@streetball/core/rules/durations';
-import type { Format } from '@streetball/core/rules/rating';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -9,22 +8,17 @@ import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { FormTextField } from '../../ui/text-field';
 import { useProfile } from '../auth/account-provider';
 import { CourtField } from '../courts/court-field';
 import { InitialCourt } from '../courts/initial-court';
+import { FormatField } from '../matches/format-field';
 import { NAME_FIELD_PROPS, SizeField, StartField, TOURNAMENT_FIELDS_BY_ERROR_CODE } from './tournament-fields';
 import { useCacheTournament } from './tournament-queries';
 import { AGE_REFUSAL_TEXT } from './tournament-text';
 
 const TITLE = 'New tournament';
-const FORMAT_OPTIONS: { value: Format; label: string }[] = [
-  { value: '1v1', label: '1v1 solo' },
-  { value: '3v3', label: '3v3 teams' },
-];
 
 function CreateTournamentForm({ initialCourt }: { initialCourt: CourtSummary | null }): ReactNode {
   const platform = usePlatform();
@@ -65,13 +59,7 @@ function CreateTournamentForm({ initialCourt }: { initialCourt: CourtSummary | n
           form.setValue('courtId', selectedCourt.id, CHANGE_OPTIONS);
         }}
       />
-      <Field label="Format">
-        <SegmentedControl
-          options={FORMAT_OPTIONS}
-          value={format}
-          onChange={(value) => form.setValue('format', value, CHANGE_OPTIONS)}
-        />
-      </Field>
+      <FormatField value={format} onChange={(value) => form.setValue('format', value, CHANGE_OPTIONS)} />
       <StartField
         value={startsAt}
         timeZone={court?.timeZone ?? platform.timeZone}

@@ -20,10 +20,12 @@
   padding: 0 1rem 0.5rem;
   overflow-x: auto;
 }
+/* Two rounds fit side by side on a phone. The first row holds the heading. */
 .round {
-  display: flex;
-  flex: 1 0 11.5rem;
-  flex-direction: column;
+  display: grid;
+  flex: 1 0 10rem;
+  grid-template: auto / minmax(0, 1fr);
+  grid-auto-rows: 1fr;
   min-width: 0;
 }
 .round h3 {
@@ -38,7 +40,6 @@
 .game-cell {
   position: relative;
   display: flex;
-  flex: 1;
   align-items: center;
   padding-block: 0.5rem;
 }
@@ -71,7 +72,7 @@
 .game {
   flex: 1;
   min-width: 0;
-  padding: 0.25rem 0.75rem;
+  padding: 0.25rem 0.625rem;
   border: 1px solid var(--border);
   border-radius: 14px;
   background: var(--surface);
@@ -79,21 +80,22 @@
 .side {
   display: flex;
   align-items: center;
-  gap: 0.5rem;
+  gap: 0.375rem;
   min-height: 2.25rem;
-  font-size: 0.9375rem;
+  font-size: 0.875rem;
 }
 .side-seed {
   flex: none;
-  width: 1.25rem;
+  width: 1rem;
   color: var(--text-muted);
   font-size: 0.8125rem;
 }
 .side-name {
   flex: 1;
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  min-width: 0;
+  padding-block: 0.125rem;
+  line-height: 1.2;
+  overflow-wrap: anywhere;
 }
 .side-score {
   flex: none;

@@ -19,6 +19,9 @@ h1 {
   white-space: pre-line;
   text-transform: uppercase;
 }
+h1.long-heading {
+  font-size: clamp(1.75rem, 9vw, 3rem);
+}
 h1,
 .subheading,
 .stores p {
