@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { createTestCourt, TEST_POSITION } from '../../../test/factories/courts';
+import { createTestCourt, getPositionNorth, TEST_POSITION } from '../../../test/factories/courts';
 import {
   createModeratedMatch,
   createModeratedResult,
@@ -51,6 +51,17 @@ describe('editCourt', () => {
     const moderator = await performCourtAction(server, 'editCourt', await createCourt(server), { details });
 
     expect((await moderator.call('listAuditEntries')).entries[0].summary).toBe('Changed: hoops');
+  });
+
+  it.for([
+    [0.5, 'Changed: nothing'],
+    [2, 'Changed: position'],
+  ])('logs a position %s m away as "%s"', async ([distanceMeters, expectedSummary], { server }) => {
+    const input = { details: {}, position: getPositionNorth(distanceMeters) };
+
+    const moderator = await performCourtAction(server, 'editCourt', await createCourt(server), input);
+
+    expect((await moderator.call('listAuditEntries')).entries[0].summary).toBe(expectedSummary);
   });
 });
 

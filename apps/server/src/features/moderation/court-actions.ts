@@ -1,6 +1,7 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import type { ModeratedCourt } from '@streetball/core/contract/moderation-views';
 import type { RouteParsedInput } from '@streetball/core/contract/routes';
+import { calculateDistanceMeters } from '@streetball/core/rules/geography';
 import type { ModerationActionType } from '@streetball/core/rules/moderation';
 import type { ServerContext } from '../../infrastructure/context';
 import type { TransactionContext } from '../../infrastructure/database/transaction';
@@ -24,6 +25,9 @@ interface CourtAction {
   allowedStatuses: ModeratedCourt['status'][];
   apply: (transaction: TransactionContext, court: ModeratedCourt) => Promise<string | undefined> | Promise<void>;
 }
+
+/** A map reports its initial centre with a rounding error, which is not a move. */
+const MIN_MOVE_DISTANCE_METERS = 1;
 
 const DETAIL_LABELS = {
   name: 'name',
@@ -62,11 +66,12 @@ export function editCourt(context: ServerContext, viewer: Viewer, input: RoutePa
     allowedStatuses: ['listed', 'hidden'],
     async apply(transaction, court) {
       await saveCourtDetails(transaction, court, details);
-      if (position) await setCourtPosition(transaction, court, position);
+      const isMoved = position !== undefined && calculateDistanceMeters(court, position) >= MIN_MOVE_DISTANCE_METERS;
+      if (isMoved) await setCourtPosition(transaction, court, position);
       const changedLabels: string[] = (Object.keys(details) as (keyof typeof details)[])
         .filter((key) => details[key] !== court[key])
         .map((key) => DETAIL_LABELS[key]);
-      if (position) changedLabels.push('position');
+      if (isMoved) changedLabels.push('position');
       return `Changed: ${changedLabels.join(', ') || 'nothing'}`;
     },
   });
