@@ -11,7 +11,7 @@ async function openProfile({ openApp, signInAs }: ScenarioContext, viewerName, p
 
 async function openMenu(context: ScenarioContext) {
   const page = await openProfile(context, 'JayRock', 'MikaB');
-  await page.getByRole('button', { name: 'Report or block' }).click();
+  await page.getByRole('button', { name: 'Player options' }).click();
   return page;
 }
 

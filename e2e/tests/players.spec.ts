@@ -17,7 +17,7 @@ test('blocking from a profile replaces Message and Challenge with Unblock', asyn
   const { id } = await createTestPlayer(server, { displayName: 'Big Sol' });
   const page = await openApp(await createTestPlayer(server), { path: `/players/${id}` });
 
-  await page.getByRole('button', { name: 'Report or block' }).click();
+  await page.getByRole('button', { name: 'Player options' }).click();
   await page.getByRole('button', { name: /^Block/ }).click();
   await page.getByRole('button', { name: 'Block', exact: true }).click();
 
@@ -42,7 +42,7 @@ test("a report from a profile appears in a moderator's open queue", async ({ ser
   await expect(moderatorPage.getByText('All clear')).toBeVisible();
   const page = await openApp(await createTestPlayer(server), { path: `/players/${id}` });
 
-  await page.getByRole('button', { name: 'Report or block' }).click();
+  await page.getByRole('button', { name: 'Player options' }).click();
   await page.getByRole('button', { name: 'Tell the moderators' }).click();
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
   await page.getByRole('button', { name: 'Send report' }).click();

@@ -5,12 +5,13 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../../api/connectivity';
 import { IconButton } from '../../ui/button';
-import { Divider, Row } from '../../ui/layout';
+import { Column, Divider, Row } from '../../ui/layout';
 import { getUsableData, QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
-import { RADII } from '../../ui/theme';
+import { RADII, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { usePushPrompt } from '../notifications/use-push-prompt';
 import { useOutboxEntries } from './chat-provider';
 import { useThread } from './chat-queries';
@@ -27,18 +28,22 @@ const SKELETON_BUBBLE_WIDTHS = ['55%', '40%', '70%', '50%', '35%'] as const;
 
 function ThreadSkeleton(): ReactNode {
   return (
-    <Skeleton>
-      {SKELETON_BUBBLE_WIDTHS.map((width, index) => (
-        <Row key={width} justify={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
-          <SkeletonBlock width={width} height={40} radius={RADII.card} />
-        </Row>
-      ))}
-    </Skeleton>
+    <Column flex={1} justify="flex-end">
+      <Skeleton>
+        {SKELETON_BUBBLE_WIDTHS.map((width, index) => (
+          <Row key={width} justify={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
+            <SkeletonBlock width={width} height={40} radius={RADII.card} />
+          </Row>
+        ))}
+        <SkeletonBlock height={TOUCH_TARGET_SIZE} radius={RADII.pill} />
+      </Skeleton>
+    </Column>
   );
 }
 
 function ThreadView({ thread }: { thread: Thread }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const promptForPush = usePushPrompt();
   const { showThreadActions } = useThreadActions(thread);
@@ -62,7 +67,7 @@ function ThreadView({ thread }: { thread: Thread }): ReactNode {
         }
         isScrollable={false}
       >
-        {thread.match ? <ThreadMatchCard match={thread.match} /> : <Divider />}
+        {thread.match ? <ThreadMatchCard match={thread.match} /> : isOnline && <Divider />}
         <MessageList thread={thread} listRef={listRef} />
         <ThreadFooter thread={thread} onQueued={handleQueuedMessage} />
       </Screen>

@@ -9,6 +9,7 @@ import { PagedList } from '../../ui/paged-list';
 import { UnavailableState } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { ListSkeleton } from '../../ui/skeleton';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { useProfile } from '../auth/account-provider';
 import { openCase } from './open-case';
@@ -51,6 +52,7 @@ function ReportList({ status }: { status: 'open' | 'resolved' }): ReactNode {
       getItems={(page) => page.reports}
       keyExtractor={(report) => report.id}
       renderItem={({ item }) => <ReportRow report={item} />}
+      skeleton={<ListSkeleton leading="tile" />}
       emptyState={<EmptySegment segment={status} />}
     />
   );

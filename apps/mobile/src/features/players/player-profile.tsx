@@ -3,6 +3,7 @@ import { DELETED_PLAYER_NAME } from '@streetball/core/rules/display-name';
 import { getSkillLabel } from '@streetball/core/rules/skill';
 import { router } from 'expo-router';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
+import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
@@ -10,7 +11,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { joinDetails } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
-import { List, ListRow } from '../../ui/list-row';
+import { List, ListCard, ListRow } from '../../ui/list-row';
 import { navigateBack } from '../../ui/screen-header';
 import { Section } from '../../ui/section';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
@@ -98,6 +99,16 @@ export function PlayerProfile({ page, children }: PropsWithChildren<{ page: Play
         {!(page.isSelf && isUnderSixteen) && <RatingCard overview={rating} />}
       </Column>
       {schedule && <MyScheduleSection schedule={schedule} />}
+      {page.isSelf && !isUnderSixteen && (
+        <ListCard>
+          <ListRow
+            icon={TrophyIcon}
+            title="My tournaments"
+            subtitle="Host one, or look back at a bracket"
+            onPress={() => router.push('/tournaments')}
+          />
+        </ListCard>
+      )}
       <RecentMatchesSection player={page} />
       <CrownsSection crowns={crowns} />
       <TitleList titles={titles} />

@@ -7,8 +7,7 @@ import { GavelIcon } from 'phosphor-react-native/src/icons/Gavel';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
 import type { ReactNode } from 'react';
-import { Button, IconButton } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { QueryScreen } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { useSheets } from '../../ui/sheets-provider';
@@ -18,6 +17,7 @@ import { useBlockPlayer } from '../blocks/use-block-player';
 import { useOpenDirectMessage } from '../chat/use-open-direct-message';
 import { openCase } from '../moderation/open-case';
 import { openReportForm } from '../reports/open-report-form';
+import { useTeamInvitationActions } from '../teams/use-team-invitation-actions';
 import { PlayerProfile, PlayerProfileSkeleton } from './player-profile';
 import { usePlayerPage } from './use-player-page';
 
@@ -27,10 +27,12 @@ function PlayerMenuButton({ page }: { page: Exclude<PlayerPage, { status: 'delet
   const { showActions } = useSheets();
   const { isModerator } = useProfile();
   const { blockPlayer, unblockPlayer, isPending } = useBlockPlayer();
+  const invitationActions = useTeamInvitationActions(page);
   const { id, displayName } = page;
 
   function showMenu(): void {
     showActions(displayName, [
+      ...(page.status === 'active' && !page.isBlocked ? invitationActions : []),
       isModerator && { label: 'Moderate', icon: GavelIcon, onPress: () => openCase('user', id) },
       {
         label: 'Report',
@@ -49,7 +51,7 @@ function PlayerMenuButton({ page }: { page: Exclude<PlayerPage, { status: 'delet
           },
     ]);
   }
-  return <IconButton label="Report or block" icon={DotsThreeIcon} isLoading={isPending} onPress={showMenu} />;
+  return <IconButton label="Player options" icon={DotsThreeIcon} isLoading={isPending} onPress={showMenu} />;
 }
 
 function BlockedFooter({ player }: { player: ActivePlayerPage }): ReactNode {
@@ -69,7 +71,7 @@ function ContactFooter({ player }: { player: ActivePlayerPage }): ReactNode {
   const { isUnderSixteen } = useProfile();
   const { openDirectMessage, pendingPlayerId } = useOpenDirectMessage();
   return (
-    <Row>
+    <ButtonRow>
       <Button
         label="Message"
         icon={ChatCircleIcon}
@@ -85,7 +87,7 @@ function ContactFooter({ player }: { player: ActivePlayerPage }): ReactNode {
         isDisabled={isUnderSixteen}
         onPress={() => router.push({ pathname: '/offers/new', params: { format: '1v1', opponentId: player.id } })}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 

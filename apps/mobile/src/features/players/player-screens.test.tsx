@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/fixtures';
 import { buildPlayerPage, PLAYER } from '../../../test/player-fixtures';
 import { renderApp } from '../../../test/render-app';
+import { buildTeamPage } from '../../../test/team-fixtures';
 
 const PROFILE_PATH = `/players/${PLAYER.id}`;
 
@@ -36,12 +37,28 @@ describe('PlayerScreen', () => {
       routes: { getPlayer: () => buildPlayerPage(), blockPlayer: () => ({}) },
     });
 
-    await pressButton('Report or block');
+    await pressButton('Player options');
     await pressButton(/^Block/);
     await screen.findByText('Block MikaB?');
     await pressButton('Block');
 
     await waitFor(() => expect(api.getInputs('blockPlayer')).toEqual([{ playerId: PLAYER.id }]));
+  });
+
+  it('invites the player to a team that the viewer captains', async () => {
+    const team = buildTeamPage({ isCaptain: true, viewerStatus: 'active' });
+    const { api } = await renderApp(PROFILE_PATH, {
+      routes: {
+        getPlayer: () => buildPlayerPage(),
+        listMyTeams: () => ({ teams: [team] }),
+        inviteTeamMember: () => ({}),
+      },
+    });
+    await pressButton('Player options');
+
+    await pressButton('Invite to Glass Cleaners');
+
+    await waitFor(() => expect(api.getInputs('inviteTeamMember')).toEqual([{ teamId: team.id, playerId: PLAYER.id }]));
   });
 
   it('explains a deleted account', async () => {

@@ -25,6 +25,15 @@ describe('ProfileScreen', () => {
     expect(screen.queryAllByRole('button', { name: 'Moderation' })).toHaveLength(expectedCount);
   });
 
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('with isUnderSixteen %s has %i links to tournaments', async (isUnderSixteen, expectedCount) => {
+    await renderProfile({ isUnderSixteen });
+
+    expect(screen.queryAllByText('My tournaments')).toHaveLength(expectedCount);
+  });
+
   it('prompts a player under 16 for a missing home court', async () => {
     await renderProfile({ isUnderSixteen: true });
 
