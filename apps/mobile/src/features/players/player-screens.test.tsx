@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildProfile } from '../../../test/fixtures';
 import { buildPlayerPage, PLAYER } from '../../../test/player-fixtures';
 import { renderApp } from '../../../test/render-app';
@@ -47,13 +48,16 @@ describe('PlayerScreen', () => {
 
   it('invites the player to a team that the viewer captains', async () => {
     const team = buildTeamPage({ isCaptain: true, viewerStatus: 'active' });
-    const { api } = await renderApp(PROFILE_PATH, {
+    // The tabs load the viewer's teams before a profile opens.
+    const { api } = await renderApp('/teams', {
       routes: {
         getPlayer: () => buildPlayerPage(),
         listMyTeams: () => ({ teams: [team] }),
         inviteTeamMember: () => ({}),
       },
     });
+    await screen.findByText('Glass Cleaners');
+    act(() => router.push(PROFILE_PATH));
     await pressButton('Player options');
 
     await pressButton('Invite to Glass Cleaners');
