@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { authenticateToken } from './features/auth/sessions';
 import { FEATURES } from './features/features';
 import { createContext, type ServerContext, type ServerDependencies } from './infrastructure/context';
+import { endPoolWhenIdle } from './infrastructure/database/end-pool';
 import { assertDatabaseMigrated } from './infrastructure/database/migrate';
 import { drainRequests, startListening, type ListenAddress } from './infrastructure/http/http-lifecycle';
 import { createHttpServer } from './infrastructure/http/http-server';
@@ -38,7 +39,7 @@ export function createServer(dependencies: ServerDependencies): Server {
     },
     async stop() {
       await Promise.all([realtime.stop(), drainRequests(http), jobSupervisor?.stop()]);
-      await context.pool.end();
+      await endPoolWhenIdle(context.pool);
     },
   };
 }
