@@ -12,7 +12,7 @@ const BROWSER_ONLY_RULES = [
 
 /** Returns one line for each element that fails a WCAG A or AA rule. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
   const rules = Object.fromEntries(BROWSER_ONLY_RULES.map((id) => [id, { enabled: false }]));
   return page.evaluate(
     async (options) => {

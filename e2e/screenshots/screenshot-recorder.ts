@@ -1,7 +1,7 @@
 import { expect, type Browser, type Page } from '@playwright/test';
 import type { TestServer } from '@streetball/server/test/test-server';
 import { fileURLToPath } from 'node:url';
-import { updateDevice } from '../support/phone';
+import { switchColorScheme, updateDevice } from '../support/phone';
 import { findAccessibilityViolations } from './accessibility';
 import { writeContactSheets, type Screenshot } from './contact-sheet';
 import { findLayoutFaults } from './layout-faults';
@@ -40,7 +40,7 @@ export function createScreenshotRecorder(server: TestServer, groupName: string) 
 
   async function captureThemes(page: Page, name: string) {
     for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
+      await switchColorScheme(page, colorScheme);
       await captureVariant(page, name, colorScheme);
       expect.soft(await findAccessibilityViolations(page), `Accessibility of ${name} (${colorScheme})`).toEqual([]);
     }
@@ -56,7 +56,7 @@ export function createScreenshotRecorder(server: TestServer, groupName: string) 
       await captureVariant(page, name, 'large-text');
       await updateDevice(page, { fontScale: 1 });
 
-      await page.emulateMedia({ colorScheme: 'dark' });
+      await switchColorScheme(page, 'dark');
       await page.setViewportSize(SMALLEST_VIEWPORT);
       await showLongestNames(page, server);
       await captureVariant(page, name, 'narrow');

@@ -2,11 +2,13 @@ import type { Browser, Page } from '@playwright/test';
 import type { TestPlayer } from '@streetball/server/test/factories/players';
 import type { TestServer } from '@streetball/server/test/test-server';
 
+type ColorScheme = 'dark' | 'light';
+
 export interface PhoneOptions {
   path?: string;
   /** Overrides of the simulated device state in `apps/mobile/dev/preview-settings.ts`. */
   device?: object;
-  colorScheme?: 'dark' | 'light';
+  colorScheme?: ColorScheme;
   width?: number;
   deviceScaleFactor?: number;
 }
@@ -55,4 +57,20 @@ export function updateDevice(page: Page, device: object) {
     localStorage.setItem('preview', JSON.stringify({ ...JSON.parse(localStorage.getItem('preview')), ...changes }));
     window.dispatchEvent(new Event('storage'));
   }, device);
+}
+
+async function emulateColorScheme(page: Page, colorScheme: ColorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // The media query's change event is dispatched with the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+export async function switchColorScheme(page: Page, colorScheme: ColorScheme) {
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  await emulateColorScheme(page, colorScheme);
+  // Chromium omits the change event if a render reads the media query before that frame.
+  while (await page.getByTestId(`phone-${otherScheme}`).isVisible()) {
+    await emulateColorScheme(page, otherScheme);
+    await emulateColorScheme(page, colorScheme);
+  }
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
 // As on a phone: no focus outline or scroll bars, a multiline input that grows with its text, and text that can be
 // narrower than its longest word.
@@ -10,10 +10,10 @@ const BROWSER_STYLES = `
   [dir="auto"] { min-width: 0 }
 `;
 
-/** Limits the preview to the width of a large phone. */
+/** Limits the preview to the width of a large phone. Its test id tells which theme the app has rendered. */
 export function PhoneFrame({ children }: PropsWithChildren): ReactNode {
   return (
-    <View style={{ flex: 1, alignItems: 'center', backgroundColor: '#70757D' }}>
+    <View testID={`phone-${useColorScheme()}`} style={{ flex: 1, alignItems: 'center', backgroundColor: '#70757D' }}>
       <style>{BROWSER_STYLES}</style>
       <View style={{ flex: 1, width: '100%', maxWidth: 430, overflow: 'hidden' }}>{children}</View>
     </View>

@@ -34,7 +34,7 @@ export function Input({ style, ...props }: InputProps): ReactNode {
   );
 }
 
-type TextFieldProps = FieldProps & InputProps & { icon?: IconComponent };
+type TextFieldProps = FieldProps & Omit<InputProps, 'onFocus' | 'onBlur'> & { icon?: IconComponent };
 
 export function TextField({ label, hint, error, icon, ...inputProps }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
