@@ -8,8 +8,8 @@ export function findLayoutFaults(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     // Display type has glyphs that are taller than its lines.
     const TOLERANCE_PX = 3;
-    // Longer words are names, addresses and links, which may have to break.
-    const MAX_UNBROKEN_WORD_LENGTH = 14;
+    // Longer words and numbers are names, addresses and links, which may have to break.
+    const UNBREAKABLE_WORD_PATTERN = /\b([a-z]{2,14}|\d{2,6})\b/gi;
 
     function findExceededBox(text: Element) {
       const rect = text.getBoundingClientRect();
@@ -33,26 +33,25 @@ export function findLayoutFaults(page: Page): Promise<string[]> {
     function findBrokenWord(text: Element) {
       const range = document.createRange();
       for (const node of [...text.childNodes].filter((child) => child.nodeType === Node.TEXT_NODE)) {
-        for (const { 0: word, index } of node.nodeValue.matchAll(/[\p{L}\d]+/gu)) {
+        for (const { 0: word, index } of node.nodeValue.matchAll(UNBREAKABLE_WORD_PATTERN)) {
           range.setStart(node, index);
           range.setEnd(node, index + word.length);
           const lineCount = new Set([...range.getClientRects()].map((rect) => rect.top)).size;
-          if (lineCount > 1 && word.length <= MAX_UNBROKEN_WORD_LENGTH) return word;
+          if (lineCount > 1) return word;
         }
       }
       return undefined;
     }
 
+    function isNarrowerThanOneLetter(text: Element) {
+      const { textOverflow, fontSize } = getComputedStyle(text);
+      const isTruncated = textOverflow === 'ellipsis' && text.scrollWidth > text.clientWidth;
+      return isTruncated && text.clientWidth < parseFloat(fontSize);
+    }
+
     function describeFault(text: Element) {
       if (findExceededBox(text)) return 'extends beyond its box';
-      const hasEllipsis = getComputedStyle(text).textOverflow === 'ellipsis';
-      if (
-        hasEllipsis &&
-        text.clientWidth < parseFloat(getComputedStyle(text).fontSize) &&
-        text.scrollWidth > text.clientWidth
-      ) {
-        return 'has no room';
-      }
+      if (isNarrowerThanOneLetter(text)) return 'has no room';
       const brokenWord = findBrokenWord(text);
       return brokenWord && `breaks inside "${brokenWord}"`;
     }

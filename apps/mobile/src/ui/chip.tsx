@@ -25,7 +25,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio', isFloat
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={{ minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' }}
+      style={{ minHeight: TOUCH_TARGET_SIZE, paddingVertical: 4, justifyContent: 'center' }}
     >
       <Row
         gap={6}
