@@ -1,20 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 import { getPositionNorth } from '@streetball/server/test/factories/courts';
-import { createTestPlayer, createTestPlayers } from '@streetball/server/test/factories/players';
-import { addUnderSixteenMember, createRecruitingTeam, createTestTeam } from '@streetball/server/test/factories/teams';
+import { createTestPlayer } from '@streetball/server/test/factories/players';
+import { createRecruitingTeam, createTeamOf, createTestTeam } from '@streetball/server/test/factories/teams';
 import { pressButton, pressButtons } from '../support/buttons';
+import { findRowId } from '../support/demo-city';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
 const ROUTE = 'teams/[teamId]';
 
 async function openTeam({ server, openApp, signInAs }: ScenarioContext, playerName, teamName, suffix = '') {
-  const team = await server.database
-    .selectFrom('teams')
-    .select('id')
-    .where('name', '=', teamName)
-    .orderBy('createdAt')
-    .executeTakeFirstOrThrow();
-  return openApp(await signInAs(playerName), { path: `/teams/${team.id}${suffix}` });
+  const teamId = await findRowId(server, 'teams', 'name', teamName);
+  return openApp(await signInAs(playerName), { path: `/teams/${teamId}${suffix}` });
 }
 
 async function openPath({ openApp, signInAs }: ScenarioContext, playerName, path) {
@@ -30,15 +26,14 @@ async function searchPlayer(page: Page, name: string) {
   await page.getByLabel('Player name').fill(name);
 }
 
-/** A recruiting team whose invitations fill its roster, and a player who asked to join before that. */
-async function createFullTeam({ server, getCourtId }: ScenarioContext) {
-  const { captain, teamId } = await createTestTeam(server, 1, {
-    homeCourtId: await getCourtId('The Cage'),
-    isRecruiting: true,
-  });
-  const [requester, ...invitees] = await createTestPlayers(server, 8);
-  await requester.call('joinTeam', { teamId });
-  for (const { id: playerId } of invitees) await captain.call('inviteTeamMember', { teamId, playerId });
+/** Rook's recruiting team, whose invitations fill its roster. Marisol asked to join before that. */
+async function createFullTeam({ signInAs, getCourtId }: ScenarioContext) {
+  const details = { name: 'Full Court Press', homeCourtId: await getCourtId('The Cage'), isRecruiting: true };
+  const { captain, teamId } = await createTeamOf([await signInAs('Rook')], details);
+  await (await signInAs('Marisol')).call('joinTeam', { teamId });
+  for (const name of ['Ace', 'Zee', 'Moe', 'Lefty', 'Priya', 'Glide', 'TJay'] as const) {
+    await captain.call('inviteTeamMember', { teamId, playerId: (await signInAs(name)).id });
+  }
   return { captain, teamId };
 }
 
@@ -69,7 +64,7 @@ export const scenarios: Scenario[] = [
     name: 'create-errors',
     route: 'teams/new',
     async open({ server, openApp }) {
-      const page = await openApp(await createTestPlayer(server), { path: '/teams/new' });
+      const page = await openApp(await createTestPlayer(server, { displayName: 'Skip' }), { path: '/teams/new' });
       await page.getByLabel('Team name').fill('Night Shift');
       await page.getByRole('switch').click();
       await pressButton(page, 'Create team');
@@ -138,16 +133,16 @@ export const scenarios: Scenario[] = [
     route: ROUTE,
     async open(context) {
       const { teamId } = await createFullTeam(context);
-      return openPath(context, 'Rook', `/teams/${teamId}`);
+      return openPath(context, 'Buckets', `/teams/${teamId}`);
     },
   },
   {
     name: 'casual-only',
     route: ROUTE,
-    async open({ server, openApp }) {
-      const team = await createTestTeam(server);
-      await addUnderSixteenMember(server, team);
-      return openApp(team.captain, { path: `/teams/${team.teamId}` });
+    async open({ signInAs, openApp }) {
+      const members = [await signInAs('Lil Theo'), await signInAs('Rook'), await signInAs('Glide')];
+      const { captain, teamId } = await createTeamOf(members, { name: 'After School' });
+      return openApp(captain, { path: `/teams/${teamId}` });
     },
   },
   { name: 'edit', route: `${ROUTE}/edit`, open: (context) => openTeam(context, 'JayRock', 'Riverside Kings', '/edit') },

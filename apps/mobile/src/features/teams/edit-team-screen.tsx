@@ -1,12 +1,13 @@
 import type { TeamPage } from '@streetball/core/contract/rosters';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { useFormSubmission } from '../../api/use-form-submission';
 import { useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
-import { QueryScreen, UnavailableState } from '../../ui/query-view';
+import { EmptyState } from '../../ui/empty-state';
+import { QueryScreen } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { TEAM_FIELDS_BY_ERROR_CODE, TeamFields } from './team-fields';
@@ -43,7 +44,9 @@ export function EditTeamScreen(): ReactNode {
           <EditTeamForm team={team} />
         ) : (
           <Screen {...SCREEN_PROPS}>
-            <UnavailableState title={ERROR_TEXTS.forbidden} />
+            <EmptyState title={ERROR_TEXTS.forbidden} message="Only the captain can edit a team.">
+              <Button label="Open the team" onPress={() => router.dismissTo(`/teams/${team.id}`)} />
+            </EmptyState>
           </Screen>
         )
       }

@@ -26,6 +26,7 @@ export function TeamCard({ team, children }: PropsWithChildren<{ team: TeamListI
   const formatDistance = useFormatDistance();
   const isLargeText = useIsLargeText();
   const { homeCourt } = team;
+  const courtText = homeCourt && joinDetails(formatDistance(homeCourt), homeCourt.name);
   return (
     <Card gap={12}>
       <Touchable style={{ gap: 10 }} onPress={() => router.push(`/teams/${team.id}`)}>
@@ -33,13 +34,16 @@ export function TeamCard({ team, children }: PropsWithChildren<{ team: TeamListI
           competitor={team}
           subtitle={joinDetails(formatRecord(team), formatCount(team.memberCount, 'player'))}
         />
-        <Row wrap={isLargeText} justify="space-between">
+        <Row justify="space-between">
           <AvatarStack players={team.members} />
-          <Text variant="caption" numberOfLines={1} style={isLargeText ? undefined : { flex: 1 }}>
-            {homeCourt && joinDetails(formatDistance(homeCourt), homeCourt.name)}
-          </Text>
+          {!isLargeText && (
+            <Text variant="caption" numberOfLines={1} style={{ flex: 1 }}>
+              {courtText}
+            </Text>
+          )}
           <TeamStatusTag team={team} />
         </Row>
+        {isLargeText && homeCourt && <Text variant="caption">{courtText}</Text>}
       </Touchable>
       {children}
     </Card>

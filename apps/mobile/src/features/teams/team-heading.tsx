@@ -10,17 +10,20 @@ import { RADII } from '../../ui/theme';
 import { formatRecord } from '../ratings/rating-texts';
 
 const AVATAR_SIZE = 72;
+const MAX_LARGE_NAME_LENGTH = 16;
 
 export function TeamHeading({ team }: { team: TeamPage }): ReactNode {
   return (
     <Row gap={14}>
       <Avatar id={team.id} name={team.name} kind="team" size={AVATAR_SIZE} />
       <Column flex={1} gap={2}>
-        <Text variant="title" size={32}>
+        <Text variant="title" size={team.name.length > MAX_LARGE_NAME_LENGTH ? 26 : 32}>
           {team.name}
         </Text>
         <Row wrap style={{ rowGap: 4 }}>
-          <Text variant="caption">{joinDetails(`${formatRecord(team)} record`, team.homeCourt?.name)}</Text>
+          <Text variant="caption" numberOfLines={2}>
+            {joinDetails(`${formatRecord(team)} record`, team.homeCourt?.name)}
+          </Text>
           {team.isRecruiting && <Tag tone="success" label="Recruiting" />}
         </Row>
       </Column>

@@ -9,6 +9,7 @@ import { ListCard, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { useProfile } from '../auth/account-provider';
 import { CompetitorCardsSkeleton } from './competitor-cards-skeleton';
 import { InvitationButtons } from './invitation-buttons';
 import { TeamCard } from './team-card';
@@ -26,9 +27,11 @@ const openCreateTeam = (): void => router.push('/teams/new');
 const openRecruitingTeams = (): void => router.push('/teams/recruiting');
 
 function TeamSections({ teams }: { teams: TeamListItem[] }): ReactNode {
+  const { isUnderSixteen } = useProfile();
   if (teams.length === 0) {
+    const benefit = isUnderSixteen ? 'plan your games in the team chat' : 'take on 3v3 offers nearby';
     return (
-      <EmptyState title="You need two more" message="Start a team, invite your people and take on 3v3 offers nearby.">
+      <EmptyState title="You need two more" message={`Start a team, invite your people and ${benefit}.`}>
         <Button label="Create team" onPress={openCreateTeam} />
         <Button label={RECRUITING_LABEL} variant="link" onPress={openRecruitingTeams} />
       </EmptyState>

@@ -4,7 +4,7 @@ import { getRoundName, getShortRoundName } from '@streetball/core/rules/bracket-
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Chip, ScrollRow } from '../../ui/chip';
+import { Chip } from '../../ui/chip';
 import { Column, Row } from '../../ui/layout';
 import { CONNECTOR_WIDTH, ElbowConnector, StraightConnector } from './bracket-connectors';
 import { GameCard } from './game-card';
@@ -43,7 +43,7 @@ export function BracketView({ tournament, onPressGame }: BracketViewProps): Reac
   const games = bracket[roundIndex] ?? [];
   const followingGames = hasTwoColumns ? bracket[roundIndex + 1] : undefined;
 
-  const getTabLabel = bracket.length > MAX_FULL_NAME_TAB_COUNT ? getShortRoundName : getRoundName;
+  const getTabLabel = hasTwoColumns && bracket.length <= MAX_FULL_NAME_TAB_COUNT ? getRoundName : getShortRoundName;
   const isOwnWin = (game: BracketGame): boolean =>
     game.winnerSide !== null && game.winnerSide === findOwnSide(tournament, game);
 
@@ -84,7 +84,7 @@ export function BracketView({ tournament, onPressGame }: BracketViewProps): Reac
 
   return (
     <Column gap={4}>
-      <ScrollRow>
+      <Row wrap gap={6} style={{ rowGap: 0 }}>
         {bracket.map((_round, index) => (
           <Chip
             key={index}
@@ -93,7 +93,7 @@ export function BracketView({ tournament, onPressGame }: BracketViewProps): Reac
             onPress={() => setSelectedRoundIndex(index)}
           />
         ))}
-      </ScrollRow>
+      </Row>
       <Animated.View key={roundIndex} entering={FadeIn.duration(160)}>
         {followingGames?.map(renderPair) ?? games.map((game) => <Row key={game.gameIndex}>{renderGame(game)}</Row>)}
       </Animated.View>

@@ -37,8 +37,8 @@ export function ChampionCard({ tournament, ref }: { tournament: Tournament; ref:
         <View style={{ padding: 4, borderWidth: 2.5, borderRadius, borderColor: colors.gold }}>
           <AvatarLink id={champion.id} name={champion.name} kind={kind} size={88} />
         </View>
-        <Column align="center" gap={2} style={{ marginTop: 4 }}>
-          <Text variant="label" color="gold">
+        <Column gap={2} style={{ marginTop: 4, alignSelf: 'stretch' }}>
+          <Text variant="label" color="gold" align="center">
             Champion
           </Text>
           <Text variant="title" size={champion.name.length > MAX_LARGE_NAME_LENGTH ? 30 : 44} align="center">

@@ -1,10 +1,12 @@
 import type { Tournament } from '@streetball/core/contract/tournaments';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
 import { useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { Button } from '../../ui/button';
-import { QueryScreen, UnavailableState } from '../../ui/query-view';
+import { EmptyState } from '../../ui/empty-state';
+import { QueryScreen } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { FormTextField } from '../../ui/text-field';
@@ -51,6 +53,19 @@ function EditTournamentForm({ tournament }: { tournament: Tournament }): ReactNo
   );
 }
 
+function EditRefusal({ tournament }: { tournament: Tournament }): ReactNode {
+  return (
+    <Screen kind="form" title={TITLE}>
+      <EmptyState
+        title={ERROR_TEXTS[tournament.isOrganiser ? 'registration_closed' : 'forbidden']}
+        message="The organiser can change the name, time and size while registration is open."
+      >
+        <Button label="Open the tournament" onPress={() => router.dismissTo(`/tournaments/${tournament.id}`)} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
 export function EditTournamentScreen(): ReactNode {
   return (
     <QueryScreen query={useRouteTournament()} title={TITLE} kind="form">
@@ -58,9 +73,7 @@ export function EditTournamentScreen(): ReactNode {
         tournament.isOrganiser && tournament.status === 'registering' ? (
           <EditTournamentForm tournament={tournament} />
         ) : (
-          <Screen kind="form" title={TITLE}>
-            <UnavailableState title={ERROR_TEXTS[tournament.isOrganiser ? 'registration_closed' : 'forbidden']} />
-          </Screen>
+          <EditRefusal tournament={tournament} />
         )
       }
     </QueryScreen>

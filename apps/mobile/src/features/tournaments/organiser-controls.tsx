@@ -44,7 +44,7 @@ export function StartControls({ tournament }: { tournament: Tournament }): React
     <>
       <Text variant="caption" align="center">
         {canStart
-          ? 'It starts by itself at the start time.'
+          ? 'It starts on time by itself.'
           : `It needs ${MIN_ENTRANT_COUNT} ${entrantNoun} by the start, or it’s cancelled.`}
       </Text>
       <ButtonRow>

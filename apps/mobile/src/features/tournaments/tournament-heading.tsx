@@ -8,6 +8,8 @@ import { Text } from '../../ui/text';
 import { formatDuration } from '../../ui/time';
 import { useNow } from '../../ui/use-now';
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 function StatusTag({ tournament }: { tournament: Tournament }): ReactNode {
   const timeUntilStartMs = Date.parse(tournament.startsAt) - useNow().getTime();
   if (tournament.status === 'live') return <Tag tone="success" label="Live" />;
@@ -25,12 +27,14 @@ export function TournamentHeading({ tournament }: { tournament: Tournament }): R
   const { name, format, court, entrantCount, size, status, ownEntrantId } = tournament;
   return (
     <Column gap={6}>
-      <Row>
+      <Row wrap>
         <StatusTag tournament={tournament} />
         {status === 'registering' && ownEntrantId && <Tag tone="success" icon={CheckCircleIcon} label="You’re in" />}
       </Row>
       <Column>
-        <Text variant="title">{name}</Text>
+        <Text variant="title" size={name.length > MAX_LARGE_NAME_LENGTH ? 28 : undefined}>
+          {name}
+        </Text>
         <Text variant="caption">{joinDetails(format, court.name, `${entrantCount} of ${size} entered`)}</Text>
       </Column>
     </Column>

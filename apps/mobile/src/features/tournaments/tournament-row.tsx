@@ -7,15 +7,25 @@ import { ListRow } from '../../ui/list-row';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { IconTile, TimeTile } from '../../ui/tile';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+
+interface TournamentRowProps {
+  tournament: TournamentSummary;
+  isCourtShown?: boolean;
+}
+
+function getRoleLabel({ isOrganiser, isEntered }: TournamentSummary): string | null {
+  if (isOrganiser) return 'Hosting';
+  return isEntered ? 'You’re in' : null;
+}
 
 export const TournamentRow = memo(function TournamentRow({
   tournament,
   isCourtShown = true,
-}: {
-  tournament: TournamentSummary;
-  isCourtShown?: boolean;
-}): ReactNode {
-  const { id, name, format, court, startsAt, size, entrantCount, isOrganiser, isEntered } = tournament;
+}: TournamentRowProps): ReactNode {
+  const { id, name, format, court, startsAt, size, entrantCount } = tournament;
+  const isLargeText = useIsLargeText();
+  const roleLabel = getRoleLabel(tournament);
   const isLive = tournament.status === 'live';
   return (
     <ListRow
@@ -34,12 +44,15 @@ export const TournamentRow = memo(function TournamentRow({
               Live now ·{' '}
             </Text>
           )}
-          {joinDetails(`${format} tournament`, !isLive && `${entrantCount} of ${size} in`, isCourtShown && court.name)}
+          {joinDetails(
+            `${format} tournament`,
+            !isLive && `${entrantCount} of ${size} in`,
+            isCourtShown && court.name,
+            isLargeText && roleLabel,
+          )}
         </>
       }
-      trailing={
-        isOrganiser || isEntered ? <Tag tone="success" label={isOrganiser ? 'Hosting' : 'You’re in'} /> : undefined
-      }
+      trailing={roleLabel && !isLargeText ? <Tag tone="success" label={roleLabel} /> : undefined}
       onPress={() => router.push(`/tournaments/${id}`)}
     />
   );

@@ -47,7 +47,7 @@ function renderFooter(tournament: Tournament, { openGame, shareChampionCard }: F
     return <Button label={`Enter score · ${describePairing(tournament, game)}`} onPress={() => openGame(game)} />;
   }
   if (championId) return <Button label="Share the result" icon={ExportIcon} onPress={shareChampionCard} />;
-  return <Button label="See what’s on at this court" onPress={() => router.navigate(`/courts/${court.id}`)} />;
+  return <Button label="See this court" onPress={() => router.navigate(`/courts/${court.id}`)} />;
 }
 
 interface TournamentPageProps {

@@ -17,7 +17,7 @@ const HISTORY_MATCH_COUNT = 5;
 
 /** Ignores blocks, which a missing Challenge button would disclose. `getOfferOptions` gives the viewer's refusal. */
 function isChallengeable(viewer: Viewer, roster: Roster): boolean {
-  return !isMember(roster, viewer.id) && getRosterRefusalReason(roster.members) === null;
+  return !viewer.isUnderSixteen && !isMember(roster, viewer.id) && getRosterRefusalReason(roster.members) === null;
 }
 
 export async function getTeamPage(context: QueryContext, viewer: Viewer, teamId: string): Promise<TeamPage> {

@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { getPositionNorth, TEST_POSITION } from '../../../test/factories/courts';
 import { confirmPosterWin, createAcceptedTeamOffer } from '../../../test/factories/offers';
-import { createTestPlayer, createTestPlayers } from '../../../test/factories/players';
+import { createTestPlayer, createTestPlayers, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
 import { addUnderSixteenMember, createRecruitingTeam, createTestTeam } from '../../../test/factories/teams';
 import { it } from '../../../test/fixtures';
 
@@ -44,6 +44,13 @@ describe('getTeamPage', () => {
     const visitor = await createTestPlayer(server);
 
     expect((await visitor.call('getTeamPage', { teamId })).canChallenge).toBe(expected);
+  });
+
+  it('sets canChallenge to false for a visitor under 16', async ({ server }) => {
+    const { teamId } = await createTestTeam(server);
+    const visitor = await createTestPlayer(server, { birthDate: UNDER_SIXTEEN_BIRTH_DATE });
+
+    expect((await visitor.call('getTeamPage', { teamId })).canChallenge).toBe(false);
   });
 
   it('keeps canChallenge true for a visitor whom the captain has blocked', async ({ server }) => {
