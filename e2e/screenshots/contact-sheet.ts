@@ -1,4 +1,5 @@
 import type { Browser } from '@playwright/test';
+import { existsSync, rmSync } from 'node:fs';
 
 export interface Screenshot {
   caption: string;
@@ -17,13 +18,16 @@ function renderFigure({ caption, image }: Screenshot) {
   return `<figure><figcaption>${caption}</figcaption><img src="data:image/png;base64,${image.toString('base64')}"></figure>`;
 }
 
-/** Writes `<pathPrefix>-1.png`, `<pathPrefix>-2.png` and so on. */
+/** Writes `<pathPrefix>-1.png`, `<pathPrefix>-2.png` and so on, in place of those of an earlier run. */
 export async function writeContactSheets(browser: Browser, screenshots: Screenshot[], pathPrefix: string) {
+  const getSheetPath = (sheetIndex: number) => `${pathPrefix}-${sheetIndex + 1}.png`;
+  for (let sheetIndex = 0; existsSync(getSheetPath(sheetIndex)); sheetIndex += 1) rmSync(getSheetPath(sheetIndex));
+
   const page = await browser.newPage({ viewport: { width: 2200, height: 1200 } });
   for (let index = 0; index < screenshots.length; index += SCREENSHOTS_PER_SHEET) {
     const figures = screenshots.slice(index, index + SCREENSHOTS_PER_SHEET).map(renderFigure);
     await page.setContent(`<style>${SHEET_STYLES}</style><main>${figures.join('')}</main>`);
-    await page.locator('main').screenshot({ path: `${pathPrefix}-${index / SCREENSHOTS_PER_SHEET + 1}.png` });
+    await page.locator('main').screenshot({ path: getSheetPath(index / SCREENSHOTS_PER_SHEET) });
   }
   await page.close();
 }

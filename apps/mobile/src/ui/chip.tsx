@@ -1,9 +1,8 @@
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
 import { Icon, type IconComponent } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { FLOATING_SHADOW, RADII, SCREEN_MARGIN, TOUCH_TARGET_SIZE, useTheme } from './theme';
+import { FLOATING_SHADOW, RADII, TOUCH_TARGET_SIZE, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipProps {
@@ -43,24 +42,5 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio', isFloat
         </Text>
       </Row>
     </Touchable>
-  );
-}
-
-/** A horizontally scrolling row that extends into the screen margins. */
-export function ScrollRow({ initialOffset = 0, children }: PropsWithChildren<{ initialOffset?: number }>): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
-  const [offset] = useState(initialOffset);
-  return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      onLayout={() => offset > 0 && scrollRef.current?.scrollTo({ x: offset, animated: false })}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -SCREEN_MARGIN, flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_MARGIN }}
-    >
-      {children}
-    </ScrollView>
   );
 }

@@ -3,16 +3,14 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from './theme';
 
-/** Tilted court lines in the top right corner of the parent. */
-export function CourtBackdrop({
-  color,
-  opacity = 0.35,
-  size = 330,
-}: {
+interface CourtBackdropProps {
   color: string;
   opacity?: number;
   size?: number;
-}): ReactNode {
+}
+
+/** Tilted court lines in the top right corner of the parent. */
+export function CourtBackdrop({ color, opacity = 0.35, size = 330 }: CourtBackdropProps): ReactNode {
   return (
     <View aria-hidden style={{ position: 'absolute', top: 0, right: 0, pointerEvents: 'none' }}>
       <Svg width={size} height={size * 0.8} viewBox="0 0 330 264">

@@ -2,9 +2,9 @@ import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { useState, type ReactNode } from 'react';
 import { usePlatform } from '../platform/platform';
-import { ScrollRow } from './chip';
 import { SelectButton } from './field';
 import { OptionTile } from './option-tile';
+import { SCROLL_ROW_GAP, ScrollRow } from './scroll-row';
 import { formatCalendarDate, formatTime } from './time';
 import { useNow } from './use-now';
 import { addCalendarDays, convertToInstant, getWallClock } from './wall-clock';
@@ -29,7 +29,7 @@ export function DayPicker({
   const selected = getWallClock(value, timeZone);
   const dates = Array.from({ length: dayCount }, (_, index) => addCalendarDays(today, index));
   return (
-    <ScrollRow initialOffset={(dates.indexOf(selected.date) - 2) * (DAY_TILE_WIDTH + 8)}>
+    <ScrollRow initialOffset={(dates.indexOf(selected.date) - 2) * (DAY_TILE_WIDTH + SCROLL_ROW_GAP)}>
       {dates.map((date) => (
         <OptionTile
           key={date}

@@ -25,6 +25,12 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
+/** A single word, such as a player's name, ends in an ellipsis instead of breaking. */
+function getTitleLineLimit(title: string, isLargeText: boolean): number {
+  if (!title.includes(' ')) return 1;
+  return isLargeText ? 4 : 2;
+}
+
 export function ListRow({
   title,
   titleColor,
@@ -36,15 +42,21 @@ export function ListRow({
   const { leading, trailing, action, onPress } = props;
   const isLargeText = useIsLargeText();
   const hasChevron = onPress && trailing === undefined && !action;
+  // A pressable row leads to the full text.
+  const subtitleLineLimit = onPress && !isLargeText ? 3 : undefined;
   const content = (
     <Row gap={12} style={{ minHeight: 52, paddingVertical: 8 }}>
       {leading}
       {icon && <Icon icon={icon} color={iconColor} size={22} weight="fill" />}
       <Column flex={1}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={getTitleLineLimit(title, isLargeText)}>
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={subtitleLineLimit}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       {hasChevron ? <Icon icon={CaretRightIcon} color="textMuted" size={16} /> : trailing}
     </Row>

@@ -40,7 +40,7 @@ export function OptionTile({
         ...(width === undefined ? { flex: 1 } : { minWidth: width }),
         minHeight: 48,
         paddingVertical: 8,
-        paddingHorizontal: 4,
+        paddingHorizontal: 6,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: RADII.control,

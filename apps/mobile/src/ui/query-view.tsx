@@ -39,8 +39,9 @@ export function UnavailableState({ title = 'Not here anymore' }: { title?: strin
 export function QueryFallback({ query, skeleton }: { query: QueryState<unknown>; skeleton?: ReactNode }): ReactNode {
   const { error, refetch } = query;
   if (error === null) return skeleton ?? <ListSkeleton />;
-  if (isUnavailable(error))
+  if (isUnavailable(error)) {
     return <UnavailableState title={error.code === 'forbidden' ? getErrorText(error) : undefined} />;
+  }
   const isNetworkError = error instanceof NetworkError;
   return (
     <EmptyState

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { Row } from './layout';
 import { Text } from './text';
-import { RADII, TOUCH_TARGET_SIZE, useTheme } from './theme';
+import { MAX_INLINE_FONT_SCALE, RADII, TOUCH_TARGET_SIZE, useTheme } from './theme';
 import { Touchable } from './touchable';
 import { useIsLargeText } from './use-is-large-text';
-
-// Segments cannot wrap, so their labels scale less than body text.
-const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
@@ -50,7 +47,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
               size={14}
               color={isSelected ? 'text' : 'textMuted'}
               align="center"
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}
             >
               {option.label}
             </Text>

@@ -2,18 +2,16 @@ import type { ReactNode } from 'react';
 import { Icon, type IconComponent } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { RADII, TONES, useTheme, type Tone } from './theme';
+import { MAX_INLINE_FONT_SCALE, RADII, TONES, useTheme, type Tone } from './theme';
 
-/** Sized by its text inside a Row. */
-export function Tag({
-  label,
-  tone = 'neutral',
-  icon,
-}: {
+interface TagProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
-}): ReactNode {
+}
+
+/** Sized by its text inside a Row. */
+export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useTheme().colors[background];
   return (
@@ -22,7 +20,7 @@ export function Tag({
       style={{ paddingHorizontal: 9, paddingVertical: 5, borderRadius: RADII.tag, backgroundColor, flexShrink: 1 }}
     >
       {icon && <Icon icon={icon} color={foreground} size={13} weight="fill" />}
-      <Text variant="captionStrong" size={12} color={foreground}>
+      <Text variant="captionStrong" size={12} color={foreground} maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}>
         {label}
       </Text>
     </Row>

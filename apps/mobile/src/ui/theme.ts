@@ -1,6 +1,6 @@
 import { useColorScheme, type TextStyle } from 'react-native';
 
-const darkColors = {
+const DARK_COLORS = {
   background: '#0E0F11',
   surface: '#191B1F',
   surfaceRaised: '#25282E',
@@ -28,19 +28,19 @@ const darkColors = {
   transparent: 'transparent',
 };
 
-export type ColorToken = keyof typeof darkColors;
+export type ColorToken = keyof typeof DARK_COLORS;
 
 export interface Theme {
   scheme: 'light' | 'dark';
   colors: Record<ColorToken, string>;
 }
 
-const DARK_THEME: Theme = { scheme: 'dark', colors: darkColors };
+const DARK_THEME: Theme = { scheme: 'dark', colors: DARK_COLORS };
 
 const LIGHT_THEME: Theme = {
   scheme: 'light',
   colors: {
-    ...darkColors,
+    ...DARK_COLORS,
     background: '#F6F5F1',
     surface: '#FFFFFF',
     surfaceRaised: '#EBE9E3',
@@ -76,6 +76,8 @@ export type Tone = keyof typeof TONES;
 export const SCREEN_MARGIN = 16;
 export const TOUCH_TARGET_SIZE = 44;
 export const MAX_FONT_SCALE = 2;
+/** For a label that shares its row and cannot move to another. */
+export const MAX_INLINE_FONT_SCALE = 1.5;
 export const RADII = { card: 18, control: 14, tag: 8, pill: 999 };
 export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.22)';
 

@@ -1,9 +1,10 @@
 import type { Offer } from '@streetball/core/contract/offer-schemas';
 import { getStartTimeOptions } from '@streetball/core/rules/offers';
 import { useState, type ReactNode } from 'react';
-import { Chip, ScrollRow } from '../../ui/chip';
+import { Chip } from '../../ui/chip';
 import { Field } from '../../ui/field';
 import { Column } from '../../ui/layout';
+import { ScrollRow } from '../../ui/scroll-row';
 import { Text } from '../../ui/text';
 import { formatCalendarDate, formatTime } from '../../ui/time';
 import { useNow } from '../../ui/use-now';

@@ -2,10 +2,11 @@ import { LINEUP_SIZE } from '@streetball/core/rules/teams';
 import { router } from 'expo-router';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
-import { Chip, ScrollRow } from '../../ui/chip';
+import { Chip } from '../../ui/chip';
 import { Field } from '../../ui/field';
 import { formatCount } from '../../ui/format';
 import { Notice } from '../../ui/notice';
+import { ScrollRow } from '../../ui/scroll-row';
 import { LineupPicker } from '../teams/lineup-picker';
 import type { SideSelection } from './use-side-selection';
 
