@@ -9,7 +9,6 @@ export interface PhoneOptions {
   /** Overrides of the simulated device state in `apps/mobile/dev/preview-settings.ts`. */
   device?: object;
   colorScheme?: ColorScheme;
-  width?: number;
   deviceScaleFactor?: number;
 }
 
@@ -22,7 +21,7 @@ export async function openPhone(
   player: TestPlayer | null,
   options: PhoneOptions = {},
 ) {
-  const { path = '/', device, colorScheme = 'dark', width = 390, deviceScaleFactor = 1 } = options;
+  const { path = '/', device, colorScheme = 'dark', deviceScaleFactor = 1 } = options;
   const preview = { apiUrl: server.url, now: server.clock.getNow(), pushPermission: 'granted', ...device };
   const session = player
     ? { status: 'signedIn', token: player.token, profile: player.profile }
@@ -34,7 +33,7 @@ export async function openPhone(
 
   const context = await browser.newContext({
     baseURL: process.env.PREVIEW_URL,
-    viewport: { width, height: width < 360 ? 640 : 844 },
+    viewport: { width: 390, height: 844 },
     deviceScaleFactor,
     colorScheme,
     reducedMotion: 'reduce',

@@ -27,11 +27,11 @@ export function CourtBackdrop({ color, opacity = 0.35, size = 330 }: CourtBackdr
 }
 
 /** The half court of an empty state. */
-export function CourtIllustration({ width = 190 }: { width?: number }): ReactNode {
+export function CourtIllustration(): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Svg width={width} height={width * 0.84} viewBox="0 0 200 168">
+      <Svg width={190} height={160} viewBox="0 0 200 168">
         <G fill="none" stroke={colors.border} strokeWidth={2.5}>
           <Rect x={2} y={2} width={196} height={164} rx={14} fill={colors.surface} />
           <Path d="M24 2v36a76 76 0 0 0 152 0V2M74 2v72h52V2" />

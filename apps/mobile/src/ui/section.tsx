@@ -12,7 +12,7 @@ export function Section({ title, detail, action, gap = 8, children }: SectionPro
       <Row wrap={isLargeText} justify="space-between" gap={12} style={{ rowGap: 4 }}>
         <Text variant="heading">{title}</Text>
         {detail ? (
-          <Text variant="caption" align={isLargeText ? undefined : 'right'}>
+          <Text variant="caption" style={!isLargeText && { flex: 1, textAlign: 'right' }}>
             {detail}
           </Text>
         ) : null}
