@@ -31,7 +31,7 @@ function countWeekdayOccurrences(weekday: number, firstDateMs: number, endDateMs
 export function calculateBusyHours(hourlyCounts: HourlyCount[], today: string): number[][] | null {
   const todayMs = Date.parse(today);
   const counts = hourlyCounts
-    .map((count) => ({ ...count, dateMs: Date.parse(count.localDate) }))
+    .map((count) => ({ dateMs: Date.parse(count.localDate), ...count }))
     .filter(({ dateMs }) => dateMs < todayMs && dateMs >= todayMs - BUSY_HOURS_WINDOW_DAYS * DAY_MS);
   const activeCounts = counts.filter((count) => count.playerCount >= MIN_ACTIVE_PLAYER_COUNT);
   if (new Set(activeCounts.map((count) => count.localDate)).size < MIN_ACTIVE_DAY_COUNT) return null;

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@streetball/core/rules/durations';
 import { SESSION_IDLE_TIMEOUT_MS } from '@streetball/core/rules/sign-in';
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { ServerContext } from '../../infrastructure/context';
 import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
 import { runTransaction, type TransactionContext } from '../../infrastructure/database/transaction';
@@ -12,7 +12,7 @@ import { mapViewer, VIEWER_COLUMNS } from '../users/viewer';
 const LAST_USED_PRECISION_MS = HOUR_MS;
 
 function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 /** Returns the token. Only its hash is stored. */

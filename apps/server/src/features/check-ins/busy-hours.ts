@@ -26,6 +26,7 @@ export async function findBusyHours(
   court: { id: string; timeZone: string },
 ): Promise<BusyHours | null> {
   const hourlyCounts = await selectHourlyCounts(database, { courtId: court.id });
+  if (hourlyCounts.length === 0) return null;
   return calculateBusyHours(hourlyCounts, formatLocalDate(now, court.timeZone));
 }
 

@@ -59,7 +59,7 @@ export async function findCourt(database: Database, courtId: string): Promise<Co
   if (row?.mergedIntoId) return findCourt(database, row.mergedIntoId);
   if (!row || row.hiddenAt) return undefined;
   const { hasLights, surface, accessNotes, attribution } = row;
-  return { ...mapCourtSummary(row), isNamed: row.courtName !== null, hasLights, surface, accessNotes, attribution };
+  return { isNamed: row.courtName !== null, hasLights, surface, accessNotes, attribution, ...mapCourtSummary(row) };
 }
 
 export async function getCourt(database: Database, courtId: string): Promise<Court> {

@@ -109,11 +109,11 @@ export async function loadMatchRecords(database: Database, rows: MatchRow[]): Pr
       return { claim: mapScore(submission) ?? 'not_played', firstSubmittedAt: submission.firstSubmittedAt };
     };
     return {
-      ...row,
       court: mapCourtSummary(row),
       score: mapScore(row),
       sides: mapSides(getSide),
       submissions: mapSides(getSubmission),
+      ...row,
     };
   });
 }

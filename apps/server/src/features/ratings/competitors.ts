@@ -66,7 +66,7 @@ export async function findCompetitors(
 ): Promise<Map<string, Competitor>> {
   if (ids.length === 0) return new Map();
   const rows = await COMPETITOR_STATEMENTS[format](database, { ids });
-  return new Map(rows.map((row) => [row.id, { ...mapRatedRow(format, row), recentForm: row.outcomes.reverse() }]));
+  return new Map(rows.map((row) => [row.id, { recentForm: row.outcomes.reverse(), ...mapRatedRow(format, row) }]));
 }
 
 /** Reads one competitor from the result of findCompetitors. */

@@ -72,6 +72,6 @@ export async function findCourtStandings(
   { database, now }: QueryContext,
   range: StandingsRange,
 ): Promise<CourtStanding[]> {
-  const rows = await selectStandings(database, { ...range, now });
-  return rows.map(({ userId, displayName, ...standing }) => ({ ...standing, player: { id: userId, displayName } }));
+  const rows = await selectStandings(database, { now, ...range });
+  return rows.map(({ userId, displayName, ...standing }) => ({ player: { id: userId, displayName }, ...standing }));
 }

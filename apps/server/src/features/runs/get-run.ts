@@ -55,7 +55,6 @@ export async function getRun(context: QueryContext, viewer: Viewer, runId: strin
   const isParticipant = summary.isHost || summary.isJoined;
   const isNamed = (user: { sixteenthBirthdayAt: Date }): boolean => isParticipant || user.sixteenthBirthdayAt <= now;
   return {
-    ...summary,
     note: host.note,
     host: isNamed(host) ? mapPlayerSummary(host) : null,
     players: players.filter(isNamed).map(mapPlayerSummary),
@@ -64,5 +63,6 @@ export async function getRun(context: QueryContext, viewer: Viewer, runId: strin
     invitedPlayerIds: isParticipant ? await findInvitedPlayerIds(context, runId, viewer.id) : [],
     announcements: isParticipant ? await findRunAnnouncements(database, runId) : [],
     sides: isParticipant ? groupPlayersBySide(players) : [],
+    ...summary,
   };
 }

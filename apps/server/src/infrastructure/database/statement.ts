@@ -46,12 +46,13 @@ const PLACEHOLDERS = new Proxy({}, { get: (_, name: string) => sql.val(new Place
 export function defineStatement<Values, Row>(
   buildQuery: (builder: Database, placeholders: Placeholders<Values>) => Query<Row>,
 ): Statement<Values, Row> {
-  const query = buildQuery(QUERY_BUILDER, PLACEHOLDERS as Placeholders<Values>).compile(QUERY_BUILDER);
+  const compiled = buildQuery(QUERY_BUILDER, PLACEHOLDERS as Placeholders<Values>).compile(QUERY_BUILDER);
+  const { query, queryId } = compiled;
   return async (database, values) => {
-    const parameters = query.parameters.map((parameter) =>
+    const parameters = compiled.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
-    const { rows } = await database.executeQuery<Row>({ ...query, parameters });
+    const { rows } = await database.executeQuery<Row>({ query, queryId, sql: compiled.sql, parameters });
     return rows;
   };
 }

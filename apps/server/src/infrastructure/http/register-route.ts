@@ -7,7 +7,7 @@ import type { Session, TokenAuthenticator } from '../session';
 import { getBearerToken } from './bearer-token';
 import { getClientNetwork } from './client-network';
 import { createInputParser } from './parse-input';
-import type { RouteHandler } from './route-handler';
+import { RouteCall, type RouteHandler } from './route-handler';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -48,24 +48,12 @@ export function registerRoute(
     async handler(request, reply) {
       reply.header('cache-control', 'no-store');
       const input = parseInput(request);
-      const { session, ip: ipAddress } = request;
       if (rateLimit) {
-        await context.rateLimiter.consume({ name, ...rateLimit }, session?.viewer?.id ?? getClientNetwork(ipAddress));
+        const subject = request.session?.viewer?.id ?? getClientNetwork(request.ip);
+        await context.rateLimiter.consume({ name, ...rateLimit }, subject);
       }
-      return handle({
-        context,
-        // handleRoute typed the handler with the output of the schema that has just parsed this input.
-        input: input as never,
-        ipAddress,
-        get session() {
-          if (!session) throw new Error(`Route ${name} is public and has no session`);
-          return session;
-        },
-        get viewer() {
-          if (!session?.viewer) throw new Error(`Route ${name} has access "${access}" and no viewer`);
-          return session.viewer;
-        },
-      });
+      // handleRoute typed the handler with the output of the schema that has just parsed this input.
+      return handle(new RouteCall(context, input as never, request));
     },
   });
 }

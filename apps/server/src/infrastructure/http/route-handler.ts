@@ -1,15 +1,30 @@
 import type { RouteName, RouteOutput, RouteParsedInput } from '@streetball/core/contract/routes';
+import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Session, Viewer } from '../session';
 
-export interface RouteCall<Input> {
-  context: ServerContext;
-  input: Input;
-  ipAddress: string;
-  /** Reading it throws on a public route. */
-  readonly session: Session;
-  /** Reading it throws on a public route, and on a `session` route before sign-up. */
-  readonly viewer: Viewer;
+export class RouteCall<Input> {
+  constructor(
+    readonly context: ServerContext,
+    readonly input: Input,
+    private readonly request: FastifyRequest,
+  ) {}
+
+  get ipAddress(): string {
+    return this.request.ip;
+  }
+
+  /** Throws on a public route. */
+  get session(): Session {
+    if (!this.request.session) throw new Error(`Route ${this.request.routeOptions.url} is public and has no session`);
+    return this.request.session;
+  }
+
+  /** Throws on a public route, and on a `session` route before sign-up. */
+  get viewer(): Viewer {
+    if (!this.session.viewer) throw new Error(`The session of route ${this.request.routeOptions.url} has no viewer`);
+    return this.session.viewer;
+  }
 }
 
 export interface RouteHandler {

@@ -1,9 +1,10 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 /** The public pages run no script and load nothing from another origin. */
 export function registerSecurityHeaders(http: FastifyInstance): void {
-  http.register(helmet, {
+  // @fastify/helmet would construct this middleware again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -19,4 +20,5 @@ export function registerSecurityHeaders(http: FastifyInstance): void {
     // Other subdomains of the operator's domain are not this server's to restrict.
     strictTransportSecurity: { includeSubDomains: false },
   });
+  http.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

@@ -1,6 +1,10 @@
 import { redactError } from '@streetball/core/rules/error-redaction';
-import { levels, pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, levels, pino, type DestinationStream, type Logger } from 'pino';
 import type { ErrorReport, ErrorReporter } from './error-reporter';
+
+// Standard output is written in blocks, because a write for each request costs more than formatting its entry.
+const OUTPUT_BUFFER_BYTES = 8192;
+const OUTPUT_FLUSH_INTERVAL_MS = 200;
 
 interface LoggerOptions {
   /** Defaults to standard output. */
@@ -48,6 +52,7 @@ export function createLogger(level: string, { destination, errorReporter }: Logg
         },
       },
     },
-    destination,
+    destination ??
+      createDestination({ sync: false, minLength: OUTPUT_BUFFER_BYTES, periodicFlush: OUTPUT_FLUSH_INTERVAL_MS }),
   );
 }
