@@ -46,11 +46,14 @@ const selectNextRun = defineStatement((builder, { runId, now }: Placeholders<{ r
 
 export async function getRun(context: QueryContext, viewer: Viewer, runId: string): Promise<Run> {
   const { database, now } = context;
-  const summary = await getRunSummary(context, viewer, runId);
-  const [host] = await selectRunHost(database, { runId });
+  const [summary, [host], players, waitlistLength, [nextRun]] = await Promise.all([
+    getRunSummary(context, viewer, runId),
+    selectRunHost(database, { runId }),
+    findRunPlayers(database, runId),
+    countWaitlistEntries(database, runId),
+    selectNextRun(database, { runId, now }),
+  ]);
   if (!host) throw new Error(`Run ${runId} has no host`);
-  const [nextRun] = await selectNextRun(database, { runId, now });
-  const players = await findRunPlayers(database, runId);
 
   const isParticipant = summary.isHost || summary.isJoined;
   const isNamed = (user: { sixteenthBirthdayAt: Date }): boolean => isParticipant || user.sixteenthBirthdayAt <= now;
@@ -58,7 +61,7 @@ export async function getRun(context: QueryContext, viewer: Viewer, runId: strin
     note: host.note,
     host: isNamed(host) ? mapPlayerSummary(host) : null,
     players: players.filter(isNamed).map(mapPlayerSummary),
-    waitlistLength: await countWaitlistEntries(database, runId),
+    waitlistLength,
     nextRunId: nextRun?.id ?? null,
     invitedPlayerIds: isParticipant ? await findInvitedPlayerIds(context, runId, viewer.id) : [],
     announcements: isParticipant ? await findRunAnnouncements(database, runId) : [],

@@ -1,4 +1,12 @@
-import { Kysely } from 'kysely';
+import {
+  isCompilable,
+  Kysely,
+  SelectQueryNode,
+  type Compilable,
+  type CompiledQuery,
+  type PostgresPool,
+  type QueryResult,
+} from 'kysely';
 import pg from 'pg';
 import { SnakeCasePostgresDialect } from './naming';
 import { createPreparingPool } from './prepared-statements';
@@ -7,9 +15,6 @@ import type { DB } from './schema';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 8000;
-
-// A new connection prepares every statement again, so idle connections are kept longer than pg's 10 s.
-const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
 
 /**
  * Every statement here is short, so JIT compilation and parallel workers cost more than they save. The default page
@@ -35,7 +40,8 @@ export function createPool(
     ...timeouts,
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    // Idle connections stay open, because a new one prepares every statement again.
+    idleTimeoutMillis: 0,
     options: CONNECTION_OPTIONS,
     types: createTypeParsers(),
   });
@@ -45,8 +51,25 @@ export function createPool(
   return pool;
 }
 
+class PooledDatabase extends Kysely<DB> {
+  constructor(private readonly pool: PostgresPool) {
+    super({ dialect: new SnakeCasePostgresDialect({ pool }) });
+  }
+
+  /** Sends a compiled read straight to the pool. Kysely's executor would add about ten promises to each. */
+  override async executeQuery<Row>(query: CompiledQuery<Row> | Compilable<Row>): Promise<QueryResult<Row>> {
+    if (isCompilable(query) || !SelectQueryNode.is(query.query)) return super.executeQuery(query);
+    const client = await this.pool.connect();
+    try {
+      return await client.query<Row>(query.sql, query.parameters);
+    } finally {
+      client.release();
+    }
+  }
+}
+
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({ dialect: new SnakeCasePostgresDialect({ pool: createPreparingPool(pool) }) });
+  return new PooledDatabase(createPreparingPool(pool));
 }
 
 /** Opens a database for the duration of `operation`. For commands that run without a server. */
