@@ -55,7 +55,8 @@ const config: ExpoConfig = {
       : [],
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a developer screen that a link could open in a release build.
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -36,11 +36,18 @@ class Boundary extends Component<BoundaryProps, { hasFailed: boolean }> {
 }
 
 function ScreenErrorBoundary({ children }: PropsWithChildren): ReactNode {
-  const { errorReporter } = usePlatform();
+  const { errorReporter, hideSplashScreen } = usePlatform();
   const queryClient = useQueryClient();
+
+  function handleError(error: unknown): void {
+    errorReporter.reportError(error);
+    // The failed layout may be the one that would have hidden it.
+    hideSplashScreen();
+  }
+
   // Cached data may be the cause, so a retry fetches it again.
   return (
-    <Boundary onError={errorReporter.reportError} onRetry={() => queryClient.removeQueries({ type: 'inactive' })}>
+    <Boundary onError={handleError} onRetry={() => queryClient.removeQueries({ type: 'inactive' })}>
       {children}
     </Boundary>
   );

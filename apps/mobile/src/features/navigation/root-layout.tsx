@@ -1,12 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useDeviceStateSync } from '../../api/connectivity';
 import { createQueryClient } from '../../api/query-client';
-import { usePlatform } from '../../platform/platform';
 import { useAreFontsReady } from '../../ui/fonts';
 import { renderWithErrorBoundary } from '../../ui/screen-error-boundary';
 import { SheetsProvider } from '../../ui/sheets-provider';
@@ -15,13 +14,14 @@ import { ToastProvider } from '../../ui/toast-provider';
 import { SessionProvider } from '../auth/session-provider';
 import { LocationProvider } from '../location/location-provider';
 import { usePushCleanup } from '../notifications/use-push-cleanup';
+import { useHideSplashScreen } from './use-hide-splash-screen';
 
 function RootStack(): ReactNode {
-  const { hideSplashScreen } = usePlatform();
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   usePushCleanup();
-  useEffect(() => hideSplashScreen(), [hideSplashScreen]);
+  // AccountLayout hides the splash screen itself, after it has restored the cache.
+  useHideSplashScreen(useSegments()[0] !== '(account)');
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
       <StatusBar style="auto" />
