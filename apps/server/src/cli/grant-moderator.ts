@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { changeModeratorRole } from '../features/moderation/change-moderator-role';
-import { getDatabaseUrl } from '../infrastructure/config/database-url';
-import { withDatabase } from '../infrastructure/database/database';
+import { systemClock } from '../infrastructure/clock';
+import { withMigratedDatabase } from './with-migrated-database';
 
 export function createGrantModeratorCommand(): Command {
   return new Command('grant-moderator')
@@ -10,8 +10,8 @@ export function createGrantModeratorCommand(): Command {
     .option('--revoke', 'remove the role instead')
     .action(async (email: string, options: { revoke?: true }) => {
       const isModerator = !options.revoke;
-      const { displayName, hasChanged } = await withDatabase(getDatabaseUrl(), (database) =>
-        changeModeratorRole(database, { email, isModerator, now: new Date() }),
+      const { displayName, hasChanged } = await withMigratedDatabase((database) =>
+        changeModeratorRole(database, { email, isModerator, now: systemClock.getNow() }),
       );
       const role = isModerator ? 'a moderator' : 'a player without the moderator role';
       console.log(`${displayName} is ${hasChanged ? 'now' : 'already'} ${role}.`);

@@ -11,7 +11,7 @@ function createUrlSchema(protocols: string[]): v.GenericSchema<string> {
   );
 }
 
-function createIntegerSchema(min: number, max: number): v.GenericSchema<string, number> {
+function createIntegerTextSchema(min: number, max: number): v.GenericSchema<string, number> {
   const message = `must be an integer from ${min} to ${max}`;
   return v.pipe(v.string(), v.digits(message), v.toNumber(), v.minValue(min, message), v.maxValue(max, message));
 }
@@ -55,9 +55,9 @@ export const environmentSchema = v.object(
     SMTP_URL: createUrlSchema(['smtp:', 'smtps:']),
     MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must contain an email address')),
     HOST: v.optional(v.string(), '0.0.0.0'),
-    PORT: v.optional(createIntegerSchema(0, 65_535), '3000'),
+    PORT: v.optional(createIntegerTextSchema(0, 65_535), '3000'),
     TRUSTED_PROXIES: v.optional(createListSchema(isAddressOrRange, 'IP addresses or CIDR ranges')),
-    SHUTDOWN_TIMEOUT_SECONDS: v.optional(createIntegerSchema(1, 3600), '20'),
+    SHUTDOWN_TIMEOUT_SECONDS: v.optional(createIntegerTextSchema(1, 3600), '20'),
     LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'), 'info'),
     METRICS_TOKEN: v.optional(secretSchema),
     ROLLBAR_ACCESS_TOKEN: v.optional(v.string()),

@@ -34,7 +34,7 @@ function buildTaskList(context: ServerContext, features: Feature[]): TaskList {
   return Object.fromEntries(tasks);
 }
 
-/** The worker's messages embed error text, which can contain personal data, so only their level is logged. */
+/** The worker's messages embed error text that can contain personal data, so only the error, which is redacted, is logged. */
 function createWorkerLogger({ logger }: ServerContext): Logger {
   return new Logger(() => (level, _message, metadata) => {
     if (String(level) === 'error') logger.warn({ error: metadata?.error }, 'job worker error');
