@@ -14,9 +14,9 @@ function drawLogo(color: string): string {
     <path d="M-112-142-140-262-64-212 0-290 64-212 140-262 112-142Z" fill="${color}" stroke="${color}" stroke-width="16" stroke-linejoin="round"/>`;
 }
 
-function drawPin(fill: string, border: string, ink: string): string {
-  return `<circle r="15.5" cy="1" fill="#000" opacity="0.18"/><circle r="14" fill="${fill}" stroke="${border}" stroke-width="1.5"/>
-    <g transform="scale(0.075)">${drawBall(ink, fill)}</g>`;
+function drawPin(fillColor: string, borderColor: string, ballColor: string): string {
+  return `<circle r="15.5" cy="1" fill="#000" opacity="0.18"/><circle r="14" fill="${fillColor}" stroke="${borderColor}" stroke-width="1.5"/>
+    <g transform="scale(0.075)">${drawBall(ballColor, fillColor)}</g>`;
 }
 
 const PINS = { dark: drawPin('#191B1F', '#30343B', '#F5F4F0'), light: drawPin('#FFFFFF', '#DDDAD2', '#131417') };

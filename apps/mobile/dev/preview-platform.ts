@@ -1,4 +1,4 @@
-import type { ConnectivityAdapter, KeyValueStorage, LocationAdapter } from '../src/platform/capabilities';
+import type { ConnectivityAdapter, EnumerableStorage, LocationAdapter } from '../src/platform/capabilities';
 import type { Platform } from '../src/platform/platform';
 import { PreviewDateTimePicker } from './preview-date-time-picker';
 import { fetchWithSimulatedFault } from './preview-fetch';
@@ -7,7 +7,7 @@ import { createPreviewPush } from './preview-push';
 import { getPreviewSettings, updatePreviewSettings } from './preview-settings';
 import { previewSharing } from './preview-sharing';
 
-const browserStorage: KeyValueStorage = {
+const browserStorage: EnumerableStorage = {
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),
   setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
   removeItem: (key) => Promise.resolve(localStorage.removeItem(key)),

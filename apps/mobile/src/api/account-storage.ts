@@ -1,16 +1,16 @@
 import { createContext } from 'react';
-import type { KeyValueStorage, SecureStorage } from '../platform/capabilities';
+import type { EnumerableStorage, KeyValueStorage } from '../platform/capabilities';
 import { useRequiredContext } from '../required-context';
 
 const KEY_PREFIX = 'account:';
 
 /** The device storage of one account. Its content survives an expired session and is erased on sign-out. */
-export interface AccountStorage extends SecureStorage {
+export interface AccountStorage extends KeyValueStorage {
   /** Ignores later writes, so that a throttled write cannot recreate a key after sign-out. */
   close: () => void;
 }
 
-export function createAccountStorage(storage: KeyValueStorage, userId: string): AccountStorage {
+export function createAccountStorage(storage: EnumerableStorage, userId: string): AccountStorage {
   const getKey = (key: string): string => `${KEY_PREFIX}${userId}:${key}`;
   let isClosed = false;
   return {
@@ -24,7 +24,7 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
 }
 
 /** Erases the data of every account except `keptUserId`. */
-export async function eraseAccountData(storage: KeyValueStorage, keptUserId: string | null): Promise<void> {
+export async function eraseAccountData(storage: EnumerableStorage, keptUserId: string | null): Promise<void> {
   const keys = await storage.getAllKeys();
   const erasedKeys = keys.filter((key) => key.startsWith(KEY_PREFIX) && !key.startsWith(`${KEY_PREFIX}${keptUserId}:`));
   await Promise.all(erasedKeys.map((key) => storage.removeItem(key)));

@@ -21,13 +21,13 @@ export interface HapticsAdapter {
   playFeedback: (kind: 'selection' | 'success' | 'celebration') => void;
 }
 
-export interface SecureStorage {
+export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
 }
 
-export interface KeyValueStorage extends SecureStorage {
+export interface EnumerableStorage extends KeyValueStorage {
   getAllKeys: () => Promise<readonly string[]>;
 }
 

@@ -3,10 +3,10 @@ import { useRequiredContext } from '../required-context';
 import type {
   ConnectivityAdapter,
   DateTimePickerProps,
+  EnumerableStorage,
   HapticsAdapter,
   KeyValueStorage,
   LocationAdapter,
-  SecureStorage,
   SharingAdapter,
 } from './capabilities';
 import type { ErrorReporter } from './error-reporter';
@@ -26,8 +26,9 @@ export interface Platform {
   connectivity: ConnectivityAdapter;
   location: LocationAdapter;
   haptics: HapticsAdapter;
-  secureStorage: SecureStorage;
-  storage: KeyValueStorage;
+  /** Encrypted by the system. It holds the session only. */
+  secureStorage: KeyValueStorage;
+  storage: EnumerableStorage;
   sharing: SharingAdapter;
   push: PushAdapter;
   errorReporter: ErrorReporter;

@@ -11,12 +11,12 @@ beforeEach(() => useIsFocused.mockReturnValue(true));
 
 describe('SheetsProvider', () => {
   it('shows a confirmation over an open sheet without a second iOS modal', () => {
-    const wrapper = ({ children }) => (
+    const OpenSheet = ({ children }) => (
       <SheetsProvider>
         <Sheet title="Lineup">{children}</Sheet>
       </SheetsProvider>
     );
-    const { result } = renderHook(useSheets, { wrapper });
+    const { result } = renderHook(useSheets, { wrapper: OpenSheet });
 
     act(() => result.current.showConfirmation({ title: 'Leave?', message: '', confirmLabel: 'Leave' }));
 

@@ -1,5 +1,5 @@
 import type { Profile } from '@streetball/core/contract/users';
-import type { SecureStorage } from '../../platform/capabilities';
+import type { KeyValueStorage } from '../../platform/capabilities';
 
 const STORAGE_KEY = 'session';
 
@@ -9,11 +9,11 @@ export type SessionState =
   | { status: 'signingUp'; token: string }
   | { status: 'signedIn'; token: string; profile: Profile };
 
-export async function loadSession(storage: SecureStorage): Promise<SessionState> {
+export async function loadSession(storage: KeyValueStorage): Promise<SessionState> {
   const text = await storage.getItem(STORAGE_KEY);
   return text === null ? { status: 'signedOut' } : (JSON.parse(text) as SessionState);
 }
 
-export function saveSession(storage: SecureStorage, session: SessionState): Promise<void> {
+export function saveSession(storage: KeyValueStorage, session: SessionState): Promise<void> {
   return storage.setItem(STORAGE_KEY, JSON.stringify(session));
 }

@@ -1,6 +1,6 @@
 import type { MessageDraft } from '@streetball/core/contract/chat';
 import type { ErrorCode } from '@streetball/core/contract/error-codes';
-import type { SecureStorage } from '../../platform/capabilities';
+import type { KeyValueStorage } from '../../platform/capabilities';
 
 const STORAGE_KEY = 'chat-outbox';
 
@@ -25,7 +25,7 @@ export interface Outbox {
   removeEntry: (id: string) => Promise<void>;
 }
 
-export function createOutbox(storage: SecureStorage): Outbox {
+export function createOutbox(storage: KeyValueStorage): Outbox {
   const listeners = new Set<() => void>();
   let entries: OutboxEntry[] = [];
   let isLoaded = false;
