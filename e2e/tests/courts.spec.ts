@@ -51,6 +51,16 @@ test('one tap from launch joins a nearby run', async ({ server, openApp }) => {
   await expect(page.getByText('You’re in')).toBeVisible();
 });
 
+test('the nearby list keeps its height after a visit to another screen', async ({ server, openApp }) => {
+  await createHostedRun(server);
+  const page = await openApp(await createTestPlayer(server));
+  await page.getByRole('button', { name: 'Host a run' }).click();
+
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(page.getByRole('button', { name: 'Join run at Riverside Park' })).toBeInViewport({ ratio: 1 });
+});
+
 test('panning the map loads the courts around its new centre', async ({ server, openApp }) => {
   const player = await createTestPlayer(server);
   await createTestCourt(player, { name: 'Far North', ...getPositionNorth(11_500) });

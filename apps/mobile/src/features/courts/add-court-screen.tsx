@@ -10,16 +10,19 @@ import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { FormTextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { useNearbyCenter } from '../location/use-nearby-center';
+import { useProfile } from '../auth/account-provider';
+import { useLocation } from '../location/location-provider';
 import { AlreadyListedNotice } from './already-listed-notice';
 import { HoopCountField, IndoorField } from './court-detail-fields';
 import { PinDropField } from './pin-drop-field';
 
 function useInitialCenter(): Coordinates | null {
   const { lat, lng } = useLocalSearchParams<{ lat?: string; lng?: string }>();
-  const nearbyCenter = useNearbyCenter();
+  const { position } = useLocation();
+  const { homeCourt } = useProfile();
   const center = { lat: Number(lat), lng: Number(lng) };
-  return Math.abs(center.lat) <= 90 && Math.abs(center.lng) <= 180 ? center : nearbyCenter;
+  if (Math.abs(center.lat) <= 90 && Math.abs(center.lng) <= 180) return center;
+  return position ?? (homeCourt && { lat: homeCourt.lat, lng: homeCourt.lng });
 }
 
 export function AddCourtScreen(): ReactNode {

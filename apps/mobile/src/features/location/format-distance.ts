@@ -12,12 +12,12 @@ const SHORT_DISTANCE_LIMIT_METERS = 800;
 export function formatDistance(distanceMeters: number, unit: DistanceUnit): string {
   const { meters, symbol } = UNITS[unit].long;
   const distance = distanceMeters / meters;
-  return `${distance < 0.1 ? '<0.1' : distance.toFixed(distance < 10 ? 1 : 0)}\u00a0${symbol}`;
+  return `${distance < 0.1 ? '<0.1' : distance.toFixed(distance < 10 ? 1 : 0)} ${symbol}`;
 }
 
 /** Uses metres or feet for a short distance, to compare it with the check-in radius. */
 export function formatPreciseDistance(distanceMeters: number, unit: DistanceUnit): string {
   if (distanceMeters >= SHORT_DISTANCE_LIMIT_METERS) return formatDistance(distanceMeters, unit);
   const { meters, symbol } = UNITS[unit].short;
-  return `${Math.round(distanceMeters / meters)}\u00a0${symbol}`;
+  return `${Math.round(distanceMeters / meters)} ${symbol}`;
 }

@@ -7,5 +7,9 @@ import { useLocation } from './location-provider';
 export function useFormatDistance(): (destination: Coordinates) => string | null {
   const { position } = useLocation();
   const { distanceUnit } = usePlatform();
-  return (destination) => position && formatDistance(calculateDistanceMeters(position, destination), distanceUnit);
+  return (destination) => {
+    if (!position) return null;
+    // The no-break space keeps the unit with its number when a row's details wrap.
+    return formatDistance(calculateDistanceMeters(position, destination), distanceUnit).replace(' ', '\u00a0');
+  };
 }

@@ -13,6 +13,7 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { useTheme } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useNow } from '../../ui/use-now';
 import { useProfile } from '../auth/account-provider';
 import { CourtSearchSheet } from '../courts/court-search-sheet';
@@ -31,6 +32,7 @@ import { useMapArea } from './use-map-area';
 
 const NEIGHBORHOOD_LNG_DELTA = 0.034;
 const SHEET_HEIGHT_RATIO = 0.31;
+const LARGE_TEXT_SHEET_HEIGHT_RATIO = 0.45;
 const TOOLBAR_HEIGHT = 108;
 
 /** The courts around a centre, as a map with a sheet or as a list. */
@@ -41,7 +43,8 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
   const { homeCourt } = useProfile();
   const nowMs = useNow().getTime();
   const isOnline = useIsOnline();
-  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const sheetHeightRatio = useIsLargeText() ? LARGE_TEXT_SHEET_HEIGHT_RATIO : SHEET_HEIGHT_RATIO;
+  const sheetHeight = Math.round(useWindowDimensions().height * sheetHeightRatio);
   const safeAreaTop = useSafeAreaInsets().top;
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState({
@@ -132,11 +135,12 @@ export function AreaView({ initialCenter }: { initialCenter: Coordinates }): Rea
         onToggleList={isSupported ? toggleList : undefined}
       />
       {view === 'map' ? (
-        <>
-          {/* The offset leaves the map provider's logo and legal link visible. */}
-          <MapActions {...actionProps} style={{ position: 'absolute', bottom: sheetHeight + 32, width: '100%' }} />
-          <NearbySheet restingHeight={sheetHeight} header={header} items={items} />
-        </>
+        <NearbySheet
+          restingHeight={sheetHeight}
+          actions={<MapActions {...actionProps} />}
+          header={header}
+          items={items}
+        />
       ) : (
         <>
           <NearbyList header={header} items={items} onRefresh={query.refetch} />

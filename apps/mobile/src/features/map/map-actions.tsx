@@ -9,7 +9,7 @@ import { SCREEN_MARGIN } from '../../ui/theme';
 import { useLocation } from '../location/location-provider';
 
 interface MapActionsProps {
-  style: ViewStyle;
+  style?: ViewStyle;
   /** Null in an area without courts. */
   onHostRun: (() => void) | null;
   onLocate: (position: Coordinates) => void;

@@ -9,6 +9,7 @@ import { joinDetails } from '../../ui/format';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { IconTile } from '../../ui/tile';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { buildScheduledItems, ScheduledRow, type ScheduledItem } from '../court-activity/scheduled-items';
 import { CourtRow } from '../courts/court-row';
 import { useFormatDistance } from '../location/use-format-distance';
@@ -55,6 +56,7 @@ export function buildCourtItems({ courts }: MapArea): NearbyItem[] {
 
 const PresenceRow = memo(function PresenceRow({ court, presence, liveRunId }: PresenceRowProps): ReactNode {
   const formatDistance = useFormatDistance();
+  const hasAvatars = !useIsLargeText() && presence.players.length > 0;
   return (
     <ListRow
       leading={<IconTile icon={BasketballIcon} tone="success" />}
@@ -67,7 +69,7 @@ const PresenceRow = memo(function PresenceRow({ court, presence, liveRunId }: Pr
           {` · ${joinDetails(`${presence.playerCount}\u00a0playing`, formatDistance(court))}`}
         </>
       }
-      trailing={presence.players.length > 0 ? <AvatarStack players={presence.players} /> : undefined}
+      trailing={hasAvatars ? <AvatarStack players={presence.players} /> : undefined}
       onPress={() => router.push(liveRunId ? `/runs/${liveRunId}` : `/courts/${court.id}`)}
     />
   );

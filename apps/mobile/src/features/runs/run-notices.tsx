@@ -73,7 +73,7 @@ export function RunNotices({ run }: { run: Run }): ReactNode {
           icon={XCircleIcon}
           tone="danger"
           title="This run is off"
-          message={run.nextRunId ? 'Only this week is cancelled.' : 'There may be another one at this court.'}
+          message={run.isWeekly ? 'Only this week is cancelled.' : 'There may be another one at this court.'}
         />
       )}
       {isActive && run.isInvited && <InvitationNotice runId={run.id} />}
