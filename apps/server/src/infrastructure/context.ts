@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { ServerConfig } from './config/server-config';
 import { SERVER_TIMEOUTS } from './database/connection-timeouts';
 import { createDatabase, createPool, type Database } from './database/database';
+import { createStatementBatcher, type StatementBatcher } from './database/statement-batcher';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/push-sender';
@@ -22,6 +23,7 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   pool: pg.Pool;
   database: Database;
+  statementBatcher: StatementBatcher;
   eventPublisher: EventPublisher;
   rateLimiter: RateLimiter;
 }
@@ -39,10 +41,12 @@ export function createContext(dependencies: ServerDependencies): ServerContext {
     (error) => logger.warn({ error }, 'database connection failed'),
     SERVER_TIMEOUTS,
   );
+  const database = createDatabase(pool);
   return {
     ...dependencies,
     pool,
-    database: createDatabase(pool),
+    database,
+    statementBatcher: createStatementBatcher(database),
     eventPublisher: createEventPublisher(pool, logger),
     rateLimiter: createRateLimiter(pool, config.hashSecret),
   };

@@ -1,15 +1,13 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import { sql, type RawBuilder } from 'kysely';
+import type { SqlValue } from '../../infrastructure/database/statement';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
-
-/** A value, or a placeholder of a statement that is compiled once. */
-type Operand<Value> = Value | RawBuilder<Value>;
 
 /** True when `channelId` is a direct channel in which `sender` may not write. */
 export function buildDirectMessageRefusedSql(
-  channelId: Operand<string>,
-  sender: { id: Operand<string>; isAdult: Operand<boolean> },
-  now: Operand<Date>,
+  channelId: SqlValue<string>,
+  sender: { id: SqlValue<string>; isAdult: SqlValue<boolean> },
+  now: SqlValue<Date>,
 ): RawBuilder<boolean> {
   return sql<boolean>`exists (
     select from channels

@@ -1,7 +1,9 @@
 import type { MessageDraft } from '@streetball/core/contract/chat';
 import { MESSAGE_RATE_LIMIT } from '@streetball/core/rules/chat';
-import { createQueryId, PostgresQueryCompiler, sql, type RawBuilder } from 'kysely';
-import type pg from 'pg';
+import { sql, type RawBuilder } from 'kysely';
+import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
+import type { BatchValues, StatementBatcher } from '../../infrastructure/database/statement-batcher';
+import { buildEarlierTimeSql } from '../../infrastructure/database/time-sql';
 import type { Viewer } from '../../infrastructure/session';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
 import { buildDirectMessageRefusedSql } from './direct-message-rules';
@@ -19,57 +21,57 @@ export interface InsertResult {
   rateLimitStartedAt: Date | null;
 }
 
-function buildStatementSql(): RawBuilder<InsertResult> {
-  const id = sql<string>`$1::uuid`;
-  const channelId = sql<string>`$2::uuid`;
-  const text = sql<string>`$3::text`;
-  const sender = { id: sql<string>`$4::uuid`, isAdult: sql<boolean>`$5::boolean` };
-  const now = sql<Date>`$6::timestamptz`;
-  const buildTimeBefore = (durationMs: number): RawBuilder<Date> =>
-    sql`${now} - ${sql.lit(durationMs)} * interval '1 millisecond'`;
+function buildInsertSql({ inputsJson, lockTimeoutMs }: Placeholders<BatchValues>): RawBuilder<InsertResult> {
+  const sender = { id: sql<string>`draft.sender_id`, isAdult: sql<boolean>`draft.is_sender_adult` };
+  const now = sql<Date>`draft.created_at`;
 
   return sql`
-    with checks as materialized (
+    with checked_drafts as materialized (
       select
-        exists (select from messages where id = ${id}) as is_duplicate,
+        draft.*,
+        exists (select from messages where id = draft.id) as is_duplicate,
         (
           select display_name from channel_members join users on users.id = channel_members.user_id
-          where channel_id = ${channelId} and user_id = ${sender.id} and users.deleted_at is null
+          where channel_id = draft.channel_id and user_id = draft.sender_id and users.deleted_at is null
           for key share of users
         ) as sender_name,
-        ${buildDirectMessageRefusedSql(channelId, sender, now)} as is_direct_message_refused,
+        ${buildDirectMessageRefusedSql(sql`draft.channel_id`, sender, now)} as is_direct_message_refused,
         (
-          select created_at from messages where sender_id = ${sender.id} and created_at > ${buildTimeBefore(MESSAGE_RATE_LIMIT.windowMs)}
+          select created_at from messages
+          where sender_id = draft.sender_id and created_at > ${buildEarlierTimeSql(now, MESSAGE_RATE_LIMIT.windowMs)}
           order by created_at desc offset ${sql.lit(MESSAGE_RATE_LIMIT.maxCount - 1)} limit 1
         ) as rate_limit_started_at
+      -- Every lock is taken for a row of this join, and so after the timeout is set.
+      from set_config('lock_timeout', ${lockTimeoutMs}, true), rows from (
+        json_to_recordset(${inputsJson}) as (
+          id uuid, "channelId" uuid, text text, "senderId" uuid, "isSenderAdult" boolean, "createdAt" timestamptz
+        )
+      ) with ordinality as draft (id, channel_id, text, sender_id, is_sender_adult, created_at, input_number)
     ),
-    numbered_channel as (
-      update channels set last_sequence_number = last_sequence_number + 1, last_activity_at = ${now}
-      from checks
-      where channels.id = ${channelId} and sender_name is not null
+    numbered_drafts as (
+      update channels set last_sequence_number = last_sequence_number + 1, last_activity_at = draft.created_at
+      from checked_drafts as draft
+      where channels.id = draft.channel_id and sender_name is not null
         and not is_duplicate and not is_direct_message_refused and rate_limit_started_at is null
-      returning channels.id, last_sequence_number
+      returning draft.*, last_sequence_number as sequence_number
     ),
-    inserted_message as (
+    inserted_messages as (
       insert into messages (id, channel_id, sequence_number, kind, sender_id, text, created_at)
-      select ${id}, id, last_sequence_number, 'text', ${sender.id}, ${text}, ${now} from numbered_channel
-      returning id, sequence_number
+      select id, channel_id, sequence_number, 'text', sender_id, text, created_at from numbered_drafts
     ),
     new_bursts as (
-      update channel_members set burst_started_at = ${now}
-      from inserted_message
-      where channel_id = ${channelId} and user_id <> ${sender.id}
-        and (burst_started_at is null or burst_started_at <= ${buildTimeBefore(BURST_DURATION_MS)})
+      update channel_members set burst_started_at = draft.created_at
+      from numbered_drafts as draft
+      where channel_members.channel_id = draft.channel_id and user_id <> draft.sender_id
+        and (burst_started_at is null or burst_started_at <= ${buildEarlierTimeSql(now, BURST_DURATION_MS)})
         and not ${buildBlockedBetweenSql('channel_members.user_id', sender.id)}
-      returning json_build_object('messageId', inserted_message.id, 'recipientId', user_id) as payload
+      returning json_build_object('messageId', draft.id, 'recipientId', user_id) as payload
     )
     select
-      is_duplicate as "isDuplicate",
-      sender_name as "senderName",
-      is_direct_message_refused as "isDirectMessageRefused",
-      rate_limit_started_at as "rateLimitStartedAt",
-      (select sequence_number from inserted_message) as "sequenceNumber",
-      to_json(array(select user_id from channel_members where channel_id = ${channelId})) as "memberIds",
+      draft.is_duplicate, draft.sender_name, draft.is_direct_message_refused, draft.rate_limit_started_at,
+      numbered_drafts.sequence_number,
+      to_json(array(select user_id from channel_members where channel_id = draft.channel_id)) as member_ids,
+      -- Uncorrelated, so it runs once for the batch.
       (
         select count(graphile_worker.add_job(
           ${sql.lit(messageNotificationJob.name)},
@@ -77,29 +79,24 @@ function buildStatementSql(): RawBuilder<InsertResult> {
           run_at => now() + make_interval(secs => ${sql.lit(NOTIFICATION_DELAY_SECONDS)}),
           max_attempts => ${sql.lit(messageNotificationJob.maxAttemptCount)}
         )) from new_bursts
-      ) as "jobCount"
-    from checks
+      ) as job_count
+    from checked_drafts as draft left join numbered_drafts using (input_number)
+    order by input_number
   `;
 }
 
-// Compiled once: Kysely would spend a tenth of the CPU time of a message on compiling it again.
-const STATEMENT_TEXT = new PostgresQueryCompiler().compileQuery(
-  buildStatementSql().toOperationNode(),
-  createQueryId(),
-).sql;
+const insertMessages = defineStatement<BatchValues, InsertResult>((_, placeholders) => buildInsertSql(placeholders));
 
 /**
- * Checks, numbers and stores a message and enqueues its notifications in one statement. It is the most frequent write
- * of the server, and one statement holds the lock on the channel row for no network round trip.
+ * Checks, numbers and stores a message and enqueues its notifications in one statement, which the concurrent messages
+ * of other channels share. One statement holds the lock on the channel row for no network round trip.
  */
-export async function insertMessage(
-  pool: pg.Pool,
+export function insertMessage(
+  statementBatcher: StatementBatcher,
   sender: Viewer,
   { id, channelId, text }: MessageDraft,
-  now: Date,
+  createdAt: string,
 ): Promise<InsertResult> {
-  const values = [id, channelId, text, sender.id, sender.isAdult, now];
-  const { rows } = await pool.query<InsertResult>({ name: 'insert_message', text: STATEMENT_TEXT, values });
-  // `checks` has exactly one row.
-  return rows[0] as InsertResult;
+  const input = { id, channelId, text, senderId: sender.id, isSenderAdult: sender.isAdult, createdAt };
+  return statementBatcher.executeStatement(insertMessages, channelId, input);
 }

@@ -28,6 +28,12 @@ function createRefusal(result: InsertResult, senderId: string, channelId: string
   });
 }
 
+/** A concurrent resend committed first. The failed statement has consumed no sequence number. */
+function ignoreConcurrentResend(error: unknown): null {
+  if (isConstraintViolation(error, 'messages_pkey')) return null;
+  throw error;
+}
+
 /** The first attempt may have committed without being published, so a resend publishes the original again. */
 function republishMessage(context: ServerContext, sender: Viewer, { id, channelId }: MessageDraft): Promise<Message> {
   return runTransaction(context, async (transaction) => {
@@ -44,12 +50,11 @@ export async function sendMessage(context: ServerContext, sender: Viewer, draft:
   const { id, channelId } = draft;
   const text = maskSlurs(parseInput(contentSchema, draft).text);
   const now = context.clock.getNow();
+  const createdAt = now.toISOString();
 
-  const result = await insertMessage(context.pool, sender, { id, channelId, text }, now).catch((error: unknown) => {
-    // A concurrent resend committed first. The failed statement has consumed no sequence number.
-    if (isConstraintViolation(error, 'messages_pkey')) return null;
-    throw error;
-  });
+  const result = await insertMessage(context.statementBatcher, sender, { id, channelId, text }, createdAt).catch(
+    ignoreConcurrentResend,
+  );
   if (result === null || result.isDuplicate) return republishMessage(context, sender, draft);
   const { sequenceNumber, senderName, memberIds } = result;
   if (sequenceNumber === null || senderName === null) throw createRefusal(result, sender.id, channelId, now);
@@ -62,7 +67,7 @@ export async function sendMessage(context: ServerContext, sender: Viewer, draft:
     sender: { id: sender.id, displayName: senderName },
     text,
     isRemoved: false,
-    createdAt: now.toISOString(),
+    createdAt,
   };
   await context.eventPublisher.publish([createMessagePublication(memberIds, message)]);
   return message;

@@ -4,8 +4,8 @@ import type { AccountTopic, Topic } from '@streetball/core/contract/topics';
 
 export const NOTIFY_CHANNEL = 'realtime_events';
 
-// Leaves room for the routing keys in a NOTIFY payload, which must be under 8,000 bytes.
-const MAX_INLINE_MESSAGE_BYTES = 5000;
+// Leaves room for the other fields and the routing keys in a NOTIFY payload, which must be under 8,000 bytes.
+const MAX_INLINE_TEXT_BYTES = 4500;
 
 /** Selects connections: the subscribers of a topic, all devices of a user, or the sockets of one session. */
 export type RoutingKey = Topic | `user:${string}` | `session:${string}`;
@@ -33,7 +33,7 @@ export function createAccountChange(userIds: string[], topic: AccountTopic): Pub
 }
 
 export function createMessagePublication(userIds: string[], message: Message): Publication {
-  const isInline = Buffer.byteLength(JSON.stringify(message)) <= MAX_INLINE_MESSAGE_BYTES;
+  const isInline = Buffer.byteLength(JSON.stringify(message.text)) <= MAX_INLINE_TEXT_BYTES;
   return {
     routingKeys: getUserKeys(userIds),
     event: isInline ? { type: 'message', message } : { type: 'messageReference', messageId: message.id },
