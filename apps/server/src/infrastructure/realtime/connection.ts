@@ -13,6 +13,7 @@ import type { RoutingKey } from './publication';
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const SESSION_VERIFICATION_INTERVAL_MS = 5 * MINUTE_MS;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
+const SERVICE_RESTART_CLOSE_CODE = 1012;
 
 interface VerifiedSession {
   id: string;
@@ -29,6 +30,7 @@ function getIdentityKeys({ id, viewer }: VerifiedSession): RoutingKey[] {
 export class Connection {
   readonly #peer: Peer;
   readonly #services: ConnectionServices;
+  readonly #heartbeatTimer: NodeJS.Timeout;
   #authenticationTimer: NodeJS.Timeout | undefined;
   #session: VerifiedSession | null = null;
   #topics: Topic[] = [];
@@ -43,10 +45,9 @@ export class Connection {
       AUTHENTICATION_TIMEOUT_MS,
     );
     readFrames(socket, (frame) => this.#enqueueTask(() => this.#handleFrame(frame)));
-    startHeartbeat(socket, () => this.#enqueueTask(() => this.#verifyStaleSession()));
+    this.#heartbeatTimer = startHeartbeat(socket, () => this.#enqueueTask(() => this.#verifyStaleSession()));
     // ws closes the socket itself after a protocol error. Without a listener, the event would end the process.
     socket.on('error', (error) => services.context.logger.debug({ error }, 'WebSocket protocol error'));
-    socket.on('close', () => void this.#lastTask.then(() => this.#releaseResources()));
   }
 
   /** Recovers from lost publications, any of which may have been the revocation of this session. */
@@ -54,6 +55,20 @@ export class Connection {
     this.#enqueueTask(async () => {
       if (this.#session && (await this.#verifySession(this.#session.token))) this.#sendFrame({ type: 'resync' });
     });
+  }
+
+  closeForRestart(): void {
+    this.#peer.socket.close(SERVICE_RESTART_CLOSE_CODE);
+  }
+
+  /** Call it when the socket has closed. */
+  async releaseResources(): Promise<void> {
+    clearInterval(this.#heartbeatTimer);
+    clearTimeout(this.#authenticationTimer);
+    // A task in progress can still add routing keys.
+    await this.#lastTask;
+    if (!this.#session) return;
+    this.#services.registry.removePeer(this.#peer, [...getIdentityKeys(this.#session), ...this.#topics]);
   }
 
   #isOpen(): boolean {
@@ -148,11 +163,5 @@ export class Connection {
       if (!(error instanceof ApiError)) throw error;
       this.#sendFrame({ type: 'messageRefused', id: draft.id, error: error.toBody() });
     }
-  }
-
-  #releaseResources(): void {
-    clearTimeout(this.#authenticationTimer);
-    if (!this.#session) return;
-    this.#services.registry.removePeer(this.#peer, [...getIdentityKeys(this.#session), ...this.#topics]);
   }
 }

@@ -9,8 +9,6 @@ import { createConnectionServices } from './connection-services';
 import { deliverPublication } from './deliver-publication';
 import { createEventListener } from './event-listener';
 
-const SERVICE_RESTART_CLOSE_CODE = 1012;
-
 interface RealtimeServer {
   start: () => Promise<void>;
   stop: () => Promise<void>;
@@ -23,7 +21,12 @@ export function createRealtimeServer(
   httpServer: Server,
 ): RealtimeServer {
   const services = createConnectionServices(context, features, authenticateToken);
-  const socketServer = new WebSocketServer({ noServer: true, path: REALTIME_PATH, maxPayload: MAX_FRAME_BYTES });
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: REALTIME_PATH,
+    maxPayload: MAX_FRAME_BYTES,
+    clientTracking: false,
+  });
   const connections = new Set<Connection>();
 
   const listener = createEventListener({
@@ -37,7 +40,10 @@ export function createRealtimeServer(
     socketServer.handleUpgrade(request, stream, head, (socket) => {
       const connection = new Connection({ socket, stream }, services);
       connections.add(connection);
-      socket.on('close', () => connections.delete(connection));
+      socket.on('close', () => {
+        connections.delete(connection);
+        void connection.releaseResources();
+      });
     }),
   );
 
@@ -45,7 +51,7 @@ export function createRealtimeServer(
     start: listener.start,
     async stop() {
       socketServer.close();
-      for (const socket of socketServer.clients) socket.close(SERVICE_RESTART_CLOSE_CODE);
+      for (const connection of connections) connection.closeForRestart();
       await listener.stop();
     },
   };
