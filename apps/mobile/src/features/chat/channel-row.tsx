@@ -9,11 +9,49 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { formatDay, formatTime, getDayOffset } from '../../ui/time';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useProfile } from '../auth/account-provider';
 import { useOutboxEntries } from './chat-provider';
 import { CHANNEL_KIND_LABELS, formatLastMessage } from './message-texts';
 
 const KIND_TAGS = { team: 'Team', match: 'Match' };
+
+/** With large text, the name has a line of its own. */
+function ChannelHeading({ channel, timeText }: { channel: ChannelSummary; timeText: string }): ReactNode {
+  const { kind, counterpart, unreadCount } = channel;
+  const name = (
+    <Text variant="bodyStrong" size={16} numberOfLines={1}>
+      {counterpart.name}
+    </Text>
+  );
+  const tag = kind !== 'dm' && (
+    <Row>
+      <Tag label={KIND_TAGS[kind]} />
+    </Row>
+  );
+  const time = (
+    <Text variant="caption" size={12} color={unreadCount > 0 ? 'accentText' : 'textMuted'}>
+      {timeText}
+    </Text>
+  );
+  return useIsLargeText() ? (
+    <>
+      {name}
+      <Row wrap>
+        {tag}
+        {time}
+      </Row>
+    </>
+  ) : (
+    <Row>
+      <Row flex={1}>
+        {name}
+        {tag}
+      </Row>
+      {time}
+    </Row>
+  );
+}
 
 export function ChannelRow({ channel, now }: { channel: ChannelSummary; now: Date }): ReactNode {
   const { timeZone } = usePlatform();
@@ -46,21 +84,7 @@ export function ChannelRow({ channel, now }: { channel: ChannelSummary; now: Dat
         onPress={() => router.push(`/chats/${id}`)}
         style={{ flex: 1, minHeight: 74, justifyContent: 'center', gap: 2, paddingVertical: 12 }}
       >
-        <Row>
-          <Row flex={1}>
-            <Text variant="bodyStrong" size={16} numberOfLines={1}>
-              {counterpart.name}
-            </Text>
-            {kind !== 'dm' && (
-              <Row>
-                <Tag label={KIND_TAGS[kind]} />
-              </Row>
-            )}
-          </Row>
-          <Text variant="caption" size={12} color={isUnread ? 'accentText' : 'textMuted'}>
-            {timeText}
-          </Text>
-        </Row>
+        <ChannelHeading channel={channel} timeText={timeText} />
         <Row>
           <Text
             size={14}

@@ -45,7 +45,7 @@ export function Composer({ channelId, onQueued }: { channelId: string; onQueued:
   return (
     <Column gap={6}>
       {(errorText !== undefined || length > COUNTER_THRESHOLD) && (
-        <Row justify="space-between" aria-live="polite">
+        <Row justify="space-between" wrap aria-live="polite">
           <Text variant="caption" color="danger">
             {errorText}
           </Text>

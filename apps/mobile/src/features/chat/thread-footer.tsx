@@ -13,8 +13,8 @@ const VERTICAL_PADDING = 12;
 function BlockedNotice({ counterpart: { id, name } }: Pick<Thread, 'counterpart'>): ReactNode {
   const { unblockPlayer, isPending } = useBlockPlayer();
   return (
-    <Row gap={12}>
-      <Text color="textMuted" style={{ flex: 1 }}>{`You blocked ${name}. Unblock to send messages.`}</Text>
+    <Row gap={12} justify="space-between" wrap>
+      <Text color="textMuted">You blocked this player.</Text>
       <Button
         label="Unblock"
         variant="secondary"

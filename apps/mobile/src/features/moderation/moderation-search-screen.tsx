@@ -67,7 +67,7 @@ export function ModerationSearchScreen(): ReactNode {
       {searchText === '' ? (
         <EmptyState
           icon={MagnifyingGlassIcon}
-          title="No report needed"
+          title="Search without a report"
           message="Look up any player or court, suspended and hidden ones included."
         />
       ) : (

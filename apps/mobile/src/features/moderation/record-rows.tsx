@@ -76,7 +76,7 @@ export function AuditEntryRow({ entry, onPress }: { entry: AuditEntry; onPress?:
   return (
     <ListRow
       title={`${ACTION_TEXTS[entry.type]} ${entry.targetName}`}
-      subtitle={[entry.summary, entry.note && `“${entry.note}”`, byline].filter(Boolean).join('\n')}
+      subtitle={[byline, entry.summary, entry.note && `“${entry.note}”`].filter(Boolean).join('\n')}
       icon={TARGET_ICONS[entry.targetType]}
       onPress={onPress}
     />

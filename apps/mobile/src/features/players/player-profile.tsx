@@ -42,7 +42,9 @@ function PlayerHeader({ player }: { player: ActivePlayerPage }): ReactNode {
         >
           {displayName}
         </Text>
-        <Text variant="caption">{joinDetails(getSkillLabel(skillLevel), homeCourt && `Home: ${homeCourt.name}`)}</Text>
+        <Text variant="caption" numberOfLines={2}>
+          {joinDetails(getSkillLabel(skillLevel), homeCourt && `Home: ${homeCourt.name}`)}
+        </Text>
       </Column>
     </Row>
   );

@@ -64,14 +64,14 @@ function SignOutButton(): ReactNode {
 
 export function SettingsScreen(): ReactNode {
   const { apiUrl, openUrl } = usePlatform();
-  const { email, isModerator, isUnderSixteen } = useProfile();
+  const { isModerator, isUnderSixteen } = useProfile();
   return (
     <Screen title="Settings" gap={20}>
       <ListCard>
         <ListRow
           icon={PencilSimpleIcon}
           title="Edit profile"
-          subtitle={email}
+          subtitle="Name, skill and home court"
           onPress={() => router.push('/settings/edit')}
         />
         <ListRow icon={BellIcon} title="Notifications" onPress={() => router.push('/settings/notifications')} />
