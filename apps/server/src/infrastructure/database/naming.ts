@@ -29,7 +29,7 @@ export class SnakeCasePostgresDialect extends PostgresDialect {
 }
 
 /** The keys of a JSON value are left as they are. */
-export function createCamelCaseRows({ fields, rows }: pg.QueryArrayResult): Record<string, unknown>[] {
+export function createCamelCaseRows({ fields, rows }: pg.QueryArrayResult<unknown[]>): Record<string, unknown>[] {
   const names = fields.map((field) => caseConverter.camelCase(field.name));
   return rows.map((values) => {
     const row: Record<string, unknown> = {};
