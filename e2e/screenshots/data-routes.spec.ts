@@ -1,10 +1,18 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { buildRoutePath, DATA_ROUTE_GROUPS, findDemoIds, signInRoutePlayer } from '../support/data-routes';
+import {
+  buildRoutePath,
+  DATA_ROUTE_GROUPS,
+  findDemoIds,
+  hasIdParameter,
+  signInRoutePlayer,
+} from '../support/data-routes';
 import { loadDemoCity } from '../support/demo-city';
 import { expect, test } from '../support/fixtures';
 import { updateDevice } from '../support/phone';
 import { createScreenshotRecorder, isSelected } from './screenshot-recorder';
+
+const UNAVAILABLE_TITLE = /Not here anymore|Not allowed/;
 
 function getSkeletons(page: Page) {
   return page.getByRole('progressbar', { name: /^Loading/ });
@@ -51,10 +59,10 @@ for (const [groupName, dataRoutes] of Object.entries(DATA_ROUTE_GROUPS)) {
         await page.context().close();
       });
 
-      if (!dataRoute.route.includes('[')) continue;
+      if (!hasIdParameter(dataRoute)) continue;
       await test.step(`${routeName} with an unknown id`, async () => {
         const page = await openApp(player, { path: buildRoutePath(dataRoute, () => randomUUID()) });
-        await expect.soft(page.getByText(/Not here anymore|Not allowed/), 'The unavailable state').toBeVisible();
+        await expect.soft(page.getByText(dataRoute.unknownIdText ?? UNAVAILABLE_TITLE)).toBeVisible();
         await recorder.captureThemes(page, `${routeName}-unknown`);
         await page.context().close();
       });

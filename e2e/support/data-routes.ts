@@ -10,6 +10,8 @@ export interface DataRoute {
   query?: string;
   /** A demo player who may open the route. The default is JayRock. */
   playerName?: DemoPlayerName;
+  /** What the route shows for an unknown id. The default is the unavailable state. */
+  unknownIdText?: string;
 }
 
 export const DATA_ROUTE_GROUPS: Record<string, DataRoute[]> = {
@@ -19,9 +21,9 @@ export const DATA_ROUTE_GROUPS: Record<string, DataRoute[]> = {
     { route: 'ranked' },
     { route: 'leaderboards' },
     { route: 'offers/[offerId]' },
-    { route: 'offers/new', query: '?courtId=[courtId]' },
+    { route: 'offers/new', query: '?courtId=[courtId]', unknownIdText: 'Pick a court' },
     { route: 'matches/[matchId]' },
-    { route: 'matches/history', query: '?kind=player&id=[playerId]' },
+    { route: 'matches/history', query: '?kind=player&id=[playerId]', unknownIdText: 'No matches yet' },
     { route: 'notifications' },
     { route: 'settings/notifications' },
   ],
@@ -88,6 +90,10 @@ export async function findDemoIds(server: TestServer): Promise<Record<string, st
     teamId: await findRowId(server, 'teams', 'name', 'Riverside Kings'),
     tournamentId: await findRowId(server, 'tournaments', 'name', 'Lincoln Open'),
   };
+}
+
+export function hasIdParameter({ route, query = '' }: DataRoute) {
+  return `${route}${query}`.includes('[');
 }
 
 /** Replaces each `[parameterName]` of the route and its query with the result of `getId`. */

@@ -10,6 +10,7 @@ import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { SCREEN_MARGIN, useTheme } from './theme';
 import { ModalToastHost } from './toast-provider';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 type SheetProps = PropsWithChildren<{
   title: string;
@@ -33,6 +34,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The longest player name must fit beside the close button.
+  const titleSize = useIsNarrowWindow() ? 21 : undefined;
   const contentStyle = { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN };
   return (
     <SheetWindow title={title} onClose={onClose} isOverlay={isOverlay}>
@@ -47,7 +50,9 @@ export function Sheet({
             style={[styles.panel, { flexGrow: isTall ? 1 : 0, backgroundColor: colors.surface }]}
           >
             <Row justify="space-between" style={{ padding: SCREEN_MARGIN, paddingBottom: 8 }}>
-              <Text variant="heading">{title}</Text>
+              <Text variant="heading" size={titleSize}>
+                {title}
+              </Text>
               <IconButton label="Close" icon={XIcon} onPress={onClose} />
             </Row>
             {isScrollable ? (
