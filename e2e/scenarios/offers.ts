@@ -86,7 +86,7 @@ export const scenarios: Scenario[] = [
     ['I can’t make it'],
     'Drop out of the lineup?',
   ),
-  createButtonScenario('decline-confirmation', ['Kobi O', 'Kobi O'], ['Decline JayRock'], 'Decline JayRock?'),
+  createButtonScenario('decline-confirmation', ['Kobi O', 'Kobi O'], ['Decline JayRock'], 'Decline this request?'),
   createButtonScenario('withdraw-confirmation', ['Rook', 'Rook'], ['Withdraw offer'], 'Withdraw this offer?'),
   createButtonScenario('withdrawn', ['Rook', 'Rook'], ['Withdraw offer', 'Withdraw'], 'This offer was withdrawn'),
   createAnsweredScenario('request-declined', 'Big Sol', ['JayRock', 'Riverside Kings'], 'declineOfferRequest'),

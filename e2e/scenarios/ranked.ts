@@ -11,6 +11,7 @@ export const scenarios: Scenario[] = [
   { name: 'nearby', route, open: (context) => openRanked(context, 'JayRock') },
   { name: 'my-offers', route, open: (context) => openRanked(context, 'JayRock', 'offers') },
   { name: 'my-matches', route, open: (context) => openRanked(context, 'JayRock', 'matches') },
+  { name: 'up-next', route, open: (context) => openRanked(context, 'TJay') },
   { name: 'under-16', route, open: (context) => openRanked(context, 'Lil Theo') },
   {
     name: 'no-location',

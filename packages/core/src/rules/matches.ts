@@ -23,7 +23,7 @@ export const VOID_REASON_TEXTS: Record<VoidReason, string> = {
   side_unavailable: 'One side can no longer play.',
   no_submission: 'Nobody entered a score within 72 hours.',
   not_played: 'The match wasn’t played.',
-  unresolved_dispute: 'The scores still didn’t match after 7 days.',
+  unresolved_dispute: 'The dispute wasn’t settled in 7 days.',
   moderator: 'A moderator voided the match.',
   reversed: 'A moderator reversed the result, with its rating change and court points.',
 };

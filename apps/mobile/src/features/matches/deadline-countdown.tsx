@@ -29,7 +29,7 @@ function formatClock(durationMs: number): string {
 function describeDispute(remainingMs: number): string {
   const isReported = DISPUTE_TIMEOUT_MS - remainingMs >= DISPUTE_REPORT_DELAY_MS;
   const nextStep = isReported ? 'We’ve asked a moderator to look.' : 'After 48 hours, we ask a moderator to look.';
-  return `Ratings don’t move until you agree. ${nextStep} A void dispute shows on both profiles.`;
+  return `Ratings don’t move until you agree. ${nextStep} If time runs out, it shows on both profiles.`;
 }
 
 function describeDeadline(

@@ -28,6 +28,8 @@ import { Scoreboard } from './scoreboard';
 export const MATCH_TITLE = 'Match';
 
 const SHORT_HEADLINE_LENGTH = 9;
+// Keeps a day and a time on one line.
+const MAX_HEADLINE_FONT_SCALE = 1.1;
 
 export interface MatchViewProps {
   match: Match;
@@ -86,10 +88,15 @@ export function MatchLayout({ match, onRefresh, headline, score, ...props }: Mat
     >
       <Column align="center" gap={4}>
         <MatchStatusTag match={match} />
-        <Text variant="title" size={headline.length > SHORT_HEADLINE_LENGTH ? 38 : 56} align="center">
+        <Text
+          variant="title"
+          size={headline.length > SHORT_HEADLINE_LENGTH ? 38 : 56}
+          align="center"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+        >
           {headline}
         </Text>
-        <Text variant="caption" align="center">
+        <Text variant="caption" align="center" numberOfLines={2}>
           {joinDetails(
             match.format,
             match.court.name,

@@ -18,7 +18,7 @@ function Lineup({ side: { competitor, players } }: { side: MatchSide }): ReactNo
       {players.map(({ id, displayName }) => (
         <Row key={id}>
           <AvatarLink id={id} name={displayName} size={32} />
-          <Text numberOfLines={1}>{displayName}</Text>
+          <Text numberOfLines={2}>{displayName}</Text>
         </Row>
       ))}
       {players.length < LINEUP_SIZE && (

@@ -4,21 +4,22 @@ import type { Claim } from '@streetball/core/rules/score-confirmation';
 import type { ReactNode } from 'react';
 import { Button, ButtonRow } from '../../ui/button';
 import { Text } from '../../ui/text';
-import { formatDuration } from '../../ui/time';
+import { formatTime } from '../../ui/time';
 import { useNow } from '../../ui/use-now';
 import { openMatchChat } from './match-layout';
 import { getPerspective } from './match-perspective';
 import { ProposalButtons } from './proposal-notice';
 import type { MatchSheet } from './use-schedule-actions';
-import { useSubmitClaim } from './use-submit-claim';
+import type { ClaimSubmission } from './use-submit-claim';
 
 interface FooterProps {
   match: Match;
+  submission: ClaimSubmission;
   onOpenSheet: (sheet: MatchSheet) => void;
 }
 
-function AnswerButtons({ match, claim, onOpenSheet }: FooterProps & { claim: Claim }): ReactNode {
-  const { submitClaim, isPending } = useSubmitClaim(match);
+function AnswerButtons({ match, claim, submission, onOpenSheet }: FooterProps & { claim: Claim }): ReactNode {
+  const { submitClaim, isPending } = submission;
   const isNotPlayed = claim === 'not_played';
   const verb = match.status === 'disputed' ? 'Accept' : 'Confirm';
   const alternativeLabel = match.status === 'disputed' ? 'Resubmit' : 'Not right';
@@ -27,12 +28,12 @@ function AnswerButtons({ match, claim, onOpenSheet }: FooterProps & { claim: Cla
       <Button
         label={isNotPlayed ? 'Enter score' : alternativeLabel}
         variant="secondary"
-        flex={2}
+        flex={4}
         onPress={() => onOpenSheet('score')}
       />
       <Button
         label={isNotPlayed ? 'We didn’t play' : `${verb} ${formatScore(claim, getPerspective(match).side)}`}
-        flex={3}
+        flex={isNotPlayed ? 5 : 6}
         isLoading={isPending}
         onPress={() => submitClaim(claim)}
       />
@@ -43,7 +44,7 @@ function AnswerButtons({ match, claim, onOpenSheet }: FooterProps & { claim: Cla
 interface WaitingFooterProps {
   match: Match;
   caption: string;
-  secondaryAction?: { label: string; onPress: () => void };
+  secondaryAction?: { label: string; isLoading?: boolean; onPress: () => void };
 }
 
 function WaitingFooter({ match, caption, secondaryAction }: WaitingFooterProps): ReactNode {
@@ -61,7 +62,8 @@ function WaitingFooter({ match, caption, secondaryAction }: WaitingFooterProps):
 }
 
 /** The next step for a player or captain in an open match. */
-export function OpenMatchFooter({ match, onOpenSheet }: FooterProps): ReactNode {
+export function OpenMatchFooter(props: FooterProps): ReactNode {
+  const { match, submission, onOpenSheet } = props;
   const now = useNow();
   const { own, opponent } = getPerspective(match);
   const { submissionRefusalReason: refusalReason, correctionDeadlineAt } = match;
@@ -74,19 +76,20 @@ export function OpenMatchFooter({ match, onOpenSheet }: FooterProps): ReactNode 
     const secondaryAction = { label: 'New time', onPress: () => onOpenSheet('proposal') };
     return <WaitingFooter match={match} caption="Score entry opens at the start" secondaryAction={secondaryAction} />;
   }
-  if (opponent.claim) return <AnswerButtons match={match} claim={opponent.claim} onOpenSheet={onOpenSheet} />;
-  if (!own.claim) return <Button label="Enter score" onPress={() => onOpenSheet('score')} />;
+  if (opponent.claim) return <AnswerButtons {...props} claim={opponent.claim} />;
+  if (!own.claim)
+    return <Button label="Enter score" isLoading={submission.isPending} onPress={() => onOpenSheet('score')} />;
 
-  const correctionTimeMs = correctionDeadlineAt ? Date.parse(correctionDeadlineAt) - now.getTime() : 0;
-  if (refusalReason || correctionTimeMs <= 0) {
+  if (refusalReason || !correctionDeadlineAt || now >= new Date(correctionDeadlineAt)) {
     return <WaitingFooter match={match} caption={`Waiting for ${opponent.competitor.name} to confirm`} />;
   }
   return (
     <WaitingFooter
       match={match}
-      caption={`You can correct it for ${formatDuration(correctionTimeMs)}`}
+      caption={`You can correct it until ${formatTime(correctionDeadlineAt, match.court.timeZone)}`}
       secondaryAction={{
         label: own.claim === 'not_played' ? 'Enter score' : 'Correct score',
+        isLoading: submission.isPending,
         onPress: () => onOpenSheet('score'),
       }}
     />

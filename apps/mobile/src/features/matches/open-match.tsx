@@ -15,6 +15,7 @@ import { ProposalSheet } from './proposal-sheet';
 import { ScoreSheet } from './score-sheet';
 import { StakesCard } from './stakes-card';
 import { useScheduleActions, type MatchSheet } from './use-schedule-actions';
+import { useSubmitClaim } from './use-submit-claim';
 
 function getHeadline(match: Match, now: Date): string {
   if (match.status === 'scheduled') return formatDayAndTime(match.scheduledAt, match.court.timeZone, now);
@@ -43,6 +44,7 @@ export function OpenMatch(props: MatchViewProps): ReactNode {
   const { match } = props;
   const [sheet, setSheet] = useState<MatchSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
+  const submission = useSubmitClaim(match, closeSheet);
   const { own, opponent } = getPerspective(match);
 
   return (
@@ -51,14 +53,14 @@ export function OpenMatch(props: MatchViewProps): ReactNode {
       headline={getHeadline(match, useNow())}
       score={match.status === 'awaiting_confirm' ? getClaimedScore(own.claim ?? opponent.claim) : null}
       menuActions={useScheduleActions(match, setSheet)}
-      footer={match.viewerSide && <OpenMatchFooter match={match} onOpenSheet={setSheet} />}
+      footer={match.viewerSide && <OpenMatchFooter match={match} submission={submission} onOpenSheet={setSheet} />}
     >
       <ProposalNotice match={match} />
       {match.viewerSide && match.status !== 'scheduled' && <ClaimsCard match={match} />}
       {!match.isUnstarted && match.viewerSide && <DeadlineCountdown match={match} />}
       {match.status === 'disputed' && match.viewerSide && <DisputeChatNotice match={match} />}
       {(match.status === 'scheduled' || !match.viewerSide) && <StakesCard match={match} />}
-      {sheet === 'score' && <ScoreSheet match={match} onClose={closeSheet} />}
+      {sheet === 'score' && <ScoreSheet match={match} submission={submission} onClose={closeSheet} />}
       {sheet === 'proposal' && <ProposalSheet match={match} onClose={closeSheet} />}
       {sheet === 'lineup' && <MatchLineupSheet match={match} onClose={closeSheet} />}
     </MatchLayout>

@@ -5,11 +5,23 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { getClaimedScore, getPerspective } from './match-perspective';
 import { ScoreEntry } from './score-entry';
-import { useSubmitClaim } from './use-submit-claim';
+import type { ClaimSubmission } from './use-submit-claim';
 
-export function ScoreSheet({ match, onClose }: { match: Match; onClose: () => void }): ReactNode {
-  const { submitClaim, isPending } = useSubmitClaim(match, onClose);
+interface ScoreSheetProps {
+  match: Match;
+  submission: ClaimSubmission;
+  onClose: () => void;
+}
+
+export function ScoreSheet({ match, submission: { submitClaim, isPending }, onClose }: ScoreSheetProps): ReactNode {
   const { side, own } = getPerspective(match);
+
+  /** The confirmation replaces this sheet. */
+  function declareNotPlayed(): void {
+    onClose();
+    submitClaim('not_played');
+  }
+
   return (
     <Sheet title="Final score" onClose={onClose}>
       <ScoreEntry
@@ -21,7 +33,7 @@ export function ScoreSheet({ match, onClose }: { match: Match; onClose: () => vo
         onSubmit={submitClaim}
       />
       {own.claim !== 'not_played' && (
-        <Button label="We didn’t play" variant="link" size="small" onPress={() => submitClaim('not_played')} />
+        <Button label="We didn’t play" variant="link" size="small" onPress={declareNotPlayed} />
       )}
     </Sheet>
   );

@@ -1,13 +1,13 @@
 import type { MatchSummary } from '@streetball/core/contract/matches';
 import { formatScore, getOppositeSide, getWinningSide, type Score, type Side } from '@streetball/core/rules/score';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AvatarLink } from '../../ui/avatar';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { getPerspective, type MatchSide } from './match-perspective';
 
-const NARROW_WINDOW_WIDTH = 360;
 const AVATAR_SIZE = 64;
 
 interface SideColumnProps {
@@ -39,7 +39,7 @@ function SideColumn({ side, align, isRatingShown }: SideColumnProps): ReactNode 
 }
 
 function ScoreText({ score, firstSide }: { score: Score; firstSide: Side }): ReactNode {
-  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 54 : 74;
+  const size = useIsNarrowWindow() ? 54 : 74;
   const renderPoints = (side: Side): ReactNode => (
     <Text
       variant="number"

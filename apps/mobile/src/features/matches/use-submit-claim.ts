@@ -6,7 +6,7 @@ import { useSheets } from '../../ui/sheets-provider';
 import { getPerspective } from './match-perspective';
 import { useCacheMatch } from './match-queries';
 
-interface ClaimSubmission {
+export interface ClaimSubmission {
   /** A score is sent at once, and 'not_played' after a confirmation. */
   submitClaim: (claim: Claim) => void;
   isPending: boolean;
@@ -19,14 +19,14 @@ function describeNotPlayedConsequence(match: Match): string {
   return `The match is void unless ${competitor.name} enters a score within 48 hours. No rating changes.`;
 }
 
-export function useSubmitClaim(match: Match, onSubmitted?: () => void): ClaimSubmission {
+export function useSubmitClaim(match: Match, onSubmitted: () => void): ClaimSubmission {
   const { haptics } = usePlatform();
   const { showConfirmation } = useSheets();
   const cacheMatch = useCacheMatch();
 
   function onSuccess(changedMatch: Match): void {
     haptics.playFeedback('success');
-    onSubmitted?.();
+    onSubmitted();
     cacheMatch(changedMatch);
   }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakePush, TEST_PUSH_TOKEN } from '../../../test/fake-push';
+import { buildCourtSummary, buildProfile } from '../../../test/fixtures';
 import { buildNotification, createInboxRoutes } from '../../../test/notification-fixtures';
 import { renderApp } from '../../../test/render-app';
 
@@ -70,7 +71,7 @@ describe('InboxScreen', () => {
 });
 
 describe('NotificationSettingsScreen', () => {
-  async function renderSettings() {
+  async function renderSettings(profile = buildProfile()) {
     let preferences = {
       nearbyRuns: true,
       myRuns: true,
@@ -84,10 +85,16 @@ describe('NotificationSettingsScreen', () => {
       getNotificationPreferences: () => preferences,
       setNotificationPreference: ({ category, isEnabled }) => (preferences = { ...preferences, [category]: isEnabled }),
     };
-    const app = await renderApp('/settings/notifications', { routes });
+    const app = await renderApp('/settings/notifications', { routes, profile });
     await screen.findByRole('switch', { name: 'Messages', checked: true });
     return app;
   }
+
+  it('tells a player under 16 that nearby runs follow the home court', async () => {
+    await renderSettings(buildProfile({ isUnderSixteen: true, homeCourt: buildCourtSummary() }));
+
+    expect(screen.getByText('New runs near your home court')).toBeOnTheScreen();
+  });
 
   it('saves a category that is turned off', async () => {
     const { api } = await renderSettings();

@@ -1,4 +1,5 @@
 import type { NotificationPreferences } from '@streetball/core/contract/notifications';
+import type { Profile } from '@streetball/core/contract/users';
 import { isBroadcastCategory, OPTIONAL_CATEGORIES, type OptionalCategory } from '@streetball/core/rules/notifications';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
@@ -37,6 +38,14 @@ const GROUPS = [
   },
 ];
 
+function describeCategory(category: OptionalCategory, { homeCourt, isUnderSixteen }: Profile): string {
+  // The location of a player under 16 is not stored.
+  const isHomeCourtRequired = category === 'homeCourt' || (category === 'nearbyRuns' && isUnderSixteen);
+  if (!isHomeCourtRequired) return DESCRIPTIONS[category];
+  if (!homeCourt) return 'Starts once you set a home court';
+  return category === 'nearbyRuns' ? 'New runs near your home court' : DESCRIPTIONS[category];
+}
+
 function PreferenceRow({
   category,
   preferences,
@@ -44,16 +53,15 @@ function PreferenceRow({
   category: OptionalCategory;
   preferences: NotificationPreferences;
 }): ReactNode {
-  const { homeCourt } = useProfile();
+  const profile = useProfile();
   const setQueryData = useSetApiQueryData();
   const mutation = useApiMutation('setNotificationPreference', {
     onSuccess: (output) => setQueryData('getNotificationPreferences', {}, output),
   });
-  const isHomeCourtMissing = category === 'homeCourt' && homeCourt === null;
   return (
     <SwitchRow
       title={CATEGORY_LABELS[category].name}
-      subtitle={isHomeCourtMissing ? 'Starts once you set a home court' : DESCRIPTIONS[category]}
+      subtitle={describeCategory(category, profile)}
       // The switch moves at once, and returns to the stored value if the call fails.
       value={mutation.isPending ? mutation.variables.isEnabled : preferences[category]}
       onChange={(isEnabled) => mutation.mutate({ category, isEnabled })}

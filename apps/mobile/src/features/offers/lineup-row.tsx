@@ -15,7 +15,7 @@ export function LineupRow({ lineup: { players, roster } }: { lineup: LineupState
     <Row gap={10}>
       <AvatarStack players={players} />
       <Column flex={1}>
-        <Text variant="caption" color="text">
+        <Text variant="caption" color="text" numberOfLines={3}>
           {joinNames(players) || 'No one named'}
         </Text>
         {benchPlayers.length > 0 && <Text variant="caption">Bench: {joinNames(benchPlayers)}</Text>}

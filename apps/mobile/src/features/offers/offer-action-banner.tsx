@@ -11,7 +11,7 @@ export function OfferActionBanner({ offer }: { offer: OfferSummary }): ReactNode
   if (!offer.requiredAction) return null;
   const titles = {
     answer_challenge: `${offer.poster.name} challenged you`,
-    answer_requests: `${formatCount(offer.pendingRequestCount ?? 0, 'request')} to choose from`,
+    answer_requests: `${formatCount(offer.pendingRequestCount ?? 0, 'request')} to answer`,
     complete_lineup: ERROR_TEXTS.lineup_incomplete,
   };
   return (

@@ -33,7 +33,7 @@ export const OfferCard = memo(function OfferCard({
   const formatDistance = useFormatDistance();
   const { court, outlook, requiredAction } = offer;
   const competitor = isPosterSide(offer) && offer.opponent ? offer.opponent : offer.poster;
-  const details = isCourtShown ? joinDetails(offer.format, court.name, formatDistance(court)) : `${offer.format} offer`;
+  const details = isCourtShown ? joinDetails(offer.format, formatDistance(court), court.name) : `${offer.format} offer`;
   return (
     <Card gap={10} onPress={() => router.push(`/offers/${offer.id}`)}>
       <CompetitorRow competitor={competitor} subtitle={details} />

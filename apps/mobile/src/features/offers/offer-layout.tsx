@@ -28,7 +28,7 @@ export function OfferLayout({ offer, onRefresh, footer, lastItem, children }: Of
   return (
     <Screen title={getTitle(offer)} onRefresh={onRefresh} footer={footer}>
       <Column gap={6}>
-        <Text variant="title">{`${offer.format} at ${offer.court.name}`}</Text>
+        <Text variant="title" numberOfLines={2}>{`${offer.format} at ${offer.court.name}`}</Text>
         <SlotTags offer={offer} />
       </Column>
       {children}

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildCourtSummary, buildPlayer } from '../../../test/fixtures';
+import { buildCourtSummary, buildPlayer, buildProfile } from '../../../test/fixtures';
 import { buildOffer, buildOfferRequest } from '../../../test/offer-fixtures';
 import { renderApp } from '../../../test/render-app';
 import { buildTeamCompetitor } from '../../../test/team-fixtures';
 
-function renderCreateOffer(optionOverrides = {}, query = '') {
+function renderCreateOffer(optionOverrides = {}, query = '', profile = buildProfile()) {
   const options = {
     refusalReason: null,
     teamOptions: [],
@@ -14,6 +14,7 @@ function renderCreateOffer(optionOverrides = {}, query = '') {
   };
   return renderApp(`/offers/new${query}`, {
     routes: { getOfferOptions: () => options, createOffer: () => buildOffer() },
+    profile,
   });
 }
 
@@ -67,6 +68,15 @@ describe('CreateOfferScreen', () => {
 
     const lineup = { teamId: competitor.id, playerIds: [roster[0].id, roster[1].id, roster[3].id] };
     await waitFor(() => expect(api.getInputs('createOffer')).toMatchObject([{ format: '3v3', lineup }]));
+  });
+
+  it('names the captain in the default lineup', async () => {
+    const roster = ['Buckets', 'DreDay', 'Priya', 'JayRock'].map(buildPlayer);
+    const teamOptions = [{ competitor: buildTeamCompetitor(), roster, refusalReason: null }];
+
+    await renderCreateOffer({ teamOptions }, '?format=3v3', buildProfile(roster[3]));
+
+    expect(await screen.findByRole('checkbox', { name: 'JayRock', checked: true })).toBeOnTheScreen();
   });
 
   it('disables 3v3 for a player who captains no team', async () => {

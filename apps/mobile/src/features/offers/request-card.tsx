@@ -27,8 +27,8 @@ export function RequestCard({ offer, request }: { offer: Offer; request: OfferRe
 
   const confirmDecline = (): void =>
     showConfirmation({
-      title: `Decline ${requester.name}?`,
-      message: 'They’re told, and can’t request this offer again.',
+      title: 'Decline this request?',
+      message: `${requester.name} is told, and can’t request this offer again.`,
       confirmLabel: 'Decline request',
       isDestructive: true,
       onConfirm: () => declineRequest.mutate(input),

@@ -92,17 +92,19 @@ export function SlotsField({ slots, timeZone, error, onChange }: SlotsFieldProps
   }
 
   return (
-    <Field label={`When you’re free · ${slots.length} of ${MAX_SLOT_COUNT}`} error={error}>
-      <Row wrap style={{ rowGap: 0 }}>
-        {slots.map((slot, index) => (
-          <Chip
-            key={index}
-            label={formatSlot(slot, timeZone, now)}
-            isSelected={index === selectedIndex}
-            onPress={() => setSelectedIndex(index)}
-          />
-        ))}
-      </Row>
+    <Column gap={8}>
+      <Field label={`When you’re free · ${slots.length} of ${MAX_SLOT_COUNT}`} error={error}>
+        <Row wrap style={{ rowGap: 0 }}>
+          {slots.map((slot, index) => (
+            <Chip
+              key={index}
+              label={formatSlot(slot, timeZone, now)}
+              isSelected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
+            />
+          ))}
+        </Row>
+      </Field>
       {selectedSlot && (
         <SlotEditor
           slot={selectedSlot}
@@ -118,6 +120,6 @@ export function SlotsField({ slots, timeZone, error, onChange }: SlotsFieldProps
           <Button label="Remove this time" variant="link" size="small" onPress={removeSelectedSlot} />
         )}
       </Row>
-    </Field>
+    </Column>
   );
 }

@@ -4,11 +4,12 @@ import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { MatchActionBanner } from '../matches/match-action-banner';
 import { OfferActionBanner } from '../offers/offer-action-banner';
+import { NextMatchNotice } from './next-match-notice';
 
 /** Beyond this count, only the first banner shows, so that the lists stay on the screen. */
 const MAX_UNCOLLAPSED_COUNT = 2;
 
-/** Matches come first, because their deadlines change ratings. */
+/** Matches come first, because their deadlines change ratings. With no action, the next match shows instead. */
 export function ActionBanners({ overview: { matches, myOffers } }: { overview: RankedOverview }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const banners = [
@@ -19,6 +20,7 @@ export function ActionBanners({ overview: { matches, myOffers } }: { overview: R
       .filter((offer) => offer.requiredAction)
       .map((offer) => <OfferActionBanner key={offer.id} offer={offer} />),
   ];
+  if (banners.length === 0) return <NextMatchNotice matches={matches} />;
   if (isExpanded || banners.length <= MAX_UNCOLLAPSED_COUNT) return banners;
   return (
     <Column style={{ marginBottom: -10 }}>

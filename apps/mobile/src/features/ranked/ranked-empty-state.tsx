@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { LocationNeededState } from '../location/location-needed-state';
+import { isPosterSide } from '../offers/offer-roles';
 import type { RankedSection } from './ranked-items';
 
 interface RankedEmptyStateProps {
@@ -16,6 +17,17 @@ interface RankedEmptyStateProps {
 
 export function RankedEmptyState({ overview, section, format }: RankedEmptyStateProps): ReactNode {
   if (section === 'nearby' && !overview.center) return <LocationNeededState subject="offers" />;
+  if (section === 'nearby' && overview.myOffers.some((offer) => isPosterSide(offer) && !offer.opponent)) {
+    return (
+      <EmptyState
+        icon={SwordIcon}
+        title={`No other ${format ?? 'open'} offers nearby`}
+        message="Yours is up. We’ll tell you when someone wants in."
+      >
+        <Button label="See my offers" variant="secondary" onPress={() => router.setParams({ section: 'offers' })} />
+      </EmptyState>
+    );
+  }
   const texts = {
     nearby: {
       title: `No ${format ?? 'open'} offers nearby`,

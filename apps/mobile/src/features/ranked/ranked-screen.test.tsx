@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPlayer, TEST_POSITION } from '../../../test/fixtures';
-import { buildCompetitor } from '../../../test/match-fixtures';
+import { buildCompetitor, buildMatch, buildMatchSide } from '../../../test/match-fixtures';
 import { buildOffer } from '../../../test/offer-fixtures';
 import { renderApp } from '../../../test/render-app';
 import { buildRatingOverview, buildTeamCompetitor } from '../../../test/team-fixtures';
@@ -44,6 +44,21 @@ describe('RankedScreen', () => {
     });
 
     expect(await screen.findByText('DreDay challenged you')).toBeOnTheScreen();
+  });
+
+  it('shows the next match when nothing needs the viewer', async () => {
+    const sides = { a: buildMatchSide(buildPlayer('DreDay')), b: buildMatchSide(buildPlayer('JayRock')) };
+    const match = buildMatch(sides, { scheduledAt: '2027-01-10T20:00:00.000Z', isLive: false, requiredAction: null });
+
+    await renderRanked({ matches: [match] });
+
+    expect(await screen.findByText('Up next vs DreDay')).toBeOnTheScreen();
+  });
+
+  it("mentions the viewer's offer when no other is nearby", async () => {
+    await renderRanked({ myOffers: [buildOffer({ viewerRole: 'poster' })] });
+
+    expect(await screen.findByText(/^Yours is up/)).toBeOnTheScreen();
   });
 
   it('counts the actions on its tab', async () => {

@@ -32,9 +32,11 @@ export function RatingTrendCard({ overview }: { overview: RatingOverview }): Rea
           </Text>
           <TrendText overview={overview} />
         </Column>
-        <Column flex={1} style={{ minWidth: 72 }}>
-          {overview.ratingHistory.length > 0 && <RatingChart ratings={overview.ratingHistory} height={76} />}
-        </Column>
+        {overview.ratingHistory.length > 0 && (
+          <Column flex={1} style={{ minWidth: 72 }}>
+            <RatingChart ratings={overview.ratingHistory} height={76} />
+          </Column>
+        )}
       </Row>
     </Card>
   );

@@ -4,6 +4,7 @@ import { Avatar } from '../../ui/avatar';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { RecentForm } from './recent-form';
 
 function RatingValue({ competitor: { rating, isProvisional } }: { competitor: Competitor }): ReactNode {
@@ -19,10 +20,11 @@ function RatingValue({ competitor: { rating, isProvisional } }: { competitor: Co
   );
 }
 
-/** With large text, the rating and the recent form move below the name. */
+/** With large text or in a narrow window, the rating and the recent form move below the name. */
 export function CompetitorRow({ competitor, subtitle }: { competitor: Competitor; subtitle: string }): ReactNode {
   const { id, kind, name, recentForm } = competitor;
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const isStacked = useIsLargeText() || isNarrow;
   const rating = (
     <>
       <RatingValue competitor={competitor} />
@@ -30,16 +32,18 @@ export function CompetitorRow({ competitor, subtitle }: { competitor: Competitor
     </>
   );
   return (
-    <Row gap={12} align={isLargeText ? 'flex-start' : 'center'}>
+    <Row gap={12} align={isStacked ? 'flex-start' : 'center'}>
       <Avatar id={id} name={name} kind={kind} />
       <Column flex={1}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="caption">{subtitle}</Text>
-        {isLargeText && <Row justify="space-between">{rating}</Row>}
+        <Text variant="caption" numberOfLines={2}>
+          {subtitle}
+        </Text>
+        {isStacked && <Row justify="space-between">{rating}</Row>}
       </Column>
-      {!isLargeText && (
+      {!isStacked && (
         <Column align="flex-end" gap={2}>
           {rating}
         </Column>

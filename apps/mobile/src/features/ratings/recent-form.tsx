@@ -4,7 +4,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TONES, useTheme } from '../../ui/theme';
 
-export function OutcomeBadge({ outcome, size = 16 }: { outcome: Outcome; size?: number }): ReactNode {
+export function OutcomeBadge({ outcome, size = 14 }: { outcome: Outcome; size?: number }): ReactNode {
   const { foreground, background } = TONES[outcome === 'win' ? 'success' : 'danger'];
   const backgroundColor = useTheme().colors[background];
   return (
@@ -24,7 +24,7 @@ export function OutcomeBadge({ outcome, size = 16 }: { outcome: Outcome; size?: 
 export function RecentForm({ outcomes }: { outcomes: Outcome[] }): ReactNode {
   if (outcomes.length === 0) return null;
   return (
-    <Row gap={3} accessible role="img" aria-label={`Recent form: ${outcomes.join(', ')}`}>
+    <Row gap={2} accessible role="img" aria-label={`Recent form: ${outcomes.join(', ')}`}>
       {outcomes.map((outcome, index) => (
         <OutcomeBadge key={index} outcome={outcome} />
       ))}

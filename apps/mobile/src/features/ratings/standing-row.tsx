@@ -28,7 +28,7 @@ export function openCompetitorPage(kind: 'player' | 'team', id: string): void {
 /** One row of any leaderboard. It opens the player's or team's page. */
 export function StandingRow({ rank, id, kind, name, subtitle, value, isOwn }: StandingRowProps): ReactNode {
   const { colors } = useTheme();
-  const maxLineCount = useIsLargeText() ? 2 : 1;
+  const maxTitleLineCount = useIsLargeText() ? 2 : 1;
   const title = isOwn ? `${name} · ${kind === 'team' ? 'your team' : 'you'}` : name;
   return (
     <Touchable
@@ -52,10 +52,10 @@ export function StandingRow({ rank, id, kind, name, subtitle, value, isOwn }: St
         </Text>
         <Avatar id={id} name={name} kind={kind} size={36} />
         <Column flex={1}>
-          <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+          <Text variant="bodyStrong" numberOfLines={maxTitleLineCount}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={maxLineCount}>
+          <Text variant="caption" numberOfLines={1}>
             {subtitle}
           </Text>
         </Column>
