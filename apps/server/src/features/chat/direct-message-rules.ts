@@ -9,20 +9,19 @@ export function buildDirectMessageRefusedSql(
   sender: { id: SqlValue<string>; isAdult: SqlValue<boolean> },
   now: SqlValue<Date>,
 ): RawBuilder<boolean> {
-  return sql<boolean>`exists (
-    select from channels
-    join channel_members on channel_members.channel_id = channels.id and channel_members.user_id <> ${sender.id}
-    join users as recipient on recipient.id = channel_members.user_id
-    where channels.id = ${channelId} and channels.kind = 'dm' and (
+  // In one join, the planner would read every member of a team or match channel before it checks the kind.
+  return sql<boolean>`((select kind from channels where id = ${channelId}) is not distinct from 'dm' and exists (
+    select from channel_members join users as recipient on recipient.id = channel_members.user_id
+    where channel_members.channel_id = ${channelId} and recipient.id <> ${sender.id} and (
       recipient.deleted_at is not null
       or recipient.suspended_at is not null
       or ${buildBlockedBetweenSql('recipient.id', sender.id)}
       -- An adult can only reply to a player under 16.
       or (${sender.isAdult} and recipient.sixteenth_birthday_at > ${now} and not exists (
-        select from messages where messages.channel_id = channels.id and messages.sender_id = recipient.id
+        select from messages where messages.channel_id = ${channelId} and messages.sender_id = recipient.id
       ))
     )
-  )`;
+  ))`;
 }
 
 export function createDirectMessageRefusal(senderId: string): ApiError {

@@ -20,6 +20,7 @@ const contentSchema = v.object({ text: messageTextSchema });
 
 function createRefusal(result: InsertResult, senderId: string, channelId: string, now: Date): ApiError {
   if (result.senderName === null) return createNotMemberError(channelId, senderId);
+  // A refusal that waiting cannot end takes precedence over the rate limit.
   if (result.isDirectMessageRefused || !result.rateLimitStartedAt) return createDirectMessageRefusal(senderId);
   const { maxCount, windowMs } = MESSAGE_RATE_LIMIT;
   const remainingMs = result.rateLimitStartedAt.getTime() + windowMs - now.getTime();
