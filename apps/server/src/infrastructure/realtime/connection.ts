@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@streetball/core/rules/durations';
 import type { Viewer } from '../session';
 import type { ConnectionServices } from './connection-services';
 import { readFrames } from './frame-reader';
-import { sendFrame, type Peer } from './frame-writer';
+import type { Peer } from './frame-writer';
 import { startHeartbeat } from './heartbeat';
 import type { RoutingKey } from './publication';
 
@@ -76,7 +76,7 @@ export class Connection {
   }
 
   #sendFrame(frame: ServerFrame): void {
-    sendFrame([this.#peer], frame);
+    this.#services.frameWriter.sendFrame([this.#peer], frame);
   }
 
   #enqueueTask(task: () => Promise<void>): void {

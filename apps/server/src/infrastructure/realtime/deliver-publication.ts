@@ -1,11 +1,10 @@
 import { CLOSE_CODES } from '@streetball/core/contract/realtime';
 import type { ConnectionServices } from './connection-services';
-import { sendFrame } from './frame-writer';
 import type { Publication } from './publication';
 
 /** Applies a publication from any instance to the sockets of this one. */
 export function deliverPublication(
-  { context, registry, messageHandlers }: ConnectionServices,
+  { context, registry, frameWriter, messageHandlers }: ConnectionServices,
   { routingKeys, event }: Publication,
 ): void {
   const peers = registry.findPeers(routingKeys);
@@ -16,13 +15,13 @@ export function deliverPublication(
       return peers.forEach(({ socket }) => socket.close(CLOSE_CODES.unauthenticated, 'session revoked'));
     case 'messageReference':
       return void messageHandlers.getMessage(context.database, event.messageId).then(
-        (message) => sendFrame(peers, { type: 'message', message }),
+        (message) => frameWriter.sendFrame(peers, { type: 'message', message }),
         (error: unknown) => {
           context.logger.error({ error }, 'loading a referenced message failed');
-          sendFrame(peers, { type: 'resync' });
+          frameWriter.sendFrame(peers, { type: 'resync' });
         },
       );
     default:
-      return sendFrame(peers, event);
+      return frameWriter.sendFrame(peers, event);
   }
 }

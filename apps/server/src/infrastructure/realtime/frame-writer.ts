@@ -2,6 +2,7 @@ import type { ServerFrame } from '@streetball/core/contract/realtime';
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 
+const MESSAGE_FLUSH_INTERVAL_MS = 250;
 const MAX_BUFFERED_BYTES = 1_048_576;
 
 /** A WebSocket and the TCP stream that it writes to. */
@@ -10,16 +11,66 @@ export interface Peer {
   stream: Duplex;
 }
 
+export interface FrameWriter {
+  sendFrame: (peers: Peer[], frame: ServerFrame) => void;
+}
+
+/** Terminates a client that does not read, which bounds memory. It refetches when it reconnects. */
+function writeFrames({ socket, stream }: Peer, frames: Buffer[]): void {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+  stream.cork();
+  for (const frame of frames) socket.send(frame, { binary: false });
+  stream.uncork();
+}
+
 /**
- * The frames that a peer receives in one iteration of the event loop share one system call.
- * Terminates a client that does not read, which bounds memory. It refetches when it reconnects.
+ * A system call is the largest cost of a delivery, so `message` events are throttled for each peer: the first is not
+ * deferred, and those that follow it closely share a write per interval. Any other frame takes the deferred ones with
+ * it, so a peer receives its frames in order.
  */
-export function sendFrame(peers: Peer[], frame: ServerFrame): void {
-  const data = Buffer.from(JSON.stringify(frame));
-  for (const { socket, stream } of peers) {
-    stream.cork();
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-    else socket.send(data, { binary: false });
+export function createFrameWriter(): FrameWriter {
+  // A peer has an entry from a `message` event until a flush finds that none has followed.
+  const deferredFrames = new Map<Peer, Buffer[]>();
+  const corkedStreams: Duplex[] = [];
+
+  function flushDeferredFrames(): void {
+    for (const [peer, frames] of deferredFrames) {
+      if (frames.length > 0) writeFrames(peer, frames.splice(0));
+      else deferredFrames.delete(peer);
+    }
+    if (deferredFrames.size > 0) scheduleFlush();
   }
-  setImmediate(() => peers.forEach(({ stream }) => stream.uncork()));
+
+  function scheduleFlush(): void {
+    setTimeout(flushDeferredFrames, MESSAGE_FLUSH_INTERVAL_MS).unref();
+  }
+
+  function uncorkStreams(): void {
+    for (const stream of corkedStreams.splice(0)) stream.uncork();
+  }
+
+  /** The frames that a peer receives in one iteration of the event loop share one system call. */
+  function sendImmediateFrame(peer: Peer, data: Buffer): void {
+    if (corkedStreams.length === 0) setImmediate(uncorkStreams);
+    corkedStreams.push(peer.stream);
+    peer.stream.cork();
+    const earlierFrames = deferredFrames.get(peer)?.splice(0) ?? [];
+    writeFrames(peer, [...earlierFrames, data]);
+  }
+
+  function sendThrottledFrame(peer: Peer, data: Buffer): void {
+    const frames = deferredFrames.get(peer);
+    if (frames) return void frames.push(data);
+    sendImmediateFrame(peer, data);
+    if (deferredFrames.size === 0) scheduleFlush();
+    deferredFrames.set(peer, []);
+  }
+
+  return {
+    sendFrame(peers, frame) {
+      const data = Buffer.from(JSON.stringify(frame));
+      const sendData = frame.type === 'message' ? sendThrottledFrame : sendImmediateFrame;
+      for (const peer of peers) sendData(peer, data);
+    },
+  };
 }
