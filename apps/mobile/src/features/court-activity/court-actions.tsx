@@ -11,6 +11,7 @@ import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { useSheets } from '../../ui/sheets-provider';
 import { showErrorToast } from '../../ui/toast';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { CheckInButton } from '../check-ins/check-in-button';
 
 const HOSTING_OPTIONS = [
@@ -27,10 +28,16 @@ const HOSTING_OPTIONS = [
 export function CourtActions({ court, presence }: Pick<CourtPage, 'court' | 'presence'>): ReactNode {
   const { openUrl, map } = usePlatform();
   const { showActions } = useSheets();
+  const isLargeText = useIsLargeText();
   const hostingActions = HOSTING_OPTIONS.map(({ path, ...option }) => ({
     ...option,
     onPress: () => router.push({ pathname: path, params: { courtId: court.id } }),
   }));
+  const directionsProps = {
+    label: 'Directions',
+    icon: NavigationArrowIcon,
+    onPress: () => void openUrl(map.getDirectionsUrl(court)).catch(showErrorToast),
+  };
   return (
     <ButtonRow>
       <CheckInButton court={court} presence={presence} />
@@ -41,14 +48,13 @@ export function CourtActions({ court, presence }: Pick<CourtPage, 'court' | 'pre
         icon={PlusIcon}
         onPress={() => showActions('Host here', hostingActions)}
       />
-      <Column justify="center">
-        <IconButton
-          label="Directions"
-          icon={NavigationArrowIcon}
-          isFilled
-          onPress={() => void openUrl(map.getDirectionsUrl(court)).catch(showErrorToast)}
-        />
-      </Column>
+      {isLargeText ? (
+        <Button {...directionsProps} variant="secondary" flex={1} />
+      ) : (
+        <Column justify="center">
+          <IconButton {...directionsProps} isFilled />
+        </Column>
+      )}
     </ButtonRow>
   );
 }

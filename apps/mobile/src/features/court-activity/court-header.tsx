@@ -15,11 +15,15 @@ import { useSheets } from '../../ui/sheets-provider';
 import { Text } from '../../ui/text';
 import { getCourtColor, SCREEN_MARGIN, useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useProfile } from '../auth/account-provider';
 import { useCourtDetailsText } from '../courts/use-court-details-text';
 
+const LONG_NAME_LENGTH = 32;
+
 function HomeCourtButton({ court, isHomeCourt }: { court: Court; isHomeCourt: boolean }): ReactNode {
   const { showConfirmation } = useSheets();
+  const isLargeText = useIsLargeText();
   const setQueryData = useSetApiQueryData();
   const updateProfile = useApiMutation('updateProfile', {
     onSuccess(profile) {
@@ -40,14 +44,12 @@ function HomeCourtButton({ court, isHomeCourt }: { court: Court; isHomeCourt: bo
   }
 
   if (isHomeCourt) return <IconButton {...buttonProps} label="Your home court" isFilled onPress={confirmRemoval} />;
-  return (
-    <Button
-      {...buttonProps}
-      label="Set as home court"
-      size="small"
-      onPress={() => updateProfile.mutate({ homeCourtId: court.id })}
-    />
-  );
+  const setProps = {
+    ...buttonProps,
+    label: 'Set as home court',
+    onPress: () => updateProfile.mutate({ homeCourtId: court.id }),
+  };
+  return isLargeText ? <IconButton {...setProps} /> : <Button {...setProps} size="small" />;
 }
 
 export function CourtHeader({ court }: { court: Court }): ReactNode {
@@ -75,7 +77,12 @@ export function CourtHeader({ court }: { court: Court }): ReactNode {
         </Row>
       </Row>
       <Column>
-        <Text variant="title" color="onColor">
+        <Text
+          variant="title"
+          color="onColor"
+          size={court.name.length > LONG_NAME_LENGTH ? 26 : undefined}
+          numberOfLines={4}
+        >
           {court.name}
         </Text>
         <Text variant="caption" size={14} color="onColor">

@@ -97,6 +97,15 @@ describe('AddCourtScreen', () => {
     expect(await screen.findByText('Zoom in and drop the pin on the court')).toBeOnTheScreen();
   });
 
+  it('asks for the device position when there is no map to drop a pin on', async () => {
+    await fillForm();
+    fireEvent(screen.getByTestId('map'), 'unavailable');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save court' }));
+
+    expect(await screen.findByText('Use your location to drop the pin')).toBeOnTheScreen();
+  });
+
   it('keeps the input when a save is refused offline', async () => {
     const { platform } = await fillForm();
     act(() => platform.connectivity.setOnline(false));

@@ -61,7 +61,7 @@ function CourtTabs({ page }: { page: CourtPage }): ReactNode {
             <EmptyState
               icon={BasketballIcon}
               title="Nothing on yet"
-              message="Post a run and players nearby will hear about it."
+              message="Players nearby hear about every run that’s posted here."
             >
               <Button
                 label="Host a run"

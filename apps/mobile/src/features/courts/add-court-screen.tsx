@@ -75,7 +75,7 @@ export function AddCourtScreen(): ReactNode {
     >
       <PinDropField
         initialCenter={initialCenter}
-        error={form.formState.errors.lat && 'Zoom in and drop the pin on the court'}
+        isMissing={form.formState.errors.lat !== undefined}
         onChange={changePosition}
       />
       <FormTextField

@@ -12,7 +12,7 @@ export function AlreadyListedNotice({ error }: { error: ApiError }): ReactNode {
       tone="accent"
       icon={MapPinIcon}
       title={getErrorText(error)}
-      message={`${error.details?.courtName} is at this spot. If yours is another court, rename it.`}
+      message={`${error.details?.courtName} is at this spot. A different court needs a different name.`}
       onPress={() => router.push(`/courts/${error.details?.courtId}`)}
     />
   );

@@ -59,7 +59,9 @@ function EditCourtForm({ court }: { court: Court }): ReactNode {
       }
     >
       {court.isNamed ? (
-        <Text variant="title">{court.name}</Text>
+        <Text variant="title" numberOfLines={2}>
+          {court.name}
+        </Text>
       ) : (
         <FormTextField
           control={form.control}

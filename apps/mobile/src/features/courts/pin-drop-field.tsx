@@ -22,13 +22,14 @@ const PIN_SIZE = 44;
 
 interface PinDropFieldProps {
   initialCenter: Coordinates | null;
-  error?: string;
+  /** True after a submission without a precise position. */
+  isMissing?: boolean;
   /** Receives null while the pin has no precise position. */
   onChange: (position: Coordinates | null) => void;
 }
 
 /** The map moves under a fixed pin. Without a map, the pin is the device's position. */
-export function PinDropField({ initialCenter, error, onChange }: PinDropFieldProps): ReactNode {
+export function PinDropField({ initialCenter, isMissing = false, onChange }: PinDropFieldProps): ReactNode {
   const { MapView, isSupported } = usePlatform().map;
   const { colors } = useTheme();
   const { position, requestPosition } = useLocation();
@@ -53,7 +54,7 @@ export function PinDropField({ initialCenter, error, onChange }: PinDropFieldPro
 
   if (!isMapShown) {
     return (
-      <Field label="Location" error={error}>
+      <Field label="Location" error={isMissing ? 'Use your location to drop the pin' : undefined}>
         <Notice
           icon={MapPinIcon}
           tone={isAtDevice ? 'success' : 'neutral'}
@@ -66,7 +67,11 @@ export function PinDropField({ initialCenter, error, onChange }: PinDropFieldPro
     );
   }
   return (
-    <Field label="Location" hint="Move the map until the pin is on the court." error={error}>
+    <Field
+      label="Location"
+      hint="Move the map until the pin is on the court."
+      error={isMissing ? 'Zoom in and drop the pin on the court' : undefined}
+    >
       <View
         style={{
           height: 230,

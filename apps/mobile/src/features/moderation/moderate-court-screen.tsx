@@ -70,7 +70,7 @@ function ModerateCourtForm({ court, reportId }: { court: ModeratedCourt; reportI
       {isPinShown && (
         <PinDropField
           initialCenter={{ lat: court.lat, lng: court.lng }}
-          error={form.formState.errors.position && 'Zoom in and move the pin onto the court'}
+          isMissing={form.formState.errors.position !== undefined}
           onChange={(position) => setPosition(position ?? MISSING_POSITION)}
         />
       )}

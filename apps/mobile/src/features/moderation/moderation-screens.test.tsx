@@ -149,7 +149,7 @@ describe('ModerateCourtScreen', () => {
 
     await pressButton('Save changes');
 
-    await screen.findByText('Zoom in and move the pin onto the court');
+    await screen.findByText('Zoom in and drop the pin on the court');
     expect(api.getInputs('editCourt')).toEqual([]);
   });
 

@@ -11,6 +11,7 @@ import { usePlatform } from '../../platform/platform';
 import { Button } from '../../ui/button';
 import { DayPicker, TimeButton } from '../../ui/date-time-fields';
 import { Field } from '../../ui/field';
+import { Column } from '../../ui/layout';
 import { ListCard } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Stepper } from '../../ui/stepper';
@@ -71,9 +72,11 @@ function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }):
           form.setValue('courtId', selectedCourt.id, CHANGE_OPTIONS);
         }}
       />
-      <Field label="When" error={errors.startsAt?.message}>
-        <DayPicker {...startProps} />
-        <TimeButton label="Start time" {...startProps} />
+      <Column gap={8}>
+        <Field label="When" error={errors.startsAt?.message}>
+          <DayPicker {...startProps} />
+          <TimeButton label="Start time" {...startProps} />
+        </Field>
         <ListCard>
           <SwitchRow
             title="Repeat weekly"
@@ -82,7 +85,7 @@ function CreateRunForm({ initialCourt }: { initialCourt: CourtSummary | null }):
             onChange={(value) => form.setValue('isWeekly', value, CHANGE_OPTIONS)}
           />
         </ListCard>
-      </Field>
+      </Column>
       <SkillRangeField
         value={values}
         onChange={({ skillMin, skillMax }) => {

@@ -19,8 +19,8 @@ export function useSelectRunPlayer(run: Run): (player: PlayerSummary) => void {
 
     const confirmRemoval = (): void =>
       showConfirmation({
-        title: `Remove ${displayName}?`,
-        message: 'They’re notified and can’t rejoin this run.',
+        title: 'Remove this player?',
+        message: `${displayName} is notified and can’t rejoin this run.`,
         confirmLabel: 'Remove',
         isDestructive: true,
         onConfirm: () => removePlayer.mutate({ runId: run.id, playerId: id }),
