@@ -122,6 +122,7 @@ describe('removeExpiredCredentials', () => {
   });
 
   it('removes only the rate-limit counters whose window has ended', async ({ server }) => {
+    // The rate limiter compares `expire` with the system time, not with the injected clock.
     const counters = [
       { key: 'ended', expire: Date.now() - 1 },
       { key: 'current', expire: Date.now() + DAY_MS },

@@ -70,6 +70,11 @@ describe('code failures', () => {
 describe('code requests', () => {
   it('are limited to ten an hour per email and address', async ({ server }) => {
     expect(await requestElevenCodes(await startProxiedServer(server), () => CLIENT_ADDRESS)).toBe('rate_limited');
+  });
+
+  it('send no mail above the limit', async ({ server }) => {
+    await requestElevenCodes(await startProxiedServer(server), () => CLIENT_ADDRESS);
+
     expect(server.mailer.messages).toHaveLength(10);
   });
 
@@ -93,7 +98,7 @@ describe('code requests', () => {
     expect(await requestElevenCodes(await startProxiedServer(server), getAddress)).toBe('rate_limited');
   });
 
-  it('let a park of 200 players sign in from one address', async ({ server }) => {
+  it('allow 200 players to sign in from one address', async ({ server }) => {
     const outcomes = new Set();
 
     for (let index = 0; index < 200; index++) {

@@ -33,7 +33,7 @@ describe('requestSignInCode', () => {
     expect(JSON.stringify([rows, counters])).not.toMatch(new RegExp(`${code}|${TEST_EMAIL}`));
   });
 
-  it('answers alike for an existing and an unknown account', async ({ server }) => {
+  it('returns the same response for an existing and an unknown account', async ({ server }) => {
     const { email } = await createTestPlayer(server);
 
     const existingResponse = await server.anonymous.call('requestSignInCode', { email });
@@ -116,7 +116,7 @@ describe('signIn', () => {
     });
   });
 
-  it('answers a wrong code alike for an existing and an unknown account', async ({ server }) => {
+  it('refuses a wrong code with the same error for an existing and an unknown account', async ({ server }) => {
     const { email } = await createTestPlayer(server);
     const errors = [];
 
@@ -133,21 +133,21 @@ describe('signIn', () => {
     expect(errors).toEqual([expectedError, expectedError]);
   });
 
-  it('accepts the right code as the fifth attempt', async ({ server }) => {
+  it('accepts the correct code as the fifth attempt', async ({ server }) => {
     const code = await requestTestCode(server);
     await submitWrongCodes(server, code, 4);
 
     expect(await submitCode(server, code)).toHaveProperty('token');
   });
 
-  it('refuses the right code as the sixth attempt', async ({ server }) => {
+  it('refuses the correct code as the sixth attempt', async ({ server }) => {
     const code = await requestTestCode(server);
     await submitWrongCodes(server, code, 5);
 
     await expect(submitCode(server, code)).rejects.toMatchObject({ code: 'code_locked' });
   });
 
-  it('counts concurrent attempts one by one', async ({ server }) => {
+  it('counts each of ten concurrent attempts', async ({ server }) => {
     const errorCodes = await submitWrongCodes(server, await requestTestCode(server), 10);
 
     expect(errorCodes).toEqual([...Array(4).fill('code_incorrect'), ...Array(6).fill('code_locked')]);

@@ -37,7 +37,15 @@ describe('busy hours', () => {
     expect(sunday.slice(12, 15)).toEqual([0, 3, 0]);
   });
 
-  it('store the peak of an hour and no user', async ({ server }) => {
+  it('store no user', async ({ server }) => {
+    const court = await createCourtWithHistory(server, 1);
+
+    expect(await readHourlyCounts(server)).toEqual([
+      { courtId: court.id, localDate: '2027-01-10', localHour: 13, playerCount: 3 },
+    ]);
+  });
+
+  it('store the maximum player count of an hour', async ({ server }) => {
     const { court } = await createCourtWithViewer(server);
     const [player] = await createCheckedInPlayers(server, court, 2);
     await server.runScheduledTasks();

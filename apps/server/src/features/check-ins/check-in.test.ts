@@ -11,12 +11,18 @@ import { it } from '../../../test/fixtures';
 import { connectSocket } from '../../../test/test-socket';
 
 describe('checkIn', () => {
-  it('accepts a position 300 m away for 2 hours', async ({ server }) => {
+  it('accepts a position 300 m away', async ({ server }) => {
     const { viewer, court } = await createCourtWithViewer(server);
 
     const presence = await viewer.call('checkIn', { courtId: court.id, ...getPositionNorth(300) });
 
-    expect(presence).toMatchObject({ playerCount: 1, checkInExpiresAt: '2027-01-10T20:00:00.000Z' });
+    expect(presence).toMatchObject({ playerCount: 1 });
+  });
+
+  it('sets the expiry 2 hours ahead', async ({ server }) => {
+    const { viewer, court } = await createCourtWithViewer(server);
+
+    expect(await checkInTestPlayer(viewer, court)).toMatchObject({ checkInExpiresAt: '2027-01-10T20:00:00.000Z' });
   });
 
   it.for([301, 1000])('refuses a position %i m away with the distance', async (distanceMeters, { server }) => {
@@ -59,7 +65,7 @@ describe('checkIn', () => {
     expect(await readCourtPresence(server, viewer, court)).toMatchObject({ playerCount: 0, checkInExpiresAt: null });
   });
 
-  it("reaches a subscriber of the court's topic", async ({ server }) => {
+  it("publishes a change on the court's topic", async ({ server }) => {
     const { viewer, court } = await createCourtWithViewer(server);
     const socket = await connectSocket(server, viewer, [`court:${court.id}`]);
 

@@ -120,7 +120,7 @@ describe('weekly run', () => {
     expect(await listStartTimes(host)).toEqual(['2027-01-24T20:00:00.000Z']);
   });
 
-  it('leads from an old occurrence to the next one that is still on', async ({ server }) => {
+  it('sets nextRunId of a past occurrence to the upcoming one', async ({ server }) => {
     const { host, runId } = await createHostedRun(server, { isWeekly: true });
     await runSchedulerAt(server, '2027-01-18T18:00:00Z');
     const [upcomingRun] = await listRuns(host);
@@ -140,7 +140,15 @@ describe('weekly run', () => {
 });
 
 describe('cancelRunSeries', () => {
-  it('leaves no occurrence, then or later', async ({ server }) => {
+  it('cancels the existing occurrences', async ({ server }) => {
+    const { host, runId } = await createHostedRun(server, { isWeekly: true });
+
+    await host.call('cancelRunSeries', { runId });
+
+    expect(await listRuns(host)).toEqual([]);
+  });
+
+  it('stops the scheduler from creating occurrences', async ({ server }) => {
     const { host, runId } = await createHostedRun(server, { isWeekly: true });
 
     await host.call('cancelRunSeries', { runId });
