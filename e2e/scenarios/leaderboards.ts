@@ -34,4 +34,13 @@ export const scenarios: Scenario[] = [
       return page;
     },
   },
+  {
+    // Last, because it empties the lists.
+    name: 'players-empty',
+    route,
+    async open({ openApp, server }) {
+      await server.database.updateTable('ratings').set({ isRetired: true }).execute();
+      return openApp(await createTestPlayer(server), { path: '/leaderboards' });
+    },
+  },
 ];

@@ -31,6 +31,15 @@ async function openCourtForm(context: ScenarioContext) {
   return openAsModerator(context, `/moderation/courts/${await context.getCourtId('The Cage')}/edit`);
 }
 
+/** The confirmation sheet that `buttonName` opens on a report of `targetType`. */
+function createConfirmationScenario(name: string, targetType: string, buttonName: string): Scenario {
+  return {
+    name,
+    route: REPORT_ROUTE,
+    open: async (context) => pressButtons(await openReport(context, targetType), buttonName),
+  };
+}
+
 export const scenarios: Scenario[] = [
   { name: 'queue', route: 'moderation', open: (context) => openSegment(context, 'Open') },
   { name: 'closed', route: 'moderation', open: (context) => openSegment(context, 'Closed') },
@@ -43,16 +52,12 @@ export const scenarios: Scenario[] = [
   { name: 'message-report', route: REPORT_ROUTE, open: (context) => openReport(context, 'message') },
   { name: 'match-report', route: REPORT_ROUTE, open: (context) => openReport(context, 'match') },
   { name: 'court-report', route: REPORT_ROUTE, open: (context) => openReport(context, 'court') },
-  {
-    name: 'suspend',
-    route: REPORT_ROUTE,
-    open: async (context) => pressButtons(await openReport(context, 'message'), 'Suspend player'),
-  },
-  {
-    name: 'birth-date',
-    route: REPORT_ROUTE,
-    open: async (context) => pressButtons(await openReport(context, 'user'), 'Correct date of birth'),
-  },
+  createConfirmationScenario('suspend', 'message', 'Suspend player'),
+  createConfirmationScenario('remove-message', 'message', 'Remove message'),
+  createConfirmationScenario('dismiss', 'message', 'Dismiss report'),
+  createConfirmationScenario('hide-court', 'court', 'Hide court'),
+  createConfirmationScenario('reset-name', 'user', 'Reset name'),
+  createConfirmationScenario('birth-date', 'user', 'Correct date of birth'),
   {
     name: 'birth-date-under-13',
     route: REPORT_ROUTE,
@@ -105,6 +110,14 @@ export const scenarios: Scenario[] = [
       return pressButtons(await openCase(context, 'match', id), 'Decide dispute');
     },
   },
+  {
+    name: 'reverse-match',
+    route: 'moderation/case',
+    async open(context) {
+      const id = await findRowId(context.server, 'matches', 'status', 'confirmed');
+      return pressButtons(await openCase(context, 'match', id), 'Reverse match');
+    },
+  },
   { name: 'edit-court', route: COURT_FORM_ROUTE, open: openCourtForm },
   {
     name: 'move-pin',
@@ -140,6 +153,24 @@ export const scenarios: Scenario[] = [
         note: 'Closed for building work.',
       });
       return openCase(context, 'court', courtId);
+    },
+  },
+  {
+    name: 'restore-court',
+    route: 'moderation/case',
+    async open(context) {
+      const courtId = await context.getCourtId('Pier Courts');
+      await performTestAction(await context.signInAs('Ref Rae'), 'hideCourt', { courtId });
+      return pressButtons(await openCase(context, 'court', courtId), 'Restore court');
+    },
+  },
+  {
+    name: 'reinstate',
+    route: 'moderation/case',
+    async open(context) {
+      const { id: playerId } = await context.signInAs('Zee');
+      await performTestAction(await context.signInAs('Ref Rae'), 'suspendPlayer', { playerId });
+      return pressButtons(await openCase(context, 'user', playerId), 'Reinstate player');
     },
   },
   {

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { createTestOffer } from '@streetball/server/test/factories/offers';
+import { createTestPlayer } from '@streetball/server/test/factories/players';
 import { pressButton, pressButtons } from '../support/buttons';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
@@ -16,6 +18,8 @@ async function openOffer({ openApp, signInAs }: ScenarioContext, playerName, pos
 async function openCreateOffer({ openApp, signInAs }: ScenarioContext, playerName, query = '') {
   return openApp(await signInAs(playerName), { path: `/offers/new${query}` });
 }
+
+const EVENING_SLOT = { from: '2027-01-11T00:00:00.000Z', to: '2027-01-11T01:00:00.000Z' };
 
 const route = 'offers/[offerId]';
 
@@ -103,4 +107,25 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'create-no-team', route: 'offers/new', open: (context) => openCreateOffer(context, 'Rook', '?format=3v3') },
+  {
+    name: 'create-limit-reached',
+    route: 'offers/new',
+    async open({ server, openApp, getCourtId }) {
+      const poster = await createTestPlayer(server);
+      const courtId = await getCourtId('Riverside Park');
+      for (let count = 0; count < 5; count++) await createTestOffer(poster, courtId, { slots: [EVENING_SLOT] });
+      return openApp(poster, { path: '/offers/new' });
+    },
+  },
+  {
+    // Last, because it advances the clock.
+    name: 'expired',
+    route,
+    async open({ server, openApp, signInAs, getCourtId }) {
+      const poster = await signInAs('MikaB');
+      const offer = await createTestOffer(poster, await getCourtId('Riverside Park'), { slots: [EVENING_SLOT] });
+      server.clock.setTime(EVENING_SLOT.to);
+      return openApp(poster, { path: `/offers/${offer.id}` });
+    },
+  },
 ];
