@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { createActivePlayer, PERSONAL_DATA } from '../../../test/factories/account-deletion';
+import { createTestPlayer } from '../../../test/factories/players';
 import { it } from '../../../test/fixtures';
 import { EXPORT_SECTIONS } from './export-sections';
 import { RETENTION_TABLE } from './retention-table';
@@ -53,6 +54,13 @@ describe('exportData', () => {
     expect(dataExport.sections.moderationActions).toEqual([
       { type: 'correct_birth_date', createdAt: expect.any(String) },
     ]);
+  });
+
+  it('omits a direct channel that another player opened and left empty', async ({ server }) => {
+    const [opener, player] = [await createTestPlayer(server), await createTestPlayer(server)];
+    await opener.call('openDirectChannel', { playerId: player.id });
+
+    expect((await player.call('exportData')).sections.channels).toEqual([]);
   });
 
   it('holds no credential and no other email', async ({ server }) => {

@@ -1,4 +1,5 @@
 import type { Database } from '../../infrastructure/database/database';
+import { IS_LISTED_CHANNEL_SQL } from '../chat/list-channels';
 
 type SectionQueryBuilder = (
   database: Database,
@@ -42,7 +43,8 @@ export const EXPORT_SECTIONS: Record<string, SectionQueryBuilder> = {
       .selectFrom('channelMembers')
       .innerJoin('channels', 'channels.id', 'channelMembers.channelId')
       .select(['channelId', 'kind', 'refId', 'lastReadSequenceNumber'])
-      .where('userId', '=', userId),
+      .where('userId', '=', userId)
+      .where(IS_LISTED_CHANNEL_SQL),
   messages: (database, userId) =>
     database
       .selectFrom('messages')

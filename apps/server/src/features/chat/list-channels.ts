@@ -7,6 +7,9 @@ import { buildBlockedBySql } from '../blocks/block-queries';
 import { buildCounterpartSql } from './counterpart-sql';
 import { findMessagesByIds } from './message-queries';
 
+/** Opening a direct channel shows nothing to the other player until a message is sent. */
+export const IS_LISTED_CHANNEL_SQL = sql<boolean>`(channels.kind <> 'dm' or channels.last_sequence_number > 0)`;
+
 function buildUnreadCountSql(viewerId: string): RawBuilder<number> {
   return sql<number>`(
     select count(*) from messages as unread
@@ -24,8 +27,7 @@ export async function listChannels(database: Database, viewer: Viewer): Promise<
     .innerJoin('channels', 'channels.id', 'channelMembers.channelId')
     .select(['id', 'kind', 'refId', 'lastSequenceNumber', 'lastActivityAt', 'lastReadSequenceNumber'])
     .where('userId', '=', viewer.id)
-    // Opening a direct channel shows nothing to the other player until a message is sent.
-    .where((builder) => builder('kind', '!=', 'dm').or('lastSequenceNumber', '>', 0))
+    .where(IS_LISTED_CHANNEL_SQL)
     .orderBy('lastActivityAt', 'desc')
     .limit(MAX_LISTED_CHANNEL_COUNT);
   const rows = await database

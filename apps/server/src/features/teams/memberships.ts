@@ -42,11 +42,11 @@ export async function assertRosterCapacity(database: Database, teamId: string): 
   }
 }
 
-/** The teams on which the player is an active member. */
 const selectMemberships = defineStatement((builder, { userId }: Placeholders<{ userId: string }>) =>
   builder.selectFrom('teamMembers').select('teamId').where('userId', '=', userId).where('status', '=', 'active'),
 );
 
+/** The teams on which the player is an active member. */
 export async function findMemberTeamIds(database: Database, userId: string): Promise<string[]> {
   const memberships = await selectMemberships(database, { userId });
   return memberships.map((membership) => membership.teamId);
