@@ -42,6 +42,8 @@ export function Button({ label, icon, variant = 'primary', size = 'large', flex,
   const { background, foreground } = VARIANTS[isDisabled && variant !== 'link' ? 'disabled' : variant];
   const color = isDisabled ? 'textMuted' : foreground;
   const isSmall = size === 'small';
+  // A small link has no background, so its text aligns with the content around it.
+  const smallPadding = variant === 'link' ? 0 : 14;
   // Large text sizes a button by its label, so that a ButtonRow wraps before a label does.
   const flexBasis = useIsLargeText() ? 'auto' : 0;
   return (
@@ -53,7 +55,8 @@ export function Button({ label, icon, variant = 'primary', size = 'large', flex,
       style={{
         ...(flex === undefined ? { flexShrink: isSmall ? 1 : 0 } : { flexGrow: flex, flexShrink: 1, flexBasis }),
         minHeight: isSmall ? TOUCH_TARGET_SIZE : 52,
-        paddingHorizontal: isSmall ? 14 : 16,
+        minWidth: TOUCH_TARGET_SIZE,
+        paddingHorizontal: isSmall ? smallPadding : 16,
         paddingVertical: 8,
         borderRadius: variant === 'overlay' ? RADII.pill : RADII.control,
         backgroundColor: colors[background],

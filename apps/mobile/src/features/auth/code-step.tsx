@@ -93,7 +93,7 @@ export function CodeStep({ email, onLeave }: { email: string; onLeave: () => voi
       ) : (
         <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
       )}
-      <Row justify="center" wrap>
+      <Row justify="center" wrap gap={32} style={{ rowGap: 0 }}>
         {!needsNewCode && <Button {...resendProps} variant="link" size="small" />}
         <Button label="Change email" variant="link" size="small" onPress={onLeave} />
       </Row>

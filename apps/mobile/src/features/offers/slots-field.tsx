@@ -112,7 +112,7 @@ export function SlotsField({ slots, timeZone, error, onChange }: SlotsFieldProps
           onChange={(editedSlot) => onChange(slots.map((slot, index) => (index === selectedIndex ? editedSlot : slot)))}
         />
       )}
-      <Row wrap>
+      <Row wrap justify="space-between">
         {slots.length < MAX_SLOT_COUNT && (
           <Button label="Add another time" icon={PlusIcon} variant="secondary" size="small" onPress={addSlot} />
         )}
