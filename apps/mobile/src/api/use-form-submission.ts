@@ -1,7 +1,9 @@
 import type { ApiError } from '@streetball/core/contract/api-error';
 import type { ErrorCode } from '@streetball/core/contract/error-codes';
 import type { RouteInput, RouteName, RouteOutput } from '@streetball/core/contract/routes';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { FieldPath, UseFormReturn } from 'react-hook-form';
+import { showToast } from '../ui/toast';
 import { useDiscardGuard } from '../ui/use-discard-guard';
 import { getErrorText } from './error-texts/error-texts';
 import { useApiMutation } from './use-api-mutation';
@@ -25,6 +27,11 @@ interface FormSubmission {
   isSubmitting: boolean;
 }
 
+/** The field can be scrolled out of view, and the press would seem to do nothing. */
+export function showInvalidFormToast(): void {
+  showToast('Check the marked fields', WarningCircleIcon);
+}
+
 /** Validates a `useRouteForm` form, sends it to its route, and asks before the screen closes with unsaved input. */
 export function useFormSubmission<Name extends RouteName>(
   name: Name,
@@ -36,6 +43,7 @@ export function useFormSubmission<Name extends RouteName>(
   function showFieldError(error: ApiError): void {
     const fieldName = fieldsByErrorCode[error.code];
     if (fieldName) form.setError(fieldName, { message: getErrorText(error) }, { shouldFocus: true });
+    showInvalidFormToast();
   }
 
   const mutation = useApiMutation(name, {
@@ -48,6 +56,9 @@ export function useFormSubmission<Name extends RouteName>(
       ...onRefusal,
     },
   });
-  const validateAndSubmit = form.handleSubmit((values) => mutation.mutate({ ...values, ...extraInput }));
+  const validateAndSubmit = form.handleSubmit(
+    (values) => mutation.mutate({ ...values, ...extraInput }),
+    showInvalidFormToast,
+  );
   return { submitForm: () => void validateAndSubmit(), isSubmitting: mutation.isPending };
 }

@@ -20,6 +20,15 @@ describe('ReportScreen', () => {
     expect(await screen.findByText('Tell us what is wrong')).toBeOnTheScreen();
   });
 
+  it('shows a toast for an error that can be out of view', async () => {
+    await renderApp(REPORT_PATH);
+
+    fireEvent.press(await screen.findByRole('radio', { name: /Something else/ }));
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Check the marked fields')).toBeOnTheScreen();
+  });
+
   it('keeps the details when the report is refused', async () => {
     await renderApp(REPORT_PATH, {
       routes: { createReport: () => Promise.reject(new ApiError('rate_limited', 'refused')) },

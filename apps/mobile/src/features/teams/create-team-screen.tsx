@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useFormSubmission } from '../../api/use-form-submission';
+import { showInvalidFormToast, useFormSubmission } from '../../api/use-form-submission';
 import { CHANGE_OPTIONS, useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Avatar } from '../../ui/avatar';
@@ -91,7 +91,12 @@ export function CreateTeamScreen(): ReactNode {
       promptForPush();
     },
     fieldsByErrorCode: TEAM_FIELDS_BY_ERROR_CODE,
-    onRefusal: { player_unavailable: (error) => setRefusedPlayerId(error.details?.playerId) },
+    onRefusal: {
+      player_unavailable(error) {
+        setRefusedPlayerId(error.details?.playerId);
+        showInvalidFormToast();
+      },
+    },
   });
 
   function changeInvitees(players: PlayerSummary[]): void {
