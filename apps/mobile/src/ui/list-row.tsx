@@ -3,6 +3,7 @@ import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactN
 import { Card } from './card';
 import { Icon, type IconComponent } from './icon';
 import { Column, Divider, Row } from './layout';
+import { getNameLineLimit } from './line-limit';
 import { Text } from './text';
 import type { ColorToken } from './theme';
 import { Touchable } from './touchable';
@@ -25,12 +26,6 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-/** A single word, such as a player's name, ends in an ellipsis instead of breaking. */
-function getTitleLineLimit(title: string, isLargeText: boolean): number {
-  if (!title.includes(' ')) return 1;
-  return isLargeText ? 4 : 2;
-}
-
 export function ListRow({
   title,
   titleColor,
@@ -49,7 +44,7 @@ export function ListRow({
       {leading}
       {icon && <Icon icon={icon} color={iconColor} size={22} weight="fill" />}
       <Column flex={1}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={getTitleLineLimit(title, isLargeText)}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={getNameLineLimit(title, isLargeText ? 4 : 2)}>
           {title}
         </Text>
         {subtitle ? (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { usePlatform } from '../platform/platform';
+import type { IconComponent } from './icon';
 import { ListRow } from './list-row';
 import { RADII, useTheme } from './theme';
 import { Touchable } from './touchable';
@@ -9,12 +10,13 @@ import { Touchable } from './touchable';
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
+  icon?: IconComponent;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the control, so that it is one target for a thumb and one element for a screen reader. */
-export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({ title, subtitle, icon, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
   const track = (
@@ -50,7 +52,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
         onChange(!value);
       }}
     >
-      <ListRow title={title} subtitle={subtitle} trailing={track} />
+      <ListRow title={title} subtitle={subtitle} icon={icon} trailing={track} />
     </Touchable>
   );
 }

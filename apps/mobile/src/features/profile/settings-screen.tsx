@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { GavelIcon } from 'phosphor-react-native/src/icons/Gavel';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
@@ -34,6 +35,7 @@ function PresenceSwitch(): ReactNode {
   });
   return (
     <SwitchRow
+      icon={EyeIcon}
       title="Show my name at courts"
       subtitle="When it’s off, you’re counted in who’s playing but not named."
       value={!(updateProfile.isPending ? updateProfile.variables.isPresenceHidden : isPresenceHidden)}

@@ -2,6 +2,7 @@ import type { Competitor } from '@streetball/core/contract/ratings';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { Column, Row } from '../../ui/layout';
+import { getNameLineLimit } from '../../ui/line-limit';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
@@ -35,7 +36,7 @@ export function CompetitorRow({ competitor, subtitle }: { competitor: Competitor
     <Row gap={12} align={isStacked ? 'flex-start' : 'center'}>
       <Avatar id={id} name={name} kind={kind} />
       <Column flex={1}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={getNameLineLimit(name, 2)}>
           {name}
         </Text>
         <Text variant="caption" numberOfLines={2}>

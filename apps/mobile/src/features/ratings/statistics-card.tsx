@@ -36,7 +36,9 @@ export function StatisticsCard({
             <Text variant="number" size={28}>
               {value}
             </Text>
-            <Text variant="caption">{label}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={1.5}>
+              {label}
+            </Text>
           </Column>
         ))}
       </Row>

@@ -3,6 +3,7 @@ import { getReadyGames, isResultLocked, type BracketGame, type GamePosition } fr
 import { router } from 'expo-router';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import { useRef, useState, type ReactNode } from 'react';
 import type { View } from 'react-native';
 import { ERROR_TEXTS } from '../../api/error-texts/error-texts';
@@ -86,7 +87,8 @@ function TournamentPage({ tournament, onRefresh }: TournamentPageProps): ReactNo
       {status === 'finished' && <ChampionCard ref={championCardRef} tournament={tournament} />}
       {status === 'cancelled' && (
         <Notice
-          icon={InfoIcon}
+          icon={XCircleIcon}
+          tone="danger"
           title="This tournament is off"
           message="It was called off, or had too few entrants at the start."
         />
