@@ -1,6 +1,7 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { NOTIFY_CHANNEL, type Publication } from './publication';
+import { decodePayload, type ReceivedPublication } from './notify-payloads';
+import { NOTIFY_CHANNEL } from './publication';
 
 const RECONNECT_DELAY_MS = 500;
 const HEALTH_CHECK_INTERVAL_MS = 15_000;
@@ -9,7 +10,7 @@ const QUERY_TIMEOUT_MS = 5000;
 interface EventListenerOptions {
   databaseUrl: string;
   logger: Logger;
-  onPublication: (publication: Publication) => void;
+  onPublication: (publication: ReceivedPublication) => void;
   /** Called after a lost connection is restored. Notifications sent in between are lost. */
   onReconnect: () => void;
 }
@@ -44,7 +45,7 @@ export function createEventListener({
       HEALTH_CHECK_INTERVAL_MS,
     );
     client.on('error', (error) => logger.warn({ error }, 'LISTEN connection failed'));
-    client.on('notification', ({ payload = '[]' }) => (JSON.parse(payload) as Publication[]).forEach(onPublication));
+    client.on('notification', ({ payload = '' }) => decodePayload(payload).forEach(onPublication));
     client.once('end', () => {
       clearInterval(healthCheckTimer);
       if (!isStopped) reconnectTimer = setTimeout(reconnectClient, RECONNECT_DELAY_MS);

@@ -1,12 +1,10 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import { encodePublication, packPayloads } from './notify-payloads';
 import { NOTIFY_CHANNEL, type Publication } from './publication';
 
-// PostgreSQL rejects a NOTIFY payload of 8,000 bytes or more.
-const MAX_PAYLOAD_BYTES = 7900;
-const MAX_ROUTING_KEY_COUNT = 50;
 const RETRY_DELAY_MS = 1000;
-// JSON has no raw line break, so payloads that are joined by one need no escaping, unlike the items of an array.
+// A payload has no line feed, so payloads that are joined by one need no escaping, unlike the items of an array.
 const NOTIFY_STATEMENT = {
   name: 'notify',
   text: `select pg_notify($1, payload) from unnest(string_to_array($2, E'\\n')) as payload`,
@@ -15,30 +13,6 @@ const NOTIFY_STATEMENT = {
 export interface EventPublisher {
   /** Resolves after the NOTIFY. A failure is retried in the background, because the write has already committed. */
   publish: (publications: Publication[]) => Promise<void>;
-}
-
-function serializePublication({ routingKeys, event }: Publication): string[] {
-  const items: string[] = [];
-  for (let index = 0; index < routingKeys.length; index += MAX_ROUTING_KEY_COUNT) {
-    items.push(JSON.stringify({ routingKeys: routingKeys.slice(index, index + MAX_ROUTING_KEY_COUNT), event }));
-  }
-  return items;
-}
-
-/** Packs serialised publications into JSON arrays of at most MAX_PAYLOAD_BYTES. */
-function packPayloads(items: Iterable<string>): string[] {
-  const batches: { items: string[]; byteCount: number }[] = [];
-  for (const item of items) {
-    const byteCount = Buffer.byteLength(item) + 1;
-    const batch = batches.at(-1);
-    if (batch && batch.byteCount + byteCount <= MAX_PAYLOAD_BYTES) {
-      batch.items.push(item);
-      batch.byteCount += byteCount;
-    } else {
-      batches.push({ items: [item], byteCount });
-    }
-  }
-  return batches.map((batch) => `[${batch.items.join(',')}]`);
 }
 
 /** One NOTIFY statement is in flight at a time. Publications that arrive meanwhile share the next one. */
@@ -65,5 +39,5 @@ export function createEventPublisher(pool: pg.Pool, logger: Logger): EventPublis
     return lastFlush;
   }
 
-  return { publish: (publications) => enqueueItems(publications.flatMap(serializePublication)) };
+  return { publish: (publications) => enqueueItems(publications.flatMap(encodePublication)) };
 }

@@ -13,6 +13,7 @@ export interface Peer {
 
 export interface FrameWriter {
   sendFrame: (peers: Peer[], frame: ServerFrame) => void;
+  sendEncodedFrame: (peers: Peer[], type: ServerFrame['type'], json: string) => void;
 }
 
 /** Terminates a client that does not read, which bounds memory. It refetches when it reconnects. */
@@ -66,11 +67,11 @@ export function createFrameWriter(): FrameWriter {
     deferredFrames.set(peer, []);
   }
 
-  return {
-    sendFrame(peers, frame) {
-      const data = Buffer.from(JSON.stringify(frame));
-      const sendData = frame.type === 'message' ? sendThrottledFrame : sendImmediateFrame;
-      for (const peer of peers) sendData(peer, data);
-    },
-  };
+  function sendEncodedFrame(peers: Peer[], type: ServerFrame['type'], json: string): void {
+    const data = Buffer.from(json);
+    const sendData = type === 'message' ? sendThrottledFrame : sendImmediateFrame;
+    for (const peer of peers) sendData(peer, data);
+  }
+
+  return { sendEncodedFrame, sendFrame: (peers, frame) => sendEncodedFrame(peers, frame.type, JSON.stringify(frame)) };
 }

@@ -10,12 +10,17 @@ const MAX_INLINE_TEXT_BYTES = 4500;
 /** Selects connections: the subscribers of a topic, all devices of a user, or the sockets of one session. */
 export type RoutingKey = Topic | `user:${string}` | `session:${string}`;
 
+/** Each instance loads the message and sends it as a `message` event. */
+export interface MessageReference {
+  type: 'messageReference';
+  messageId: string;
+}
+
 export interface Publication {
   routingKeys: RoutingKey[];
   event:
     | RealtimeEvent
-    // Each instance loads the message and sends it as a `message` event.
-    | { type: 'messageReference'; messageId: string }
+    | MessageReference
     // Closes the selected connections instead of being sent to them.
     | { type: 'sessionRevoked' };
 }
