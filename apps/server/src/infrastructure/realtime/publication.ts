@@ -2,7 +2,8 @@ import type { Message } from '@streetball/core/contract/chat';
 import type { RealtimeEvent } from '@streetball/core/contract/realtime';
 import type { AccountTopic, Topic } from '@streetball/core/contract/topics';
 
-export const NOTIFY_CHANNEL = 'realtime_events';
+// Change the name with the payload format, because an upgrade restarts the instances one at a time.
+export const NOTIFY_CHANNEL = 'realtime_publications';
 
 // Leaves room for the other fields and the routing keys in a NOTIFY payload, which must be under 8,000 bytes.
 const MAX_INLINE_TEXT_BYTES = 4500;
