@@ -10,6 +10,7 @@ import {
   TERM_SUFFIXES,
   UNAMBIGUOUS_TERMS,
 } from './profanity-lists';
+import { createPrefilter } from './profanity-prefilter';
 
 // The library matches substrings, which refuses Dickinson and Josh17. Here it is applied one word at a time.
 
@@ -46,7 +47,9 @@ function createWordPredicate(isTermIncluded: (term: string) => boolean): WordPre
   for (const originalWord of ADDITIONAL_SLUR_TERMS) {
     dataset.addPhrase((phrase) => phrase.setMetadata({ originalWord }).addPattern(parseRawPattern(originalWord)));
   }
-  const matcher = new RegExpMatcher({ ...dataset.build(), ...englishRecommendedTransformers });
+  const terms = dataset.build();
+  const matcher = new RegExpMatcher({ ...terms, ...englishRecommendedTransformers });
+  const isCandidate = createPrefilter(terms.blacklistedTerms);
 
   function isListedForm(form: string): boolean {
     return matcher.getAllMatches(form).some((match) => {
@@ -55,7 +58,7 @@ function createWordPredicate(isTermIncluded: (term: string) => boolean): WordPre
       return hasOnlyKnownAffixes(form, match.startIndex, match.endIndex);
     });
   }
-  return (word) => listWordForms(word).some(isListedForm);
+  return (word) => isCandidate(word) && listWordForms(word).some(isListedForm);
 }
 
 /** Chat repeats a small vocabulary, and matching a word costs far more than looking it up. */
@@ -63,8 +66,10 @@ function cacheResults(predicate: WordPredicate): WordPredicate {
   const results = new Map<string, boolean>();
   return (word) => {
     if (word.length > MAX_CACHED_WORD_LENGTH) return predicate(word);
+    const cachedResult = results.get(word);
+    if (cachedResult !== undefined) return cachedResult;
     if (results.size >= MAX_CACHED_WORD_COUNT) results.clear();
-    const result = results.get(word) ?? predicate(word);
+    const result = predicate(word);
     results.set(word, result);
     return result;
   };
