@@ -16,12 +16,13 @@ export const CLOSE_CODES = {
   rateLimited: 4429,
 } as const;
 
+// The options are tried in order, so the most frequent is first.
 export const clientFrameSchema = v.variant('type', [
+  // `text` is validated by the use case, so that invalid text refuses the message and does not close the socket.
+  v.object({ type: v.literal('sendMessage'), id: idSchema, channelId: idSchema, text: v.string() }),
   v.object({ type: v.literal('authenticate'), token: v.pipe(v.string(), v.maxLength(200)) }),
   // `topics` replaces the previous subscriptions of the connection.
   v.object({ type: v.literal('subscribe'), topics: v.pipe(v.array(topicSchema), v.maxLength(MAX_SUBSCRIPTION_COUNT)) }),
-  // `text` is validated by the use case, so that invalid text refuses the message and does not close the socket.
-  v.object({ type: v.literal('sendMessage'), id: idSchema, channelId: idSchema, text: v.string() }),
   v.object({ type: v.literal('ping') }),
 ]);
 

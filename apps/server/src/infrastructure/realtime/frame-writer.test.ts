@@ -1,18 +1,18 @@
-import { PassThrough } from 'node:stream';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { Receiver, WebSocket } from 'ws';
 import { createFrameWriter } from './frame-writer';
 
 /** Records the text of each `message` event, and the type of any other frame. */
 function createRecordingPeer(bufferedAmount = 0) {
   const writtenFrames: string[] = [];
-  function recordFrame(data: Buffer) {
+  const receiver = new Receiver().on('message', (data: Buffer) => {
     const frame = JSON.parse(data.toString());
     writtenFrames.push(frame.message?.text ?? frame.type);
-  }
+  });
   return {
     writtenFrames,
-    stream: new PassThrough(),
-    socket: { bufferedAmount, send: recordFrame, terminate: vi.fn() },
+    stream: { cork: vi.fn(), uncork: vi.fn(), write: (bytes: Buffer) => receiver.write(bytes) },
+    socket: { bufferedAmount, OPEN: WebSocket.OPEN, readyState: WebSocket.OPEN, terminate: vi.fn() },
   };
 }
 
@@ -70,6 +70,25 @@ it('writes any other frame at once, after the deferred messages', () => {
   writer.sendFrame([peer], { type: 'pong' });
 
   expect(peer.writtenFrames).toEqual(['First', 'Second', 'pong']);
+});
+
+it('discards the deferred messages of a socket that has begun to close', () => {
+  const peer = createRecordingPeer();
+  sendMessages(createFrameWriter(), peer, ['First', 'Second']);
+  peer.socket.readyState = WebSocket.CLOSING;
+
+  vi.advanceTimersByTime(250);
+
+  expect(peer.writtenFrames).toEqual(['First']);
+});
+
+it.for([1, 200, 70_000])('writes a message of %i multibyte characters whole', (characterCount) => {
+  const peer = createRecordingPeer();
+  const text = '🏀'.repeat(characterCount);
+
+  sendMessages(createFrameWriter(), peer, [text]);
+
+  expect(peer.writtenFrames).toEqual([text]);
 });
 
 it.for([

@@ -1,11 +1,12 @@
 import type { ServerFrame } from '@streetball/core/contract/realtime';
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
+import { encodeTextFrame } from './frame-encoding';
 
 const MESSAGE_FLUSH_INTERVAL_MS = 250;
 const MAX_BUFFERED_BYTES = 1_048_576;
 
-/** A WebSocket and the TCP stream that it writes to. */
+/** A WebSocket and its TCP stream. ws writes each control frame synchronously, so other frames can share the stream. */
 export interface Peer {
   socket: WebSocket;
   stream: Duplex;
@@ -16,12 +17,11 @@ export interface FrameWriter {
   sendEncodedFrame: (peers: Peer[], type: ServerFrame['type'], json: string) => void;
 }
 
-/** Terminates a client that does not read, which bounds memory. It refetches when it reconnects. */
 function writeFrames({ socket, stream }: Peer, frames: Buffer[]): void {
+  // This bounds the memory of a client that does not read. It refetches when it reconnects.
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
-  stream.cork();
-  for (const frame of frames) socket.send(frame, { binary: false });
-  stream.uncork();
+  // No data frame may follow the close frame.
+  if (socket.readyState === socket.OPEN) stream.write(Buffer.concat(frames));
 }
 
 /**
@@ -68,7 +68,7 @@ export function createFrameWriter(): FrameWriter {
   }
 
   function sendEncodedFrame(peers: Peer[], type: ServerFrame['type'], json: string): void {
-    const data = Buffer.from(json);
+    const data = encodeTextFrame(json);
     const sendData = type === 'message' ? sendThrottledFrame : sendImmediateFrame;
     for (const peer of peers) sendData(peer, data);
   }

@@ -26,6 +26,8 @@ export function createRealtimeServer(
     path: REALTIME_PATH,
     maxPayload: MAX_FRAME_BYTES,
     clientTracking: false,
+    // The frame writer shares the stream with ws, which would write compressed frames asynchronously.
+    perMessageDeflate: false,
   });
   const connections = new Set<Connection>();
 
