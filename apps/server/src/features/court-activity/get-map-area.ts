@@ -3,7 +3,7 @@ import { NEARBY_RADIUS_METERS, type Coordinates } from '@streetball/core/rules/g
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { findCourtPresences } from '../check-ins/court-presence';
-import { findCourtsWithinRadius } from '../courts/court-queries';
+import { findCourtsWithinRadius } from '../courts/nearby-courts';
 import { countOpenOffers } from '../offers/offer-lists';
 import { findCourtActivity } from './find-court-activity';
 

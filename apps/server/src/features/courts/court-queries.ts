@@ -1,13 +1,8 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import type { Court, CourtSummary } from '@streetball/core/contract/courts';
 import { UNNAMED_COURT_NAME } from '@streetball/core/rules/court-names';
-import type { Coordinates } from '@streetball/core/rules/geography';
-import type { RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import { buildDistanceSql, buildWithinRadiusSql } from '../../infrastructure/database/geography-sql';
 import { defineStatement, type Placeholders } from '../../infrastructure/database/statement';
-
-const COURT_COORDINATES = { lat: 'courts.lat', lng: 'courts.lng' };
 
 /** Select these from any query that joins `courts`, and pass the row to mapCourtSummary. */
 export const COURT_SUMMARY_COLUMNS = [
@@ -37,14 +32,6 @@ export function mapCourtSummary(row: CourtSummaryRow): CourtSummary {
   return { id: courtId, name: courtName ?? UNNAMED_COURT_NAME, lat, lng, hoopCount, isIndoor, timeZone };
 }
 
-export function buildCourtWithinRadiusSql(center: Coordinates, radiusMeters: number): RawBuilder<boolean> {
-  return buildWithinRadiusSql(COURT_COORDINATES, center, radiusMeters);
-}
-
-export function buildCourtDistanceSql(center: Coordinates): RawBuilder<number> {
-  return buildDistanceSql(COURT_COORDINATES, center);
-}
-
 const selectCourt = defineStatement((builder, { courtId }: Placeholders<{ courtId: string }>) =>
   builder
     .selectFrom('courts')
@@ -70,22 +57,4 @@ export async function getCourt(database: Database, courtId: string): Promise<Cou
 
 export function convertToCourtSummary({ id, name, lat, lng, hoopCount, isIndoor, timeZone }: Court): CourtSummary {
   return { id, name, lat, lng, hoopCount, isIndoor, timeZone };
-}
-
-/** Nearest first. */
-export async function findCourtsWithinRadius(
-  database: Database,
-  center: Coordinates,
-  radiusMeters: number,
-  maxCount: number,
-): Promise<CourtSummary[]> {
-  const rows = await database
-    .selectFrom('courts')
-    .select(COURT_SUMMARY_COLUMNS)
-    .where(buildCourtWithinRadiusSql(center, radiusMeters))
-    .where('hiddenAt', 'is', null)
-    .orderBy(buildCourtDistanceSql(center))
-    .limit(maxCount)
-    .execute();
-  return rows.map(mapCourtSummary);
 }

@@ -3,12 +3,8 @@ import { areCourtNamesSimilar, DUPLICATE_COURT_RADIUS_METERS } from '@streetball
 import { calculateBoundingBoxes, type Coordinates } from '@streetball/core/rules/geography';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import {
-  buildCourtDistanceSql,
-  buildCourtWithinRadiusSql,
-  COURT_SUMMARY_COLUMNS,
-  mapCourtSummary,
-} from './court-queries';
+import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from './court-queries';
+import { buildCourtDistanceSql, buildCourtWithinRadiusSql } from './nearby-courts';
 
 const LATITUDE_BAND_LOCK_CLASS = 1;
 const BANDS_PER_DEGREE = 1000;

@@ -4,14 +4,9 @@ import { NEARBY_RADIUS_METERS } from '@streetball/core/rules/geography';
 import { tokenizeText } from '@streetball/core/rules/text';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import {
-  buildCourtDistanceSql,
-  buildCourtWithinRadiusSql,
-  COURT_SUMMARY_COLUMNS,
-  findCourtsWithinRadius,
-  mapCourtSummary,
-} from './court-queries';
+import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from './court-queries';
 import { buildCourtIdsByNameSql, buildNameMatchesSql } from './name-search';
+import { buildCourtDistanceSql, buildCourtWithinRadiusSql, findCourtsWithinRadius } from './nearby-courts';
 
 const MAX_RESULT_COUNT = 30;
 // Bounds the rows that are sorted for a common word such as "park".

@@ -3,7 +3,8 @@ import { calculateDistanceMeters } from '@streetball/core/rules/geography';
 import { MAX_MERGE_DISTANCE_METERS } from '@streetball/core/rules/moderation';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import { COURT_SUMMARY_COLUMNS, findCourtsWithinRadius, mapCourtSummary } from '../courts/court-queries';
+import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries';
+import { findCourtsWithinRadius } from '../courts/nearby-courts';
 
 const MAX_MERGE_CANDIDATE_COUNT = 20;
 

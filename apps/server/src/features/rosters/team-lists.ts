@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
-import { buildCourtDistanceSql, buildCourtWithinRadiusSql } from '../courts/court-queries';
+import { buildCourtDistanceSql, buildCourtWithinRadiusSql } from '../courts/nearby-courts';
 import { findCompetitors, pickCompetitor } from '../ratings/competitors';
 import { getPlayerSummaries } from '../teams/roster-queries';
 import { findSearchCenter } from '../users/search-center';

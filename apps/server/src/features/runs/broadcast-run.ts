@@ -9,7 +9,7 @@ import { buildWithinRadiusSql } from '../../infrastructure/database/geography-sq
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { JobDefinition } from '../../infrastructure/jobs/job';
 import { buildBlockedBetweenSql } from '../blocks/block-queries';
-import { buildCourtWithinRadiusSql } from '../courts/court-queries';
+import { buildCourtWithinRadiusSql } from '../courts/nearby-courts';
 import { findRunAudienceIds } from './run-audience';
 import { sendRunNotification } from './run-notifications';
 import { buildRunActiveSql } from './run-summaries';
