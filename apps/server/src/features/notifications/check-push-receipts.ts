@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@streetball/core/rules/durations';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../infrastructure/context';
 import { runTransaction } from '../../infrastructure/database/transaction';

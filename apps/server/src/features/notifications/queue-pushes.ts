@@ -2,7 +2,7 @@ import { idSchema } from '@streetball/core/contract/fields';
 import { HOUR_MS } from '@streetball/core/rules/durations';
 import { isBroadcastCategory, type NotificationCategory } from '@streetball/core/rules/notifications';
 import { SESSION_IDLE_TIMEOUT_MS } from '@streetball/core/rules/sign-in';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { TransactionContext } from '../../infrastructure/database/transaction';

@@ -1,5 +1,5 @@
 import { NOTIFICATION_RETENTION_MS } from '@streetball/core/rules/notifications';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { ServerContext } from '../../infrastructure/context';
 
 // Bounds the duration and the locks of each statement.

@@ -2,7 +2,7 @@ import type { CourtSummary } from '@streetball/core/contract/courts';
 import { formatCourtTime } from '@streetball/core/rules/court-time';
 import { getRunStatus, isRunLive, RUN_DURATION_MS, type RunState, type RunStatus } from '@streetball/core/rules/runs';
 import { formatSkillRange } from '@streetball/core/rules/skill';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { QueryContext } from '../../infrastructure/context';
 import { COURT_SUMMARY_COLUMNS, mapCourtSummary } from '../courts/court-queries';

@@ -1,5 +1,5 @@
 import { RUN_DURATION_MS } from '@streetball/core/rules/runs';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import ical, { ICalEventStatus } from 'ical-generator';
 import type { PublicRun } from './public-runs';
 
