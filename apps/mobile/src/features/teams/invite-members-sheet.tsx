@@ -1,27 +1,23 @@
 import type { TeamPage } from '@streetball/core/contract/rosters';
 import type { PlayerSummary } from '@streetball/core/contract/users';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { Button } from '../../ui/button';
 import { useShareLink } from '../../ui/share-button';
 import { Tag } from '../../ui/tag';
+import { InviteButton, InvitedTag } from '../players/invite-controls';
 import { PlayerPickerSheet } from '../players/player-picker-sheet';
 import { getRemainingCapacity } from './roster-capacity';
 import { getTeamLink } from './team-link';
 
 function InviteAction({ team, player }: { team: TeamPage; player: PlayerSummary }): ReactNode {
   const inviteMember = useApiMutation('inviteTeamMember');
-  if (team.invitees.some(({ id }) => id === player.id))
-    return <Tag tone="success" icon={CheckCircleIcon} label="Invited" />;
+  if (team.invitees.some(({ id }) => id === player.id)) return <InvitedTag />;
   if (getRemainingCapacity(team) === 0) return <Tag label="Roster full" />;
   return (
-    <Button
-      label="Invite"
-      accessibilityLabel={`Invite ${player.displayName}`}
-      variant="secondary"
-      size="small"
+    <InviteButton
+      player={player}
       isLoading={inviteMember.isPending}
       onPress={() => inviteMember.mutate({ teamId: team.id, playerId: player.id })}
     />
