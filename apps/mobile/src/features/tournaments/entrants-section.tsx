@@ -1,5 +1,6 @@
 import type { Entrant, Tournament } from '@streetball/core/contract/tournaments';
 import { hasAnyResult, MIN_ENTRANT_COUNT } from '@streetball/core/rules/bracket';
+import { isAnonymousPlayerId } from '@streetball/core/rules/anonymous-players';
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
@@ -53,6 +54,7 @@ interface EntrantRowProps {
 
 function EntrantRow({ tournament, entrant, seed }: EntrantRowProps): ReactNode {
   const kind = getEntrantKind(tournament);
+  const path = kind === 'team' ? (`/teams/${entrant.id}` as const) : (`/players/${entrant.id}` as const);
   const isOwn = entrant.id === tournament.ownEntrantId;
   // During registration an organiser withdraws their own entry instead, because a removal prevents re-entry.
   const isRemovable = tournament.status === 'registering' ? !(isOwn && tournament.canWithdraw) : canReseed(tournament);
@@ -72,7 +74,7 @@ function EntrantRow({ tournament, entrant, seed }: EntrantRowProps): ReactNode {
       action={
         tournament.isOrganiser && isRemovable && <RemoveEntrantButton tournament={tournament} entrant={entrant} />
       }
-      onPress={() => router.push(kind === 'team' ? `/teams/${entrant.id}` : `/players/${entrant.id}`)}
+      onPress={isAnonymousPlayerId(entrant.id) ? undefined : () => router.push(path)}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { Tournament } from '@streetball/core/contract/tournaments';
+import { isAnonymousPlayerId } from '@streetball/core/rules/anonymous-players';
 import { router } from 'expo-router';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
@@ -22,7 +23,9 @@ export function TournamentDetails({ tournament }: { tournament: Tournament }): R
         icon={UserIcon}
         title={isOrganiser ? 'You' : organiser.displayName}
         subtitle="Organiser, enters the scores"
-        onPress={isOrganiser ? undefined : () => router.push(`/players/${organiser.id}`)}
+        onPress={
+          isOrganiser || isAnonymousPlayerId(organiser.id) ? undefined : () => router.push(`/players/${organiser.id}`)
+        }
       />
     </ListCard>
   );

@@ -1,4 +1,5 @@
 import { ApiError } from '@streetball/core/contract/api-error';
+import { createAnonymousPlayerId } from '@streetball/core/rules/anonymous-players';
 import { buildBracket } from '@streetball/core/rules/bracket';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
@@ -91,6 +92,23 @@ describe('TournamentScreen', () => {
     await pressButtons('Start now');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('opens no profile from an anonymous entrant', async () => {
+    await renderTournament({
+      entrants: [ENTRANTS[0], { id: createAnonymousPlayerId(2), name: 'Player', rating: 1000 }],
+    });
+
+    expect(await screen.findByRole('button', { name: /Ava/ })).toBeOnTheScreen();
+    expect(screen.getByText('Player')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Player/ })).toBeNull();
+  });
+
+  it('opens no profile from an anonymous organiser', async () => {
+    await renderTournament({ organiser: { id: createAnonymousPlayerId(0), displayName: 'Player' } });
+
+    expect(await screen.findByText('Organiser, enters the scores')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Organiser/ })).toBeNull();
   });
 
   it('gives a spectator the games and no score entry', async () => {

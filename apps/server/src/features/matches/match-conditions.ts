@@ -27,7 +27,7 @@ export function buildParticipantSql(userId: string): RawBuilder<boolean> {
 /** Holds unless the match would show an outsider where an under-16 plays, which a corrected birth date can cause. */
 export function buildListableSql(viewerId: string, now: Date): RawBuilder<boolean> {
   return sql`(
-    select bool_or(users.id = ${viewerId}) or bool_and(users.sixteenth_birthday_at <= ${now})
+    select coalesce(bool_or(users.id = ${viewerId}) or bool_and(users.sixteenth_birthday_at <= ${now}), true)
     from match_players join users on users.id = match_players.user_id
     where match_players.match_id = matches.id
   )`;

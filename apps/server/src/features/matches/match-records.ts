@@ -126,8 +126,12 @@ export async function findMatchRecords(
   return loadMatchRecords(database, await narrowQuery(buildMatchQuery(database)).execute());
 }
 
+export function createMatchNotFoundError(matchId: string): ApiError {
+  return new ApiError('not_found', `Match ${matchId} does not exist`);
+}
+
 export async function getMatchRecord(database: Database, matchId: string): Promise<MatchRecord> {
   const [match] = await findMatchRecords(database, (query) => query.where('matches.id', '=', matchId));
-  if (!match) throw new ApiError('not_found', `Match ${matchId} does not exist`);
+  if (!match) throw createMatchNotFoundError(matchId);
   return match;
 }

@@ -145,6 +145,59 @@ describe('a correction to under 16', () => {
     });
   });
 
+  it('refuses the page of the match to an outsider', async ({ server }) => {
+    const { playerA, matchId } = await createModeratedResult(server);
+    const outsider = await createTestPlayer(server);
+
+    await correctBirthDate(server, playerA);
+
+    await expect(outsider.call('getMatch', { matchId })).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('keeps the page of the match for a moderator', async ({ server }) => {
+    const { playerA, matchId } = await createModeratedResult(server);
+
+    const moderator = await correctBirthDate(server, playerA);
+
+    expect(await moderator.call('getMatch', { matchId })).toMatchObject({ id: matchId });
+  });
+
+  it.for(['champion', 'organiser'])(
+    'does not identify the %s of a tournament to an outsider',
+    async (role, { server }) => {
+      const { organiser, players, tournamentId } = await createOpenTournament(server, 2);
+      await finishTestTournament(organiser, tournamentId);
+      const player = { champion: players[0], organiser }[role];
+      const outsider = await createTestPlayer(server);
+
+      await correctBirthDate(server, player);
+
+      const response = JSON.stringify(await outsider.call('getTournament', { tournamentId }));
+      expect(response).not.toContain(player.id);
+      expect(response).not.toContain(player.displayName);
+    },
+  );
+
+  it('keeps an anonymous champion among the entrants', async ({ server }) => {
+    const { organiser, players, tournamentId } = await createOpenTournament(server, 2);
+    await finishTestTournament(organiser, tournamentId);
+    const outsider = await createTestPlayer(server);
+
+    await correctBirthDate(server, players[0]);
+
+    const { entrants, championId } = await outsider.call('getTournament', { tournamentId });
+    expect(entrants).toMatchObject([{ id: championId, name: 'Player' }, { name: players[1].displayName }]);
+  });
+
+  it('names the player to another entrant of the tournament', async ({ server }) => {
+    const { organiser, players, tournamentId } = await createOpenTournament(server, 2);
+    await finishTestTournament(organiser, tournamentId);
+
+    await correctBirthDate(server, players[0]);
+
+    expect(await players[1].call('getTournament', { tournamentId })).toMatchObject({ championId: players[0].id });
+  });
+
   it("hides the player's title from other players", async ({ server }) => {
     const { organiser, players, tournamentId } = await createOpenTournament(server, 2);
     await finishTestTournament(organiser, tournamentId);

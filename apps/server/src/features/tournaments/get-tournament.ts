@@ -2,6 +2,7 @@ import type { Tournament } from '@streetball/core/contract/tournaments';
 import { getRegistrationClosureReason } from '@streetball/core/rules/tournaments';
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
+import { anonymizeTournament } from './anonymize-tournament';
 import { buildPublicTournament } from './public-tournament';
 import { findCandidates, getCandidateRefusalReason, getViewerRefusalReason } from './registration-rules';
 import { findPlayerEntry, getTournamentState } from './tournament-state';
@@ -12,9 +13,12 @@ export async function getTournament(context: QueryContext, viewer: Viewer, tourn
   const ownEntry = findPlayerEntry(state, viewer.id);
   const refusalReason = ownEntry ? null : await getViewerRefusalReason(context, viewer, state);
   const candidates = ownEntry || refusalReason ? [] : await findCandidates(context, viewer, state);
+  const isOrganiser = state.organiser.id === viewer.id;
+  const isOutsider = !isOrganiser && !ownEntry && !viewer.isModerator;
+  const tournament = await buildPublicTournament(database, state);
   return {
-    ...(await buildPublicTournament(database, state)),
-    isOrganiser: state.organiser.id === viewer.id,
+    ...(isOutsider ? await anonymizeTournament(context, tournament) : tournament),
+    isOrganiser,
     ownEntrantId: ownEntry?.entrantId ?? null,
     canWithdraw: ownEntry?.representativeId === viewer.id && !getRegistrationClosureReason(state, now),
     registrationRefusalReason: refusalReason,

@@ -1,5 +1,7 @@
 import type { PublicTournament } from '@streetball/core/contract/tournaments';
+import type { QueryContext } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/database';
+import { anonymizeTournament } from './anonymize-tournament';
 import { findEntrants } from './entrants';
 import { findTournamentState, type TournamentState } from './tournament-state';
 
@@ -13,7 +15,8 @@ export async function buildPublicTournament(database: Database, state: Tournamen
   };
 }
 
-export async function findPublicTournament(database: Database, id: string): Promise<PublicTournament | undefined> {
-  const state = await findTournamentState(database, id);
-  return state && buildPublicTournament(database, state);
+/** What a visitor without an account may see. */
+export async function findPublicTournament(context: QueryContext, id: string): Promise<PublicTournament | undefined> {
+  const state = await findTournamentState(context.database, id);
+  return state && anonymizeTournament(context, await buildPublicTournament(context.database, state));
 }
