@@ -1,7 +1,7 @@
 import {
   isCompilable,
   Kysely,
-  SelectQueryNode,
+  RawNode,
   type Compilable,
   type CompiledQuery,
   type PostgresPool,
@@ -56,9 +56,9 @@ class PooledDatabase extends Kysely<DB> {
     super({ dialect: new SnakeCasePostgresDialect({ pool }) });
   }
 
-  /** Sends a compiled read straight to the pool. Kysely's executor would add about ten promises to each. */
+  /** Sends the queries of defineStatement straight to the pool. Kysely's executor would add about ten promises to each. */
   override async executeQuery<Row>(query: CompiledQuery<Row> | Compilable<Row>): Promise<QueryResult<Row>> {
-    if (isCompilable(query) || !SelectQueryNode.is(query.query)) return super.executeQuery(query);
+    if (isCompilable(query) || !RawNode.is(query.query)) return super.executeQuery(query);
     const client = await this.pool.connect();
     try {
       return await client.query<Row>(query.sql, query.parameters);

@@ -28,12 +28,14 @@ export class SnakeCasePostgresDialect extends PostgresDialect {
   }
 }
 
-/** The keys of a JSON value are left as they are. */
+/** Consumes the rows of a result. The keys of a JSON value are left as they are. */
 export function createCamelCaseRows({ fields, rows }: pg.QueryArrayResult<unknown[]>): Record<string, unknown>[] {
   const names = fields.map((field) => caseConverter.camelCase(field.name));
   return rows.map((values) => {
     const row: Record<string, unknown> = {};
     names.forEach((name, index) => (row[name] = values[index]));
+    // V8 can allocate pg's arrays in the old generation, where they would keep the values alive until a full collection.
+    values.length = 0;
     return row;
   });
 }
