@@ -62,5 +62,5 @@ export async function listBlockedPlayers(
     .orderBy('blocks.createdAt', 'desc')
     .orderBy('users.displayNameKey')
     .execute();
-  return { players: rows.map(({ createdAt, ...player }) => ({ ...player, blockedAt: createdAt.toISOString() })) };
+  return { players: rows.map(({ createdAt, ...player }) => ({ blockedAt: createdAt.toISOString(), ...player })) };
 }

@@ -49,8 +49,8 @@ export async function listChannels(database: Database, viewer: Viewer): Promise<
   const lastMessageIds = rows.flatMap((row) => row.lastMessageId ?? []);
   const lastMessages = await findMessagesByIds(database, lastMessageIds);
   return rows.map(({ lastMessageId, lastActivityAt, ...row }) => ({
-    ...row,
     lastActivityAt: lastActivityAt.toISOString(),
     lastMessage: lastMessages.find((message) => message.id === lastMessageId) ?? null,
+    ...row,
   }));
 }

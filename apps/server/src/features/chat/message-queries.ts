@@ -20,10 +20,10 @@ async function findMessages(database: Database, filter: MessageFilter, limit: nu
     .limit(limit)
     .execute();
   return rows.reverse().map(({ senderId, senderName, removedAt, createdAt, ...row }) => ({
-    ...row,
     sender: senderId === null || senderName === null ? null : { id: senderId, displayName: senderName },
     isRemoved: removedAt !== null,
     createdAt: createdAt.toISOString(),
+    ...row,
   }));
 }
 

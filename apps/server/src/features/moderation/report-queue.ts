@@ -35,9 +35,9 @@ export async function findReports(
     .limit(limit)
     .execute();
   return rows.map(({ reporterId, reporterName, createdAt, ...report }) => ({
-    ...report,
     reporter: reporterId === null ? null : { id: reporterId, displayName: reporterName },
     createdAt: createdAt.toISOString(),
+    ...report,
   }));
 }
 

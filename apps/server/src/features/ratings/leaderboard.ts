@@ -33,7 +33,7 @@ async function queryEntries(
     left join courts on courts.id = competitors.home_court_id
     order by rating desc, competitor_id desc
   `.execute(database);
-  return rows.map((row) => ({ ...mapRatedRow(format, row), rank: row.rank, homeCourtName: row.homeCourtName }));
+  return rows.map((row) => ({ rank: row.rank, homeCourtName: row.homeCourtName, ...mapRatedRow(format, row) }));
 }
 
 /** A competitor that is not on the leaderboard is omitted. */

@@ -20,13 +20,13 @@ async function findTeamListItems(context: QueryContext, viewer: Viewer, teamIds:
   const competitors = await findCompetitors(context.database, '3v3', teamIds);
   const views = await findTeamViews(context, viewer, teamIds);
   return views.map(({ id, homeCourt, memberCount, isCaptain, viewerStatus, members, requesters }) => ({
-    ...pickCompetitor(competitors, id),
     homeCourt,
     memberCount,
     isCaptain,
     viewerStatus,
     members: getPlayerSummaries(members),
     joinRequestCount: requesters.length,
+    ...pickCompetitor(competitors, id),
   }));
 }
 

@@ -8,7 +8,10 @@ import type { Entry, TournamentState } from './tournament-state';
 export async function findRatedEntries(database: Database, tournament: TournamentState): Promise<(Entry & Entrant)[]> {
   const entrantIds = tournament.entries.map((entry) => entry.entrantId);
   const competitors = await findCompetitors(database, tournament.format, entrantIds);
-  return tournament.entries.map((entry) => ({ ...entry, ...pickCompetitor(competitors, entry.entrantId) }));
+  return tournament.entries.map((entry) => {
+    const { id, name, rating } = pickCompetitor(competitors, entry.entrantId);
+    return { id, name, rating, ...entry };
+  });
 }
 
 /** In seed order. Before the start, that is the order which the current ratings would give. */
