@@ -34,7 +34,7 @@ it('passes every spelling of a term that the matcher finds', () => {
   );
 });
 
-it.each(['sh1t', 'fück', 'ｓｈｉｔ'])('passes %s, whose characters can be a disguise', (word) => {
+it.each(['sh1t', 'fück', 'ｓｈｉｔ'])('passes %s, whose characters can obfuscate a term', (word) => {
   expect(isCandidate(word)).toBe(true);
 });
 

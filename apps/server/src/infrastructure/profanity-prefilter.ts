@@ -1,7 +1,7 @@
 import { SyntaxKind, type BlacklistedTerm } from 'obscenity';
 
 /** The matcher replaces no character of such a word. It only ignores case and repeated letters. */
-const UNDISGUISED_WORD_PATTERN = /^[a-z]+$/i;
+const ASCII_WORD_PATTERN = /^[a-z]+$/i;
 
 function collapseRepeatedLetters(text: string): string {
   return text.replace(/(.)\1+/g, '$1');
@@ -21,6 +21,5 @@ function getLongestLiteral({ pattern }: BlacklistedTerm): string {
  */
 export function createPrefilter(terms: BlacklistedTerm[]): (word: string) => boolean {
   const literalPattern = new RegExp(terms.map(getLongestLiteral).map(collapseRepeatedLetters).join('|'));
-  return (word) =>
-    !UNDISGUISED_WORD_PATTERN.test(word) || literalPattern.test(collapseRepeatedLetters(word.toLowerCase()));
+  return (word) => !ASCII_WORD_PATTERN.test(word) || literalPattern.test(collapseRepeatedLetters(word.toLowerCase()));
 }

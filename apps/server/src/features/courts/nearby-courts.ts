@@ -16,8 +16,8 @@ const COURT_COORDINATES = { lat: 'courts.lat', lng: 'courts.lng' };
 interface NearestCourtValues extends Coordinates {
   radiusMeters: number;
   maxCount: number;
-  firstBox: string | undefined;
-  secondBox: string | undefined;
+  firstBox: string;
+  secondBox: string;
 }
 
 export function buildCourtWithinRadiusSql(center: Coordinates, radiusMeters: number): RawBuilder<boolean> {
@@ -28,20 +28,28 @@ export function buildCourtDistanceSql(center: Coordinates): RawBuilder<number> {
   return buildDistanceSql(COURT_COORDINATES, center);
 }
 
-function defineNearestCourtStatement(boxCount: number): Statement<NearestCourtValues, CourtSummaryRow> {
+function defineNearestCourtStatement(
+  boxNames: ('firstBox' | 'secondBox')[],
+): Statement<NearestCourtValues, CourtSummaryRow> {
   return defineStatement((builder, values: Placeholders<NearestCourtValues>) =>
     builder
       .selectFrom('courts')
       .select(COURT_SUMMARY_COLUMNS)
-      .where(buildWithinCircleSql(COURT_COORDINATES, values, [values.firstBox, values.secondBox].slice(0, boxCount)))
+      .where(
+        buildWithinCircleSql(
+          COURT_COORDINATES,
+          values,
+          boxNames.map((name) => values[name]),
+        ),
+      )
       .where('hiddenAt', 'is', null)
       .orderBy(buildDistanceSql(COURT_COORDINATES, values))
       .limit(values.maxCount),
   );
 }
 
-const selectCourtsInOneBox = defineNearestCourtStatement(1);
-const selectCourtsInTwoBoxes = defineNearestCourtStatement(2);
+const selectCourtsInOneBox = defineNearestCourtStatement(['firstBox']);
+const selectCourtsInTwoBoxes = defineNearestCourtStatement(['firstBox', 'secondBox']);
 
 /** Nearest first. */
 export async function findCourtsWithinRadius(
@@ -50,8 +58,8 @@ export async function findCourtsWithinRadius(
   radiusMeters: number,
   maxCount: number,
 ): Promise<CourtSummary[]> {
-  const [firstBox, secondBox] = formatBoundingBoxes({ lat, lng }, radiusMeters);
-  const selectCourts = secondBox === undefined ? selectCourtsInOneBox : selectCourtsInTwoBoxes;
+  const [firstBox = '', secondBox = ''] = formatBoundingBoxes({ lat, lng }, radiusMeters);
+  const selectCourts = secondBox === '' ? selectCourtsInOneBox : selectCourtsInTwoBoxes;
   const rows = await selectCourts(database, { lat, lng, radiusMeters, maxCount, firstBox, secondBox });
   return rows.map(mapCourtSummary);
 }

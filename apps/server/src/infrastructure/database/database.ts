@@ -56,7 +56,7 @@ class PooledDatabase extends Kysely<DB> {
     super({ dialect: new SnakeCasePostgresDialect({ pool }) });
   }
 
-  /** Sends the queries of defineStatement straight to the pool. Kysely's executor would add about ten promises to each. */
+  /** Sends compiled raw SQL, which defineStatement produces, straight to the pool. The executor would add ten promises. */
   override async executeQuery<Row>(query: CompiledQuery<Row> | Compilable<Row>): Promise<QueryResult<Row>> {
     if (isCompilable(query) || !RawNode.is(query.query)) return super.executeQuery(query);
     const client = await this.pool.connect();

@@ -38,7 +38,7 @@ export function formatBoundingBoxes(center: Coordinates, radiusMeters: number): 
 export function buildWithinCircleSql(
   columns: CoordinateColumns,
   { lat, lng, radiusMeters }: SqlCircle,
-  boxes: SqlValue<string | undefined>[],
+  boxes: SqlValue<string>[],
 ): RawBuilder<boolean> {
   const point = sql`point(${sql.ref(columns.lng)}, ${sql.ref(columns.lat)})`;
   const isInBox = sql.join(

@@ -46,18 +46,18 @@ const PLACEHOLDERS = new Proxy({}, { get: (_, name: string) => sql.val(new Place
 export function defineStatement<Values, Row>(
   buildQuery: (builder: Database, placeholders: Placeholders<Values>) => Query<Row>,
 ): Statement<Values, Row> {
-  const { sql: text, parameters: templateParameters } = buildQuery(
+  const { sql: sqlText, parameters: templateParameters } = buildQuery(
     QUERY_BUILDER,
     PLACEHOLDERS as Placeholders<Values>,
   ).compile(QUERY_BUILDER);
   // The syntax tree is not retained. V8 would infer that its nodes are long-lived, and allocate those of every later
   // query in the old generation.
-  const { query, queryId } = CompiledQuery.raw(text);
+  const { query, queryId } = CompiledQuery.raw(sqlText);
   return async (database, values) => {
     const parameters = templateParameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
-    const { rows } = await database.executeQuery<Row>({ query, queryId, sql: text, parameters });
+    const { rows } = await database.executeQuery<Row>({ query, queryId, sql: sqlText, parameters });
     return rows;
   };
 }

@@ -7,7 +7,7 @@ declare module 'ws' {
 
 const TEXT_OPCODE = 1;
 
-/** Returns the bytes of a WebSocket text frame. A server does not mask its frames, so they suit any socket. */
+/** Returns the bytes of a WebSocket text frame. A server does not mask its frames, so they are valid for every socket. */
 export function encodeTextFrame(text: string): Buffer {
   return Buffer.concat(Sender.frame(Buffer.from(text), { fin: true, opcode: TEXT_OPCODE }));
 }
