@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorText } from '../../api/error-texts/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
+import { showInvalidFormToast } from '../../api/use-form-submission';
 import { useRouteForm } from '../../api/use-route-form';
 import { usePlatform } from '../../platform/platform';
 import { Button, IconButton } from '../../ui/button';
@@ -67,6 +68,8 @@ export function ProfileSetupStep({ token }: { token: string }): ReactNode {
       // On a small phone the last field is out of view, and the press would seem to do nothing.
       if (Object.keys(fieldErrors).length === 1 && fieldErrors.hasAcceptedRules) {
         showToast('One more step: the community rules', InfoIcon);
+      } else {
+        showInvalidFormToast();
       }
     },
   );
