@@ -87,6 +87,15 @@ describe('CreateOfferScreen', () => {
 });
 
 describe('OfferScreen', () => {
+  it.each([
+    ['6f1c2f0e-8a55-4c1b-9d0a-3b7e5c2d1a90', 'Open match'],
+    [null, 'See other offers'],
+  ])('offers a teammate, when the id of the match is %s, the button %s', async (matchId, expectedLabel) => {
+    await renderOffer(buildOffer({ status: 'matched', viewerRole: 'poster_teammate', matchId }));
+
+    expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  });
+
   const buildOwnOffer = (requestOverrides) =>
     buildOffer({ viewerRole: 'poster', requests: [buildOfferRequest(requestOverrides)] });
 

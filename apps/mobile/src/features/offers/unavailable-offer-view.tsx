@@ -26,6 +26,7 @@ function isViewerMatched({ status, viewerRole, viewerRequest }: Offer): boolean 
 
 function explainClosedOffer(offer: Offer): Explanation {
   if (isViewerMatched(offer)) {
+    if (!offer.matchId) return { title: 'It’s a match', message: 'Only its players can open it.', link: NEARBY_LINK };
     const link = { label: 'Open match', href: `/matches/${offer.matchId}` };
     return { title: 'It’s a match', message: 'The time, the chat and the score are on the match page.', link };
   }

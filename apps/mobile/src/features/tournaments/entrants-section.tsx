@@ -55,6 +55,7 @@ interface EntrantRowProps {
 function EntrantRow({ tournament, entrant, seed }: EntrantRowProps): ReactNode {
   const kind = getEntrantKind(tournament);
   const path = kind === 'team' ? (`/teams/${entrant.id}` as const) : (`/players/${entrant.id}` as const);
+  const isAnonymous = isAnonymousPlayerId(entrant.id);
   const isOwn = entrant.id === tournament.ownEntrantId;
   // During registration an organiser withdraws their own entry instead, because a removal prevents re-entry.
   const isRemovable = tournament.status === 'registering' ? !(isOwn && tournament.canWithdraw) : canReseed(tournament);
@@ -70,11 +71,11 @@ function EntrantRow({ tournament, entrant, seed }: EntrantRowProps): ReactNode {
       }
       title={isOwn ? `${entrant.name} · you` : entrant.name}
       titleColor={isOwn ? 'accentText' : 'text'}
-      trailing={<Text variant="number">{entrant.rating}</Text>}
+      trailing={!isAnonymous && <Text variant="number">{entrant.rating}</Text>}
       action={
         tournament.isOrganiser && isRemovable && <RemoveEntrantButton tournament={tournament} entrant={entrant} />
       }
-      onPress={isAnonymousPlayerId(entrant.id) ? undefined : () => router.push(path)}
+      onPress={isAnonymous ? undefined : () => router.push(path)}
     />
   );
 }

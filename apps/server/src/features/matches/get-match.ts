@@ -8,10 +8,10 @@ import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { getCourtLeaderboard } from '../ratings/court-leaderboard';
 import { getRoster } from '../teams/roster-queries';
-import { buildListableSql } from './match-conditions';
 import { createMatchNotFoundError, getMatchRecord, type MatchRecord } from './match-records';
 import { loadHeadToHeads } from './match-statistics';
 import { mapMatchSummary } from './match-summaries';
+import { isMatchVisible } from './match-visibility';
 import { findLineupSide, findRepresentedSide } from './participants';
 
 async function findCourtOutcome(
@@ -55,24 +55,14 @@ function isOpponentActive(match: MatchRecord, side: Side): boolean {
   return competitor.kind === 'player' ? competitor.name !== DELETED_PLAYER_NAME : representativeId !== null;
 }
 
-/** Refuses like an unknown id, so that the refusal does not reveal an age. */
-async function assertListable({ database, now }: QueryContext, viewer: Viewer, matchId: string): Promise<void> {
-  const match = await database
-    .selectFrom('matches')
-    .select('id')
-    .where('id', '=', matchId)
-    .where(buildListableSql(viewer.id, now))
-    .executeTakeFirst();
-  if (!match) throw createMatchNotFoundError(matchId);
-}
-
 export async function getMatch(context: QueryContext, viewer: Viewer, matchId: string): Promise<Match> {
   const { database, now } = context;
   const match = await getMatchRecord(database, matchId);
   const summary = mapMatchSummary(match, viewer, now);
   const side = findRepresentedSide(match, viewer.id);
   const isParticipant = summary.viewerSide !== null;
-  if (!isParticipant && !viewer.isModerator) await assertListable(context, viewer, matchId);
+  // The error is that of an unknown id, so that it does not reveal an age.
+  if (!isParticipant && !(await isMatchVisible(context, viewer, matchId))) throw createMatchNotFoundError(matchId);
   const isUnstarted = isMatchUnstarted(match, now);
   const { proposedStartAt, proposingSide } = match;
   const getHeadToHead = await loadHeadToHeads(database, match.format, match.competitorIdA);

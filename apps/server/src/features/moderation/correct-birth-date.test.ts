@@ -7,13 +7,20 @@ import {
   performTestAction,
 } from '../../../test/factories/moderation';
 import {
+  confirmPosterWin,
   createAcceptedTeamOffer,
   createPostedOffer,
+  createRequestedTeamOffer,
   createTeamOffer,
   createTestOffer,
 } from '../../../test/factories/offers';
 import { createTestPlayer, signInTestPlayer, UNDER_SIXTEEN_BIRTH_DATE } from '../../../test/factories/players';
-import { createOpenTournament, finishTestTournament } from '../../../test/factories/tournaments';
+import {
+  createOpenTournament,
+  createTestTournament,
+  finishTestTournament,
+  registerTestPlayer,
+} from '../../../test/factories/tournaments';
 import { it } from '../../../test/fixtures';
 
 async function correctBirthDate(server, player, birthDate = UNDER_SIXTEEN_BIRTH_DATE, overrides = {}) {
@@ -152,6 +159,47 @@ describe('a correction to under 16', () => {
     await correctBirthDate(server, playerA);
 
     await expect(outsider.call('getMatch', { matchId })).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it("refuses the player's closed offer to an outsider", async ({ server }) => {
+    const { poster, offerId } = await createPostedOffer(server);
+    const outsider = await createTestPlayer(server);
+
+    await correctBirthDate(server, poster);
+
+    await expect(outsider.call('getOffer', { offerId })).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('keeps the offer and its match for the captain whose request was accepted', async ({ server }) => {
+    const { team, rivalTeam, offerId, requestId } = await createRequestedTeamOffer(server);
+    const { matchId } = await team.captain.call('acceptOfferRequest', { offerId, requestId });
+
+    await correctBirthDate(server, team.members[1]);
+
+    expect(await rivalTeam.captain.call('getOffer', { offerId })).toMatchObject({ matchId });
+  });
+
+  it('omits the match from the offer for a teammate who did not play', async ({ server }) => {
+    const { team, rivalTeam, offerId, requestId } = await createRequestedTeamOffer(server, 4);
+    const { matchId } = await team.captain.call('acceptOfferRequest', { offerId, requestId });
+    await confirmPosterWin(server, matchId, [team.captain, rivalTeam.captain]);
+
+    await correctBirthDate(server, team.members[1]);
+
+    expect(await team.members[3].call('getOffer', { offerId })).toMatchObject({ status: 'matched', matchId: null });
+  });
+
+  it('does not show the rating of an anonymous entrant', async ({ server }) => {
+    const { playerA, playerB, court } = await createModeratedResult(server);
+    const { id: tournamentId } = await createTestTournament(playerB, court.id, { startsAt: '2027-01-11T20:00:00Z' });
+    for (const player of [playerA, playerB]) await registerTestPlayer(player, tournamentId);
+    await finishTestTournament(playerB, tournamentId);
+    const outsider = await createTestPlayer(server);
+
+    await correctBirthDate(server, playerA);
+
+    const { entrants } = await outsider.call('getTournament', { tournamentId });
+    expect(entrants[0]).toMatchObject({ name: 'Player', rating: 1000 });
   });
 
   it('keeps the page of the match for a moderator', async ({ server }) => {

@@ -3,6 +3,7 @@ import type { Offer, OfferRequest, OfferSummary } from '@streetball/core/contrac
 import type { QueryContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { loadHeadToHeads } from '../matches/match-statistics';
+import { isMatchVisible } from '../matches/match-visibility';
 import { findRosters } from '../teams/roster-queries';
 import { buildLineupState, findLineupPlayers } from './lineup-states';
 import { getOfferRecord, type OfferRecord } from './offer-records';
@@ -68,7 +69,7 @@ async function getResponseOptions(
 export async function getOffer(context: QueryContext, viewer: Viewer, offerId: string): Promise<Offer> {
   const { database } = context;
   const offer = await getOfferRecord(database, offerId);
-  await assertOfferVisible(database, viewer.id, offer);
+  await assertOfferVisible(context, viewer.id, offer);
   const rows = await buildOfferSummaryQuery(database, viewer.id, context.now)
     .where('offers.id', '=', offerId)
     .execute();
@@ -81,7 +82,7 @@ export async function getOffer(context: QueryContext, viewer: Viewer, offerId: s
   return {
     ...summary,
     lineup: buildLineupState(viewer.id, poster, await findLineupPlayers(database, [poster]), openRoster),
-    matchId: offer.matchId,
+    matchId: offer.matchId && (await isMatchVisible(context, viewer, offer.matchId)) ? offer.matchId : null,
     requests,
     ...(await getResponseOptions(context, viewer, offer, { ...summary, requests })),
   };

@@ -55,7 +55,7 @@ export function changeOffer(
     await lockOpenOffers(transaction, 'id', [offerId]);
 
     const offer = await getOfferRecord(database, offerId);
-    await assertOfferVisible(database, viewer.id, offer);
+    await assertOfferVisible(transaction, viewer.id, offer);
     await operation(transaction, offer);
     await publishOfferChange(transaction, offer);
     return getOffer(transaction, viewer, offerId);

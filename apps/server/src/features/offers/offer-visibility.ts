@@ -1,10 +1,12 @@
 import { ApiError } from '@streetball/core/contract/api-error';
 import type { OfferSummary } from '@streetball/core/contract/offer-schemas';
-import type { ServerContext } from '../../infrastructure/context';
-import type { Database } from '../../infrastructure/database/database';
+import { createQueryContext, type QueryContext, type ServerContext } from '../../infrastructure/context';
 import type { Viewer } from '../../infrastructure/session';
 import { findMemberTeamIds } from '../teams/memberships';
+import { findUnderSixteenIds } from '../users/under-sixteen';
 import type { OfferRecord } from './offer-records';
+import { getPosterSide, getSideUserIds } from './offer-sides';
+import { findViewerRequests } from './viewer-requests';
 
 export function getViewerRole(
   offer: OfferRecord,
@@ -18,22 +20,27 @@ export function getViewerRole(
   return 'visitor';
 }
 
-/** A challenge is visible only to its two sides. */
-async function isOfferVisible(database: Database, viewerId: string, offer: OfferRecord): Promise<boolean> {
-  if (offer.opponentUserId === null) return true;
-  return getViewerRole(offer, viewerId, await findMemberTeamIds(database, viewerId)) !== 'visitor';
+/** A correction of the birth date closes the player's offers, which would still show where they play. */
+async function hasUnderSixteenPoster(context: QueryContext, offer: OfferRecord): Promise<boolean> {
+  if (offer.status === 'open') return false;
+  return (await findUnderSixteenIds(context, getSideUserIds(getPosterSide(offer)))).length > 0;
 }
 
-export async function assertOfferVisible(database: Database, viewerId: string, offer: OfferRecord): Promise<void> {
-  if (!(await isOfferVisible(database, viewerId, offer)))
+/** A challenge, and an offer with a player under 16, is visible only to its two sides. */
+async function isOfferVisible(context: QueryContext, viewerId: string, offer: OfferRecord): Promise<boolean> {
+  if (offer.opponentUserId === null && !(await hasUnderSixteenPoster(context, offer))) return true;
+  const teamIds = await findMemberTeamIds(context.database, viewerId);
+  if (getViewerRole(offer, viewerId, teamIds) !== 'visitor') return true;
+  const requests = await findViewerRequests(context.database, [offer.id], viewerId, teamIds);
+  return requests.some((request) => request.status === 'accepted');
+}
+
+export async function assertOfferVisible(context: QueryContext, viewerId: string, offer: OfferRecord): Promise<void> {
+  if (!(await isOfferVisible(context, viewerId, offer)))
     throw new ApiError('not_found', `Offer ${offer.id} does not exist`);
 }
 
-export async function authorizeOfferTopic(
-  { database }: ServerContext,
-  viewer: Viewer,
-  offerId: string,
-): Promise<boolean> {
-  const offer = await database.selectFrom('offers').selectAll().where('id', '=', offerId).executeTakeFirst();
-  return offer !== undefined && isOfferVisible(database, viewer.id, offer);
+export async function authorizeOfferTopic(context: ServerContext, viewer: Viewer, offerId: string): Promise<boolean> {
+  const offer = await context.database.selectFrom('offers').selectAll().where('id', '=', offerId).executeTakeFirst();
+  return offer !== undefined && isOfferVisible(createQueryContext(context), viewer.id, offer);
 }
