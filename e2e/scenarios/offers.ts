@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
-import { createTestOffer } from '@streetball/server/test/factories/offers';
-import { createTestPlayer } from '@streetball/server/test/factories/players';
+import { createTestModerator, performTestAction } from '@streetball/server/test/factories/moderation';
+import { createTestOffer, createTestRequest } from '@streetball/server/test/factories/offers';
+import { createTestPlayer, UNDER_SIXTEEN_BIRTH_DATE } from '@streetball/server/test/factories/players';
+import { createTestTeam } from '@streetball/server/test/factories/teams';
 import { pressButton, pressButtons } from '../support/buttons';
 import type { Scenario, ScenarioContext } from '../support/scenario';
 
@@ -95,6 +97,25 @@ export const scenarios: Scenario[] = [
   createButtonScenario('withdrawn', ['Rook', 'Rook'], ['Withdraw offer', 'Withdraw'], 'This offer was withdrawn'),
   createAnsweredScenario('request-declined', 'Big Sol', ['JayRock', 'Riverside Kings'], 'declineOfferRequest'),
   createAnsweredScenario('request-accepted', 'JayRock', ['Kobi O', 'Kobi O'], 'acceptOfferRequest'),
+  {
+    name: 'match-hidden',
+    route,
+    async open({ server, openApp, getCourtId }) {
+      const team = await createTestTeam(server, 4, { name: 'Night Shift' });
+      const rivalTeam = await createTestTeam(server, 3, { name: 'Baseline Crew' });
+      const details = { lineup: team.lineup, slots: [EVENING_SLOT] };
+      const { id: offerId } = await createTestOffer(team.captain, await getCourtId('Riverside Park'), details);
+      const requestId = await createTestRequest(rivalTeam.captain, offerId, {
+        lineup: rivalTeam.lineup,
+        startsAt: EVENING_SLOT.from,
+      });
+      const { matchId } = await team.captain.call('acceptOfferRequest', { offerId, requestId });
+      await team.captain.call('cancelMatch', { matchId });
+      const correction = { playerId: team.members[1].id, birthDate: UNDER_SIXTEEN_BIRTH_DATE };
+      await performTestAction(await createTestModerator(server), 'correctBirthDate', correction);
+      return openApp(team.members[3], { path: `/offers/${offerId}` });
+    },
+  },
   {
     name: 'create-overlap',
     route: 'offers/new',

@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
+import { createTestModerator, performTestAction } from '@streetball/server/test/factories/moderation';
+import { createTestPlayer, UNDER_SIXTEEN_BIRTH_DATE } from '@streetball/server/test/factories/players';
 import { createTeamOf } from '@streetball/server/test/factories/teams';
-import { createTestTournament, registerTestPlayer } from '@streetball/server/test/factories/tournaments';
+import {
+  createTestTournament,
+  finishTestTournament,
+  registerTestPlayer,
+} from '@streetball/server/test/factories/tournaments';
 import { pressButton, pressButtons } from '../support/buttons';
 import { findRowId } from '../support/demo-city';
 import type { Scenario, ScenarioContext } from '../support/scenario';
@@ -108,6 +114,25 @@ export const scenarios: Scenario[] = [
       }),
   },
   { name: 'champion', route: ROUTE, open: (context) => openTournament(context, 'JayRock', 'King of the Cage') },
+  {
+    name: 'anonymous-champion',
+    route: ROUTE,
+    async open(context) {
+      const organiser = await context.signInAs('Coach Lou');
+      const champion = await createTestPlayer(context.server);
+      const { id } = await createTestTournament(organiser, await context.getCourtId('The Cage'), {
+        name: 'Sunrise Shootout',
+        size: 4,
+        startsAt: '2027-01-16T19:00:00Z',
+      });
+      for (const player of [champion, await createTestPlayer(context.server, { displayName: 'Skywalker' })])
+        await registerTestPlayer(player, id);
+      await finishTestTournament(organiser, id);
+      const correction = { playerId: champion.id, birthDate: UNDER_SIXTEEN_BIRTH_DATE };
+      await performTestAction(await createTestModerator(context.server), 'correctBirthDate', correction);
+      return openPath(context, 'JayRock', `/tournaments/${id}`);
+    },
+  },
   { name: 'registration', route: ROUTE, open: (context) => openTournament(context, 'JayRock', 'Lincoln Open') },
   {
     name: 'registration-organiser',
